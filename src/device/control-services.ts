@@ -1,0 +1,1 @@
+export type ControlServices = Record<string, never>;

@@ -1,0 +1,13 @@
+import type { ControlServices } from "@/device/control-services";
+import type { CoreServices } from "@/device/core-services";
+import type { DocumentServices } from "@/device/document-services";
+import type { MediaServices } from "@/device/media-services";
+import type { SystemServices } from "@/device/system-services";
+
+/** Everything that differs between a phone, the browser preview and a test. Entry points hand it in. */
+export interface DeviceServices extends CoreServices {
+  controls: ControlServices;
+  documents: DocumentServices;
+  media: MediaServices;
+  system: SystemServices;
+}

@@ -1,0 +1,5 @@
+import type { ControlServices } from "@/device/control-services";
+
+export function createNativeControlServices(): ControlServices {
+  return {};
+}

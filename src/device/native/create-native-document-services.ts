@@ -1,0 +1,5 @@
+import type { DocumentServices } from "@/device/document-services";
+
+export function createNativeDocumentServices(): DocumentServices {
+  return {};
+}

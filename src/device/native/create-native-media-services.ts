@@ -1,0 +1,5 @@
+import type { MediaServices } from "@/device/media-services";
+
+export function createNativeMediaServices(): MediaServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemServices } from "@/device/system-services";
+
+export function createNativeSystemServices(): SystemServices {
+  return {};
+}

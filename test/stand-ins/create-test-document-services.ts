@@ -1,0 +1,5 @@
+import type { DocumentServices } from "@/device/document-services";
+
+export function createTestDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemServices } from "@/device/system-services";
+
+export function createTestSystemServices(): SystemServices {
+  return {};
+}
