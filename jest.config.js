@@ -1,0 +1,52 @@
+// Neither UTC nor a fixture facility's zone, so that a date taken in the device's zone fails a test.
+process.env.TZ = "Asia/Tokyo";
+
+const { transform } = require("jest-expo/jest-preset");
+
+const shared = {
+  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test", "<rootDir>/bench"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/bench/peers", "<rootDir>/dev/dist", "<rootDir>/dev/.data"],
+};
+
+/** Packages that are published as ES modules or as uncompiled React Native source. */
+const UNCOMPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "nitro-core",
+  "@shopify/flash-list",
+  "@gorhom",
+  "@noble",
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["**/__tests__/**/*.test.ts"],
+      transform,
+      transformIgnorePatterns: ["/node_modules/(?!@noble)"],
+    },
+    {
+      ...shared,
+      displayName: "components",
+      preset: "jest-expo",
+      testMatch: ["**/__tests__/**/*.test.tsx"],
+      resolver: "react-native-reanimated/jest/resolver",
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFilesAfterEnv: ["<rootDir>/test/setup/components.ts"],
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
+        "/node_modules/react-native-reanimated/plugin/",
+        "/node_modules/@react-native/babel-preset/",
+      ],
+    },
+  ],
+};

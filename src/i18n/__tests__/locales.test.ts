@@ -1,0 +1,42 @@
+import { createI18n, selectLanguage } from "@/i18n/create-i18n";
+import { en } from "@/i18n/locales/en";
+import { es } from "@/i18n/locales/es";
+
+function flattenMessages(messages: object, prefix = ""): [string, string][] {
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === "string"
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
+  );
+}
+
+function mapPlaceholders(messages: object) {
+  return Object.fromEntries(
+    flattenMessages(messages).map(([key, text]) => [key, new Set(text.match(/{{.+?}}/g))]),
+  );
+}
+
+test("Spanish has the same keys and placeholders as English", () => {
+  expect(mapPlaceholders(es)).toEqual(mapPlaceholders(en));
+});
+
+test("every singular message has a plural", () => {
+  const keys = flattenMessages(en).map(([key]) => key);
+  const pluralKeys = keys
+    .filter((key) => key.endsWith("_one"))
+    .map((key) => key.replace(/_one$/, "_other"));
+
+  expect(keys).toEqual(expect.arrayContaining(pluralKeys));
+});
+
+test("the system preference takes the first supported device language", () => {
+  expect(selectLanguage("system", ["ca", "es", "en"])).toBe("es");
+});
+
+test("the system preference falls back to English", () => {
+  expect(selectLanguage("system", ["ja", null])).toBe("en");
+});
+
+test("translations are available synchronously", () => {
+  expect(createI18n("es").isInitialized).toBe(true);
+});
