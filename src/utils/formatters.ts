@@ -56,6 +56,22 @@ export interface Formatters {
 const MINUTE_MS = 60_000;
 const MAX_DAYS_WITHOUT_YEAR = 300;
 
+// Constructing an Intl formatter calls into the platform, which is too slow to repeat per list row.
+const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
+
+/** Zone offsets come from moment-timezone, as facility dates do, so Intl only formats UTC. */
+function getUtcDateFormat(
+  languageTag: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  const key = JSON.stringify([languageTag, options]);
+  const dateFormat =
+    dateFormatCache.get(key) ??
+    new Intl.DateTimeFormat(languageTag, { ...options, timeZone: "UTC" });
+  dateFormatCache.set(key, dateFormat);
+  return dateFormat;
+}
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -67,9 +83,8 @@ function appendUnit(text: string, unit: string | null | undefined): string {
 export function createFormatters(settings: FormatterSettings): Formatters {
   const { t, languageTag, decimalSeparator, uses24HourClock, timezone, today } = settings;
 
-  // Zone offsets come from moment-timezone, as facility dates do, so Intl only formats UTC.
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(languageTag, { ...options, timeZone: "UTC" });
+    getUtcDateFormat(languageTag, options);
   const timeFormat = createDateFormat({
     hour: "numeric",
     minute: "2-digit",

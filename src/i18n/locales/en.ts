@@ -5,6 +5,7 @@ import common from "./en/common.json";
 import corrections from "./en/corrections.json";
 import enclosures from "./en/enclosures.json";
 import recordExport from "./en/export.json";
+import format from "./en/format.json";
 import home from "./en/home.json";
 import media from "./en/media.json";
 import notes from "./en/notes.json";
@@ -22,6 +23,7 @@ export const en = {
   corrections,
   enclosures,
   export: recordExport,
+  format,
   home,
   media,
   notes,

@@ -5,6 +5,7 @@ import common from "./es/common.json";
 import corrections from "./es/corrections.json";
 import enclosures from "./es/enclosures.json";
 import recordExport from "./es/export.json";
+import format from "./es/format.json";
 import home from "./es/home.json";
 import media from "./es/media.json";
 import notes from "./es/notes.json";
@@ -22,6 +23,7 @@ export const es = {
   corrections,
   enclosures,
   export: recordExport,
+  format,
   home,
   media,
   notes,
