@@ -1,0 +1,13 @@
+import { hash, verify } from "@node-rs/argon2";
+
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
+
+// Keyboards encode accented letters differently, so both functions normalize the password.
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize("NFKC"));
+}
+
+export function verifyPassword(passwordHash: string, password: string): Promise<boolean> {
+  return verify(passwordHash, password.normalize("NFKC"));
+}
