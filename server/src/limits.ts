@@ -1,0 +1,17 @@
+// Every limit that a client can hit. docs/api.md lists the same values.
+
+export const MAX_ENTRY_BODY_BYTES = 10 * 1024 * 1024;
+export const MAX_SMALL_BODY_BYTES = 16 * 1024;
+export const MAX_BATCH_ENTRY_COUNT = 1000;
+
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_COMMENT_LENGTH = 500;
+export const MAX_SIGNIFICANT_DIGITS = 7;
+export const MAX_ASSESSMENT_ANIMAL_COUNT = 500;
+export const MAX_ASSESSMENT_SCORE_COUNT = 25_000;
+
+export const DEFAULT_PAGE_CHANGE_COUNT = 1000;
+export const MAX_PAGE_CHANGE_COUNT = 10_000;
+export const MAX_SKIPPED_CHANGE_COUNT = 100_000;
+export const MAX_PAGE_BYTES = 5 * 1024 * 1024;
+export const MAX_HISTORY_ENCLOSURE_COUNT = 50;
