@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createTextSchema, instantSchema, uuidSchema } from "../validation/scalars.js";
+import { MEDIA_KINDS } from "./media-types.js";
 
 export const mediaAttachmentSchema = z
   .object({
@@ -8,7 +9,7 @@ export const mediaAttachmentSchema = z
     userId: uuidSchema,
     parentType: z.enum(["checklist", "reading", "welfare", "note"]),
     parentId: uuidSchema,
-    mediaKind: z.enum(["photo", "video", "audio"]),
+    mediaKind: z.enum(MEDIA_KINDS),
     mimeType: createTextSchema(100),
     bytes: z.int().min(1),
     sha256: z.string().regex(/^[\da-f]{64}$/),
@@ -29,3 +30,7 @@ export const uploadTargetSchema = z
 export const mediaParamsSchema = z.object({ id: uuidSchema });
 
 export const uploadQuerySchema = z.object({ expires: z.string(), signature: z.string() });
+
+export type MediaAttachmentInput = z.infer<typeof mediaAttachmentSchema>;
+export type UploadTarget = z.infer<typeof uploadTargetSchema>;
+export type UploadQuery = z.infer<typeof uploadQuerySchema>;
