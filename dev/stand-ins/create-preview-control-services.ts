@@ -1,5 +1,8 @@
 import type { ControlServices } from "@/device/control-services";
 
+import { PreviewDateTimePicker } from "./preview-date-time-picker";
+import { PreviewTabNavigator } from "./preview-tab-navigator";
+
 export function createPreviewControlServices(): ControlServices {
-  return {};
+  return { TabNavigator: PreviewTabNavigator, DateTimePicker: PreviewDateTimePicker };
 }

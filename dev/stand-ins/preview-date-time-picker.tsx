@@ -1,0 +1,38 @@
+import { use, type ReactElement } from "react";
+
+import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
+import { fontFamilies } from "@/constants/text-variants";
+import type { DateTimePickerProps } from "@/device/control-services";
+import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
+import { formatWallClock, parseWallClock } from "@/utils/wall-clock";
+
+export function PreviewDateTimePicker({
+  label,
+  value,
+  timeZone,
+  onChange,
+}: DateTimePickerProps): ReactElement {
+  const colors = useColorTokens();
+  const colorScheme = use(ColorSchemeContext);
+  return (
+    <input
+      type="datetime-local"
+      aria-label={label}
+      value={formatWallClock(value, timeZone)}
+      onChange={(event) => {
+        const timestamp = parseWallClock(event.target.value, timeZone);
+        if (timestamp !== null) onChange(timestamp);
+      }}
+      style={{
+        minHeight: MIN_TOUCH_TARGET,
+        paddingInline: spacing.md,
+        border: "none",
+        borderRadius: radii.input,
+        background: colors.input,
+        color: colors.text,
+        colorScheme,
+        font: `16px ${fontFamilies.value}`,
+      }}
+    />
+  );
+}

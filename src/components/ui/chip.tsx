@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { StatusPill, type StatusPillProps } from "@/components/ui/status-pill";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_TARGET } from "@/constants/layout";
+
+interface ChipProps extends StatusPillProps {
+  onPress: () => void;
+  /** When set, the chip is a filter and has the checkbox role. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  "aria-label"?: string;
+}
+
+/** A pressable pill inside a full-size touch target. */
+export function Chip({
+  label,
+  tone,
+  icon,
+  onPress,
+  isSelected,
+  isDisabled = false,
+  "aria-label": accessibleName = label,
+}: ChipProps): ReactElement {
+  return (
+    <Touchable
+      role={isSelected === undefined ? "button" : "checkbox"}
+      aria-label={accessibleName}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
+      <StatusPill
+        label={label}
+        tone={isSelected ? "accent" : tone}
+        icon={isSelected ? "check" : icon}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: "center", minHeight: MIN_TOUCH_TARGET, maxWidth: "100%" },
+  disabled: { opacity: 0.5 },
+});

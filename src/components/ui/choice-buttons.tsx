@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+import { playLightHaptic } from "@/utils/haptics";
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  "aria-label"?: string;
+}
+
+interface ChoiceButtonsProps<Value> {
+  /** The accessible name of the radio group. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** "compact" takes the width that it needs, "fill" grows and wraps, "score" has equal widths. */
+  variant?: "compact" | "fill" | "score";
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ChoiceButtons<Value extends string | number | boolean>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = "fill",
+  isDisabled = false,
+  style,
+}: ChoiceButtonsProps<Value>): ReactElement {
+  const colors = useColorTokens();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, variant === "fill" && styles.wrapping, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option["aria-label"] ?? option.label}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => {
+              playLightHaptic();
+              onChange(option.value);
+            }}
+            style={[
+              styles.option,
+              styles[variant],
+              { backgroundColor: isSelected ? colors.accent : colors.input },
+              isDisabled && !isSelected && styles.disabled,
+            ]}
+          >
+            <AppText
+              variant={variant === "score" ? "value" : "bodyStrong"}
+              color={isSelected ? "onAccent" : "textSecondary"}
+              align="center"
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", gap: 6 },
+  wrapping: { flexWrap: "wrap" },
+  option: {
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: MIN_TOUCH_TARGET,
+    borderRadius: radii.input,
+  },
+  compact: { minWidth: 52, paddingHorizontal: spacing.sm },
+  fill: { flexGrow: 1, minWidth: 72, maxWidth: "100%", paddingHorizontal: spacing.md },
+  score: { flex: 1 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { NumberPadBar } from "@/components/ui/number-pad-bar";
+import { NumberPadProvider } from "@/components/ui/number-pad-context";
+import { ScreenBody, type ScreenBodyProps } from "@/components/ui/screen-body";
+import { StackHeader, type StackHeaderProps } from "@/components/ui/stack-header";
+import { useContentStyle } from "@/components/ui/use-content-style";
+import { spacing } from "@/constants/layout";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+
+interface FormScreenProps extends StackHeaderProps, ScreenBodyProps {
+  /** Holds Save. It stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Shortens a body that does not scroll by the part of the screen that the keyboard covers. */
+function KeyboardSpacer(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) + spacing.md }} />;
+}
+
+/** A pushed screen with a fixed footer, and the accessory bar for its number inputs. */
+export function FormScreen({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  footer,
+  ...bodyProps
+}: FormScreenProps): ReactElement {
+  const colors = useColorTokens();
+  const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle(bodyProps.isWide);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <NumberPadProvider>
+      <View style={[styles.screen, { backgroundColor: colors.page }]}>
+        <StackHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack} />
+        <ScreenBody keyboardOffset={footerHeight} {...bodyProps} />
+        {bodyProps.isScrollable === false && <KeyboardSpacer />}
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={{
+            backgroundColor: footer ? colors.card : colors.page,
+            paddingBottom: insets.bottom,
+          }}
+        >
+          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer ? (
+              <View style={[styles.footer, contentStyle, { borderColor: colors.border }]}>
+                {footer}
+              </View>
+            ) : null}
+            <NumberPadBar />
+          </View>
+        </KeyboardStickyView>
+      </View>
+    </NumberPadProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md, borderTopWidth: 1 },
+});

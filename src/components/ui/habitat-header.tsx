@@ -1,0 +1,134 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/ui/app-text";
+import { HabitatBackdrop } from "@/components/ui/habitat-backdrop";
+import { HOLDING_ICON, type ArtworkSubject } from "@/components/ui/habitat-thumbnail";
+import { Icon } from "@/components/ui/icon";
+import { StatusPill } from "@/components/ui/status-pill";
+import { Touchable } from "@/components/ui/touchable";
+import { ARTWORK_FOREGROUND_COLOR } from "@/constants/color-tokens";
+import { getHabitatArtwork } from "@/constants/habitat-artwork";
+import type { IconName } from "@/constants/icons";
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_TARGET,
+  radii,
+  SCREEN_GUTTER,
+  spacing,
+} from "@/constants/layout";
+
+interface HeaderAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+interface HabitatHeaderProps {
+  enclosure: ArtworkSubject | undefined;
+  title: string;
+  subtitle?: string;
+  /** The minimum height below the status bar. */
+  height?: number;
+  onBack?: () => void;
+  actions?: HeaderAction[];
+}
+
+const GLYPH_STYLES = [
+  { fontSize: 116, right: "14%", top: 24 },
+  { fontSize: 46, right: "56%", top: 30, opacity: 0.5 },
+  { fontSize: 32, right: "71%", top: 78, opacity: 0.35 },
+  { fontSize: 36, right: "4%", top: 132, opacity: 0.35 },
+] as const;
+
+function HeaderButton({ icon, label, onPress }: HeaderAction): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={26} style={styles.foreground} />
+    </Touchable>
+  );
+}
+
+/** Full-width artwork that extends under the status bar. Its screen shows no stack header. */
+export function HabitatHeader({
+  enclosure,
+  title,
+  subtitle,
+  height = 240,
+  onBack,
+  actions = [],
+}: HabitatHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const artwork = getHabitatArtwork(enclosure?.habitat);
+  return (
+    <View style={[styles.header, { paddingTop: insets.top, backgroundColor: artwork.bottomColor }]}>
+      {isFocused && <StatusBar style="light" />}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <HabitatBackdrop artwork={artwork} />
+        <View style={[styles.sun, { top: insets.top - 170 }]} />
+      </View>
+      <View style={[styles.content, { minHeight: height }]}>
+        {GLYPH_STYLES.map((glyphStyle) => (
+          <Icon
+            key={glyphStyle.fontSize}
+            name={artwork.icon}
+            style={[styles.foreground, styles.glyph, glyphStyle]}
+          />
+        ))}
+        <View style={styles.buttons}>
+          {onBack && <HeaderButton icon="chevron-left" label={t("common.back")} onPress={onBack} />}
+          <View style={styles.spacer} />
+          {actions.map((action) => (
+            <HeaderButton key={action.label} {...action} />
+          ))}
+        </View>
+        <View style={styles.titles}>
+          {enclosure?.type === "holding" && (
+            <StatusPill tone="warning" icon={HOLDING_ICON} label={t("common.holding")} />
+          )}
+          <AppText role="heading" variant="display" style={styles.foreground}>
+            {title}
+          </AppText>
+          {subtitle ? <AppText style={styles.foreground}>{subtitle}</AppText> : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { overflow: "hidden" },
+  sun: {
+    position: "absolute",
+    right: -100,
+    width: 320,
+    height: 290,
+    borderRadius: radii.pill,
+    backgroundColor: "rgba(255, 255, 255, 0.12)",
+  },
+  content: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    justifyContent: "space-between",
+  },
+  foreground: { color: ARTWORK_FOREGROUND_COLOR },
+  glyph: { position: "absolute" },
+  buttons: { flexDirection: "row", gap: spacing.sm, padding: spacing.sm },
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    borderRadius: radii.pill,
+    backgroundColor: "rgba(0, 0, 0, 0.22)",
+  },
+  spacer: { flex: 1 },
+  titles: { alignItems: "flex-start", padding: SCREEN_GUTTER, paddingTop: 88 },
+});

@@ -1,0 +1,112 @@
+import {
+  use,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from "react-native";
+
+import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
+import { getMaxFontScale } from "@/constants/text-variants";
+import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
+export interface InputBoxProps extends Omit<TextInputProps, "style"> {
+  ref?: Ref<TextInputHandle>;
+  /** The accessible name. */
+  label: string;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
+}
+
+/** The filled box that text, search and number fields share. */
+export function InputBox({
+  label,
+  isInvalid = false,
+  leading,
+  trailing,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const colors = useColorTokens();
+  const colorScheme = use(ColorSchemeContext);
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.input, borderColor: isFocused ? colors.accent : colors.input },
+        isInvalid && { backgroundColor: colors.dangerTint, borderColor: colors.danger },
+        style,
+      ]}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={getMaxFontScale("valueLarge")}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          { color: colors.text },
+          inputProps.multiline && styles.multiline,
+          inputStyle,
+        ]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const BORDER_WIDTH = 2;
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: radii.input,
+    borderWidth: BORDER_WIDTH,
+  },
+  // The box draws the focus ring, and the input extends over its border to be a full touch target.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    marginVertical: -BORDER_WIDTH,
+    padding: 0,
+    fontSize: 16,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: "top" },
+});

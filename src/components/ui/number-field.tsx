@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+
+import { AppText } from "@/components/ui/app-text";
+import { InputBox, type InputBoxProps } from "@/components/ui/input-box";
+import { useNumberPadTarget } from "@/components/ui/number-pad-context";
+import { fontFamilies } from "@/constants/text-variants";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+import { applyNumberPadKey } from "@/utils/number-pad-keys";
+
+interface NumberFieldProps extends InputBoxProps {
+  /** The raw text as typed. Parsing belongs to the form. */
+  value: string;
+  onChangeText: (text: string) => void;
+  unit?: string | null;
+  /** Adds the < and > keys to the accessory bar. */
+  hasQualifierKeys?: boolean;
+  /** Handles Next and Enter. By default the next input on the screen gets the focus. */
+  onNext?: () => void;
+}
+
+function focusNextInput(): void {
+  KeyboardController.setFocusTo("next");
+}
+
+export function NumberField({
+  unit,
+  hasQualifierKeys = false,
+  onNext = focusNextInput,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: NumberFieldProps): ReactElement {
+  const colors = useColorTokens();
+  const [isFocused, setIsFocused] = useState(false);
+  useNumberPadTarget(isFocused, {
+    hasQualifierKeys,
+    onKey: (key) => inputProps.onChangeText(applyNumberPadKey(inputProps.value, key)),
+    onNext,
+  });
+  return (
+    <InputBox
+      inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
+      submitBehavior="submit"
+      onSubmitEditing={() => onNext()}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      trailing={
+        unit ? (
+          <AppText
+            variant="caption"
+            color={inputProps.isInvalid ? "danger" : "textSecondary"}
+            numberOfLines={1}
+            style={styles.unit}
+          >
+            {unit}
+          </AppText>
+        ) : null
+      }
+      style={[styles.box, style]}
+      inputStyle={[styles.input, inputProps.isInvalid && { color: colors.danger }]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { width: 132 },
+  input: { fontFamily: fontFamilies.value, fontSize: 20, textAlign: "right" },
+  unit: { maxWidth: "45%" },
+});

@@ -1,0 +1,144 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { useSheetRegistration } from "@/components/ui/sheet-host";
+import { ANIMATION_DURATION_MS, radii, spacing } from "@/constants/layout";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** The user dismissed the sheet. The owner must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Rendered in the nearest SheetHost, so contexts that the screen provides do not reach them. */
+  children?: ReactNode;
+}
+
+const MAX_SHEET_WIDTH = 560;
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+    />
+  );
+}
+
+function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColorTokens();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const modalRef = useRef<BottomSheetModal>(null);
+  useSheetRegistration();
+  useAndroidBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  // The library also reports the exit animation that follows an unmount. By then the owner may
+  // have opened the sheet again, and must not be told to close it.
+  const handleDismiss = (): void => {
+    if (modalRef.current) onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      bottomInset={keyboardHeight}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: spacing.lg + (keyboardHeight > 0 ? 0 : insets.bottom) },
+          ]}
+        >
+          <View>
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t("common.close")}
+                onPress={onClose}
+              />
+            </View>
+            {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when needed and stays above the keyboard. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: { width: 40, height: 5 },
+  content: { gap: spacing.md, paddingHorizontal: 20 },
+  titleRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import moment from "moment-timezone";
+
+const WALL_CLOCK_FORMAT = "YYYY-MM-DDTHH:mm";
+
+/** The date and time that a clock in `timeZone` shows at `timestamp`, as YYYY-MM-DDTHH:mm. */
+export function formatWallClock(timestamp: number, timeZone: string): string {
+  return moment.tz(timestamp, timeZone).format(WALL_CLOCK_FORMAT);
+}
+
+/** The inverse of `formatWallClock`, or null when `text` is incomplete or invalid. */
+export function parseWallClock(text: string, timeZone: string): number | null {
+  const parsed = moment.tz(text, WALL_CLOCK_FORMAT, true, timeZone);
+  return parsed.isValid() ? parsed.valueOf() : null;
+}
+
+/** A Date whose fields, read in the device's zone, are those of `timestamp` in `timeZone`. */
+export function convertToDeviceDate(timestamp: number, timeZone: string): Date {
+  return moment.tz(timestamp, timeZone).local(true).toDate();
+}
+
+/** The timestamp at which `timeZone` shows the device-zone date of `day` and time of `time`. */
+export function convertFromDeviceDate(day: Date, time: Date, timeZone: string): number {
+  const fields = [
+    day.getFullYear(),
+    day.getMonth(),
+    day.getDate(),
+    time.getHours(),
+    time.getMinutes(),
+  ];
+  return moment.tz(fields, timeZone).valueOf();
+}

@@ -1,5 +1,0 @@
-import type { ControlServices } from "@/device/control-services";
-
-export function createTestControlServices(): ControlServices {
-  return {};
-}

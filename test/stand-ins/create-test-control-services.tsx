@@ -1,0 +1,21 @@
+import { TextInput } from "react-native";
+
+import type { ControlServices, DateTimePickerProps } from "@/device/control-services";
+import { formatWallClock, parseWallClock } from "@/utils/wall-clock";
+
+import { PreviewTabNavigator } from "../../dev/stand-ins/preview-tab-navigator";
+
+/** Driven with `fireEvent.changeText(input, "2027-01-10T08:30")`, in the picker's time zone. */
+function TestDateTimePicker({ label, value, timeZone, onChange }: DateTimePickerProps) {
+  return (
+    <TextInput
+      aria-label={label}
+      value={formatWallClock(value, timeZone)}
+      onChangeText={(text) => onChange(parseWallClock(text, timeZone) ?? value)}
+    />
+  );
+}
+
+export function createTestControlServices(): ControlServices {
+  return { TabNavigator: PreviewTabNavigator, DateTimePicker: TestDateTimePicker };
+}
