@@ -154,3 +154,8 @@ export function loadConfig(environment: Environment = process.env): Config {
     logLevel: values.LOG_LEVEL,
   };
 }
+
+/** `npm run` changes the working directory to the package's, and keeps the caller's in INIT_CWD. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? ".", argument);
+}

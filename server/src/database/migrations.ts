@@ -4,6 +4,8 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 import { QueryTypes, type Sequelize, type Transaction } from "sequelize";
 import { Umzug, type UmzugStorage } from "umzug";
 
+import { AdminError } from "../admin-error.js";
+
 export interface MigrationContext {
   sequelize: Sequelize;
   transaction: Transaction;
@@ -73,4 +75,12 @@ export function listPendingMigrations(sequelize: Sequelize): Promise<string[]> {
     const pending = await createUmzug({ sequelize, transaction }).pending();
     return pending.map((migration) => migration.name);
   });
+}
+
+export async function assertMigrated(sequelize: Sequelize): Promise<void> {
+  const pendingNames = await listPendingMigrations(sequelize);
+  if (pendingNames.length === 0) return;
+  throw new AdminError(
+    `The database has pending migrations (${pendingNames.join(", ")}). Run the admin command "migrate".`,
+  );
 }
