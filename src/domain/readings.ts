@@ -1,0 +1,22 @@
+import type { StoredEntry, WaterReading } from "@/domain/entries";
+import type { Measurement } from "@/domain/number-input";
+import { getRangeStatus, type RangeStatus, type ValueRange } from "@/domain/range";
+
+export const HISTORY_READING_COUNT = 30;
+
+export type StoredReading = StoredEntry<WaterReading>;
+
+export interface LatestReading extends Measurement {
+  isOutOfRange: boolean;
+  /** Sample time in epoch milliseconds, capped at the server's receipt time. */
+  occurredAt: number;
+}
+
+/** The range that its author saw, which may since have changed. */
+export function getRecordedRange({ rangeMin, rangeMax }: WaterReading): ValueRange {
+  return { min: rangeMin, max: rangeMax };
+}
+
+export function getReadingStatus(reading: WaterReading): RangeStatus {
+  return getRangeStatus(reading, getRecordedRange(reading));
+}

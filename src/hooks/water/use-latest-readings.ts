@@ -1,0 +1,52 @@
+import { useMemo } from "react";
+
+import { getLatestReadings } from "@/db/repositories/readings";
+import type { LatestReading } from "@/domain/readings";
+import type { Enclosure } from "@/domain/reference";
+import {
+  createDueCheck,
+  getSeriesKey,
+  listSeriesIds,
+  type TestedParameter,
+} from "@/domain/tested-parameters";
+import { useDatabaseQuery } from "@/hooks/session/use-database-query";
+import { useReference } from "@/hooks/session/use-reference";
+import { useFacilityDate } from "@/hooks/use-facility-date";
+
+export interface LatestReadings {
+  status: "pending" | "error" | "success";
+  retry: () => void;
+  getLatest: (enclosureId: string, parameterId: string) => LatestReading | undefined;
+  /** False while loading. */
+  isDue: (enclosureId: string, parameter: TestedParameter) => boolean;
+}
+
+/** The latest current reading of each parameter that `enclosures` test. */
+export function useLatestReadings(enclosures: Enclosure[]): LatestReadings {
+  const reference = useReference();
+  const today = useFacilityDate();
+  const seriesIds = useMemo(
+    () => enclosures.flatMap((enclosure) => listSeriesIds(enclosure, reference)),
+    [enclosures, reference],
+  );
+  // A query key is hashed on every render, and a string hashes faster than thousands of objects.
+  const seriesKey = useMemo(() => seriesIds.map(getSeriesKey).join(), [seriesIds]);
+  const { data, status, refetch } = useDatabaseQuery({
+    key: ["latest-readings", seriesKey],
+    topics: ["reading"],
+    query: (connection) => getLatestReadings(connection, seriesIds),
+  });
+
+  return useMemo(() => {
+    const checkDue = createDueCheck(today, reference.facility.timezone);
+    const getLatest = (enclosureId: string, parameterId: string) =>
+      data?.[getSeriesKey({ enclosureId, parameterId })];
+    return {
+      status,
+      retry: () => void refetch(),
+      getLatest,
+      isDue: (enclosureId, { id, intervalDays }) =>
+        data !== undefined && checkDue(intervalDays, getLatest(enclosureId, id)?.occurredAt),
+    };
+  }, [data, status, refetch, today, reference]);
+}
