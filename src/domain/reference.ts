@@ -1,0 +1,107 @@
+import type { components } from "@/api/schema";
+
+type Schemas = components["schemas"];
+
+export type ReferenceData = Schemas["ReferenceData"];
+export type Facility = Schemas["Facility"];
+export type CurrentUser = Schemas["CurrentUser"];
+export type Colleague = Schemas["Colleague"];
+export type Enclosure = Schemas["Enclosure"];
+export type EnclosureParameter = Schemas["EnclosureParameter"];
+export type Animal = Schemas["Animal"];
+export type ChecklistTemplate = Schemas["ChecklistTemplate"];
+export type ChecklistItem = Schemas["ChecklistItem"];
+export type Parameter = Schemas["Parameter"];
+export type WelfareProtocol = Schemas["WelfareProtocol"];
+
+export type Permission =
+  | "field.access"
+  | "checklist.write"
+  | "water.write"
+  | "welfare.write"
+  | "note.write"
+  | "exhibits.all"
+  | "records.export";
+
+/**
+ * Reference data indexed for screens. Lists omit archived definitions. Maps by id include them,
+ * because stored entries still name them.
+ */
+export interface Reference {
+  facility: Facility;
+  user: CurrentUser;
+  permissions: ReadonlySet<string>;
+  /** In walking order, like `assignedEnclosures`. */
+  enclosures: Enclosure[];
+  assignedEnclosures: Enclosure[];
+  animals: Animal[];
+  templates: ChecklistTemplate[];
+  parameters: Parameter[];
+  protocols: WelfareProtocol[];
+  colleaguesById: ReadonlyMap<string, Colleague>;
+  enclosuresById: ReadonlyMap<string, Enclosure>;
+  animalsById: ReadonlyMap<string, Animal>;
+  templatesById: ReadonlyMap<string, ChecklistTemplate>;
+  checklistItemsById: ReadonlyMap<string, ChecklistItem>;
+  parametersById: ReadonlyMap<string, Parameter>;
+  protocolsById: ReadonlyMap<string, WelfareProtocol>;
+  /** Omits archived animals. */
+  animalsByEnclosureId: ReadonlyMap<string, Animal[]>;
+}
+
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+function omitArchived<Item extends { isArchived: boolean }>(items: Item[]): Item[] {
+  return items.filter((item) => !item.isArchived);
+}
+
+function sortInWalkingOrder(enclosures: Enclosure[]): Enclosure[] {
+  const collator = new Intl.Collator("en", { numeric: true });
+  const getRank = (enclosure: Enclosure) => enclosure.sortOrder ?? Number.MAX_SAFE_INTEGER;
+  return [...enclosures].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || collator.compare(first.name, second.name),
+  );
+}
+
+function groupByEnclosureId(animals: Animal[]): Map<string, Animal[]> {
+  const groups = new Map<string, Animal[]>();
+  for (const animal of animals) {
+    const group = groups.get(animal.enclosureId);
+    if (group) group.push(animal);
+    else groups.set(animal.enclosureId, [animal]);
+  }
+  return groups;
+}
+
+export function indexReference(data: ReferenceData): Reference {
+  const enclosures = sortInWalkingOrder(omitArchived(data.enclosures));
+  const animals = omitArchived(data.animals);
+  return {
+    facility: data.facility,
+    user: data.user,
+    permissions: new Set(data.user.permissions),
+    enclosures,
+    assignedEnclosures: enclosures.filter(({ assignedUserIds }) =>
+      assignedUserIds.includes(data.user.id),
+    ),
+    animals,
+    templates: omitArchived(data.templates),
+    parameters: omitArchived(data.parameters),
+    protocols: omitArchived(data.protocols),
+    colleaguesById: indexById(data.colleagues),
+    enclosuresById: indexById(data.enclosures),
+    animalsById: indexById(data.animals),
+    templatesById: indexById(data.templates),
+    checklistItemsById: indexById(data.templates.flatMap((template) => template.items)),
+    parametersById: indexById(data.parameters),
+    protocolsById: indexById(data.protocols),
+    animalsByEnclosureId: groupByEnclosureId(animals),
+  };
+}
+
+export function hasPermission(reference: Reference, permission: Permission): boolean {
+  return reference.permissions.has(permission);
+}

@@ -1,0 +1,47 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+
+import type { ChangeTopic } from "@/db/database";
+import { SessionContext } from "@/hooks/session/use-session";
+import type { Session } from "@/sync/open-session";
+
+interface SessionProviderProps {
+  /** Must not change while the provider is mounted: give the provider a `key` per session. */
+  session: Session;
+  children: ReactNode;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Queries read SQLite, and go stale only when a transaction marks one of their topics. An
+      // unmounted query is dropped, so that a form never starts from a stale result.
+      queries: { networkMode: "always", staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(
+    () =>
+      session.database.subscribe((changedTopics) => {
+        const filters = {
+          predicate: ({ meta }: { meta?: { topics?: ChangeTopic[] } }) =>
+            meta?.topics?.some((topic) => changedTopics.has(topic)) ?? false,
+        };
+        // Invalidation alone does not restart a query that is loading its first result.
+        void queryClient.cancelQueries(filters, { revert: false, silent: true });
+        void queryClient.invalidateQueries(filters);
+      }),
+    [session, queryClient],
+  );
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </SessionContext>
+  );
+}

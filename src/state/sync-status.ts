@@ -1,0 +1,16 @@
+import type { QueueSummary } from "@/db/repositories/queue";
+
+/** Times are epoch milliseconds. Counts cover the active user only. */
+export interface SyncStatus extends QueueSummary {
+  /** False if the last attempt to reach the server failed, or the system reports no network. */
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** The end of the last complete pull. */
+  lastSyncedAt: number | null;
+  /** When the server last confirmed the reference data. */
+  referenceFetchedAt: number;
+  /** Counts enclosures. Null unless history remains to be downloaded. */
+  historyProgress: { completedCount: number; totalCount: number } | null;
+  /** Device time minus server time, if they differ by more than 5 minutes. */
+  clockSkewMs: number | null;
+}

@@ -1,0 +1,33 @@
+import type { ServerContact } from "@/api/api-client";
+import type { Clock, CoreServices } from "@/device/core-services";
+
+const DATE_HEADER_RESOLUTION_MS = 1000;
+
+/** The device's clock, corrected by the offset measured at the last server contact. */
+export interface ServerClock extends Clock {
+  /** Server time minus device time. It is 0 until a contact shows otherwise. */
+  getOffsetMs(): number;
+  recordContact(contact: ServerContact): void;
+}
+
+export function createServerClock(device: Pick<CoreServices, "clock" | "lifecycle">): ServerClock {
+  let offsetMs = 0;
+
+  // The user may have set the device's clock while the app was in the background.
+  device.lifecycle.subscribe((isInForeground) => {
+    if (isInForeground) offsetMs = 0;
+  });
+
+  return {
+    now: () => device.clock.now() + offsetMs,
+    getOffsetMs: () => offsetMs,
+
+    // The server read its clock at some instant during the request, which bounds the offset. Moving
+    // only as far as those bounds require keeps latency from making `now()` jitter.
+    recordContact({ sentAt, receivedAt, serverTime }) {
+      const minOffsetMs = serverTime - receivedAt;
+      const maxOffsetMs = serverTime + DATE_HEADER_RESOLUTION_MS - sentAt;
+      offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
+    },
+  };
+}
