@@ -9,7 +9,7 @@ import type { CoreServices } from "@/device/core-services";
 const DEFAULT_TIMEOUT_MS = 30_000;
 const GZIP_LEVEL = 4;
 
-/** The device times at which a request left and its response arrived, and the server's `Date`. */
+/** The device times at which a request left and its response arrived, and the server's time. */
 export interface ServerContact {
   sentAt: number;
   receivedAt: number;
@@ -84,11 +84,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     });
     const sentAt = device.clock.now();
     const { data, error, response } = await send(client);
+    const serverTime = Date.parse(response.headers.get("Server-Time") ?? "");
+    if (serverTime) onServerContact?.({ sentAt, receivedAt: device.clock.now(), serverTime });
+
     if (!response.ok) throw createResponseError(response.status, error, response.headers);
     if (data === undefined && response.status !== 204) throw new ApiError("unexpectedResponse");
-
-    const serverTime = Date.parse(response.headers.get("Date") ?? "");
-    if (serverTime) onServerContact?.({ sentAt, receivedAt: device.clock.now(), serverTime });
     return data as Data;
   }
 

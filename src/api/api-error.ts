@@ -2,8 +2,11 @@ import type { components } from "@/api/schema";
 
 export type Problem = components["schemas"]["Problem"];
 
-/** Why a request has no answer from the API. `unexpectedResponse` is typically a captive portal. */
-export type TransportFailure = "network" | "timeout" | "unexpectedResponse" | "signInRequired";
+/**
+ * A problem's own code if the API refused the request. Otherwise: `unavailable` for 408, 429 and
+ * 5xx, and `unexpectedResponse` for a body that is not the API's, such as a captive portal's page.
+ */
+export type ApiErrorCode = Problem["code"] | "network" | "timeout" | "unexpectedResponse" | "signInRequired";
 
 interface ApiErrorDetails {
   status?: number;
@@ -14,14 +17,13 @@ interface ApiErrorDetails {
 
 export class ApiError extends Error {
   override name = "ApiError";
-  /** A `TransportFailure`, `unavailable` for a temporary status, or the problem's `code`. */
-  readonly code: string;
+  readonly code: ApiErrorCode;
   readonly status: number | null;
   /** Null unless the API itself answered. */
   readonly problem: Problem | null;
   readonly retryAfterMs: number;
 
-  constructor(code: string, { status, problem, retryAfterMs, cause }: ApiErrorDetails = {}) {
+  constructor(code: ApiErrorCode, { status, problem, retryAfterMs, cause }: ApiErrorDetails = {}) {
     super(`API request failed with code ${code} and status ${status ?? "none"}`, { cause });
     this.code = code;
     this.status = status ?? null;
@@ -31,7 +33,7 @@ export class ApiError extends Error {
 
   /** The API refused the request itself, so repeating it unchanged would fail again. */
   get isRejection(): boolean {
-    return this.problem !== null && this.status !== 401 && !isTemporaryStatus(this.status ?? 0);
+    return this.code === this.problem?.code && this.code !== "unavailable";
   }
 }
 
@@ -61,5 +63,6 @@ export function createResponseError(status: number, body: unknown, headers?: Hea
   const details = { status, problem, retryAfterMs: parseRetryAfter(headers) };
   if (isTemporaryStatus(status)) return new ApiError("unavailable", details);
   if (!problem) return new ApiError("unexpectedResponse", details);
-  return new ApiError(status === 401 ? "signInRequired" : problem.code, details);
+  const isLoginRefused = status === 401 || problem.code === "no_field_access";
+  return new ApiError(isLoginRefused ? "signInRequired" : problem.code, details);
 }

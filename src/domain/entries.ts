@@ -9,8 +9,11 @@ export type EntryOfKind<Kind extends EntryKind> = Extract<Entry, { kind: Kind }>
 export type ChecklistEntry = EntryOfKind<"checklist">;
 export type WaterReading = EntryOfKind<"reading">;
 export type WelfareAssessment = EntryOfKind<"welfare">;
+export type WelfareScore = Schemas["WelfareScore"];
 export type EnclosureNote = EntryOfKind<"note">;
 export type CorrectableEntry = Exclude<Entry, ChecklistEntry>;
+
+export type ChecklistValue = Schemas["ChecklistValue"];
 
 export type Acknowledgement = Schemas["Acknowledgement"];
 export type Change = Schemas["Change"];
@@ -19,13 +22,8 @@ export type EntryChange = Exclude<Change, MediaChange>;
 
 export type SyncState = "local" | "syncing" | "synced" | "failed" | "conflict";
 
-/** The server's value of a checklist cell, as reported with a 409. */
-export interface ChecklistConflict {
-  value: ChecklistEntry["value"];
-  userId: string;
-  recordedAt: string;
-  version: number;
-}
+/** The server's current entry of a checklist cell, as reported with a 409. */
+export type ChecklistConflict = Schemas["ChecklistChange"];
 
 /** An entry on this device, from any user, with what the device knows about its delivery. */
 export interface StoredEntry<Payload extends Entry = Entry> {
@@ -66,4 +64,18 @@ export function getChecklistBase(current: StoredEntry<ChecklistEntry> | undefine
     baseVersion: current.version ?? current.entry.baseVersion,
     supersedesId: current.entry.id,
   };
+}
+
+/** What the user entered, without the ids and times that a form generates at each save. */
+export function serializeEnteredValues(entry: Entry): string {
+  switch (entry.kind) {
+    case "checklist":
+      return JSON.stringify(entry.value);
+    case "reading":
+      return JSON.stringify([entry.value, entry.qualifier, entry.note]);
+    case "welfare":
+      return JSON.stringify(entry.scores.map(({ score, comment }) => [score, comment]));
+    case "note":
+      return entry.text;
+  }
 }

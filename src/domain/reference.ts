@@ -13,24 +13,18 @@ export type ChecklistTemplate = Schemas["ChecklistTemplate"];
 export type ChecklistItem = Schemas["ChecklistItem"];
 export type Parameter = Schemas["Parameter"];
 export type WelfareProtocol = Schemas["WelfareProtocol"];
-
-export type Permission =
-  | "field.access"
-  | "checklist.write"
-  | "water.write"
-  | "welfare.write"
-  | "note.write"
-  | "exhibits.all"
-  | "records.export";
+export type WelfareCriterion = Schemas["WelfareCriterion"];
+export type Habitat = Schemas["Habitat"];
+export type Permission = Schemas["Permission"];
 
 /**
- * Reference data indexed for screens. Lists omit archived definitions. Maps by id include them,
- * because stored entries still name them.
+ * Reference data indexed for screens. Lists omit archived definitions, including the items of
+ * `templates`. Maps by id include them, because stored entries still name them.
  */
 export interface Reference {
   facility: Facility;
   user: CurrentUser;
-  permissions: ReadonlySet<string>;
+  permissions: ReadonlySet<Permission>;
   /** In walking order, like `assignedEnclosures`. */
   enclosures: Enclosure[];
   assignedEnclosures: Enclosure[];
@@ -59,10 +53,9 @@ function omitArchived<Item extends { isArchived: boolean }>(items: Item[]): Item
 
 function sortInWalkingOrder(enclosures: Enclosure[]): Enclosure[] {
   const collator = new Intl.Collator("en", { numeric: true });
-  const getRank = (enclosure: Enclosure) => enclosure.sortOrder ?? Number.MAX_SAFE_INTEGER;
   return [...enclosures].sort(
     (first, second) =>
-      getRank(first) - getRank(second) || collator.compare(first.name, second.name),
+      first.sortOrder - second.sortOrder || collator.compare(first.name, second.name),
   );
 }
 
@@ -88,7 +81,7 @@ export function indexReference(data: ReferenceData): Reference {
       assignedUserIds.includes(data.user.id),
     ),
     animals,
-    templates: omitArchived(data.templates),
+    templates: omitArchived(data.templates).map((template) => ({ ...template, items: omitArchived(template.items) })),
     parameters: omitArchived(data.parameters),
     protocols: omitArchived(data.protocols),
     colleaguesById: indexById(data.colleagues),

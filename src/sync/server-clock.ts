@@ -1,8 +1,6 @@
 import type { ServerContact } from "@/api/api-client";
 import type { Clock, CoreServices } from "@/device/core-services";
 
-const DATE_HEADER_RESOLUTION_MS = 1000;
-
 /** The device's clock, corrected by the offset measured at the last server contact. */
 export interface ServerClock extends Clock {
   /** Server time minus device time. It is 0 until a contact shows otherwise. */
@@ -26,7 +24,7 @@ export function createServerClock(device: Pick<CoreServices, "clock" | "lifecycl
     // only as far as those bounds require keeps latency from making `now()` jitter.
     recordContact({ sentAt, receivedAt, serverTime }) {
       const minOffsetMs = serverTime - receivedAt;
-      const maxOffsetMs = serverTime + DATE_HEADER_RESOLUTION_MS - sentAt;
+      const maxOffsetMs = serverTime - sentAt;
       offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
     },
   };

@@ -95,6 +95,7 @@ CREATE TABLE `outbox` (
 	`entry_id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
 	`position` integer NOT NULL,
+	`queued_at` integer NOT NULL,
 	`state` text DEFAULT 'local' NOT NULL,
 	`is_rejected` integer DEFAULT false NOT NULL,
 	`may_be_on_server` integer DEFAULT false NOT NULL,
@@ -107,4 +108,4 @@ CREATE TABLE `outbox` (
 	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `outbox_by_user` ON `outbox` (`user_id`,`state`,`position`);
+CREATE INDEX `outbox_by_user` ON `outbox` (`user_id`,`position`);

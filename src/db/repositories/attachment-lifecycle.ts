@@ -92,11 +92,11 @@ export async function requeueAttachments(
 ): Promise<void> {
   await transaction
     .update(attachments)
-    .set({ uploadState: "pending", attemptCount: 0, sequence: null })
+    .set({ uploadState: "pending", attemptCount: 0, nextAttemptAt: null, lastError: null })
     .where(
       and(
         isInList(attachments.userId, userIds),
-        eq(attachments.uploadState, "uploaded"),
+        ne(attachments.uploadState, "draft"),
         isNotNull(attachments.localPath),
       ),
     );

@@ -32,14 +32,14 @@ function getSubject(entry: Entry): { subjectId: string | null; occurredAt: strin
     case "welfare":
       return { subjectId: entry.protocolId, occurredAt: entry.assessedAt };
     case "note":
-      return { subjectId: entry.readingId ?? null, occurredAt: entry.recordedAt };
+      return { subjectId: entry.readingId, occurredAt: entry.recordedAt };
   }
 }
 
 /** The values are in the column order of the statement in `upsertEntries`. */
 function toRow({ entry, receipt }: EntryWrite): unknown[] {
   const { subjectId, occurredAt } = getSubject(entry);
-  const isVoid = entry.kind !== "checklist" && Boolean(entry.isVoid);
+  const isVoid = entry.kind !== "checklist" && entry.isVoid;
   return [
     entry.id,
     entry.kind,

@@ -37,6 +37,15 @@ export async function saveReference(
     .onConflictDoUpdate({ target: deviceUsers.userId, set: { user, revision, fetchedAt } });
 }
 
+export async function listDeviceUserIds(connection: Connection): Promise<string[]> {
+  const rows = await connection.select({ userId: deviceUsers.userId }).from(deviceUsers);
+  return rows.map(({ userId }) => userId);
+}
+
+export async function deleteDeviceUser(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.delete(deviceUsers).where(eq(deviceUsers.userId, userId));
+}
+
 export async function confirmReference(
   transaction: Transaction,
   userId: string,

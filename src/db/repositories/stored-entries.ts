@@ -17,8 +17,10 @@ export const isCurrentOutOfRangeReading = sql`${entries.isOutOfRange} = 1 and ${
 
 /** True if the server has the entry whose id is `entryId`. */
 export function isEntrySynced(entryId: SQLWrapper): SQL {
-  return sql`(exists (select 1 from entries synced where synced.id = ${entryId})
-    and not exists (select 1 from outbox queued where queued.entry_id = ${entryId}))`;
+  return sql`exists (
+    select 1 from entries synced left join outbox queued on queued.entry_id = synced.id
+    where synced.id = ${entryId} and queued.entry_id is null
+      and synced.pending_check is not 'unverified')`;
 }
 
 /** The columns of a `StoredEntry`, for a query that left-joins `outbox` to `entries`. */

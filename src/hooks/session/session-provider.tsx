@@ -28,13 +28,14 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   useEffect(
     () =>
       session.database.subscribe((changedTopics) => {
-        const filters = {
-          predicate: ({ meta }: { meta?: { topics?: ChangeTopic[] } }) =>
-            meta?.topics?.some((topic) => changedTopics.has(topic)) ?? false,
-        };
-        // Invalidation alone does not restart a query that is loading its first result.
-        void queryClient.cancelQueries(filters, { revert: false, silent: true });
-        void queryClient.invalidateQueries(filters);
+        // A read in flight is queued behind this commit on the mutex, so it needs no restart.
+        void queryClient.invalidateQueries(
+          {
+            predicate: ({ meta }) =>
+              (meta?.topics as ChangeTopic[] | undefined)?.some((topic) => changedTopics.has(topic)) ?? false,
+          },
+          { cancelRefetch: false },
+        );
       }),
     [session, queryClient],
   );

@@ -1,0 +1,60 @@
+import { ApiError } from "@/api/api-error";
+import { getFeedState, storeChanges, updateFeedState } from "@/db/repositories/feed";
+import {
+  beginRestoreRecovery,
+  hasUndeliveredAcknowledgement,
+  requeueUnverifiedEntries,
+} from "@/db/repositories/restore-recovery";
+import type { Change } from "@/domain/entries";
+import { createPageReader } from "@/sync/feed-pages";
+import type { SyncContext } from "@/sync/sync-context";
+
+export interface PullResult {
+  completedAt: number;
+  /** Entries that the server lost in a restore and that are now in the outbox again. */
+  requeuedCount: number;
+}
+
+type ChangeListener = (changes: Change[]) => void;
+
+async function pullPages({ database, api }: SyncContext, onChanges: ChangeListener) {
+  const reader = createPageReader(api, (await database.read(getFeedState)).cursor);
+  for (let hasMore = true; hasMore; ) {
+    const page = await reader.readNextPage();
+    await database.write(async (transaction) => {
+      await storeChanges(transaction, page.changes);
+      await updateFeedState(transaction, { cursor: page.cursor });
+    });
+    onChanges(page.changes);
+    hasMore = page.hasMore;
+  }
+}
+
+/** Resolves with false if the feed shows that the server was restored from a backup. */
+async function pullAndVerify(context: SyncContext, onChanges: ChangeListener): Promise<boolean> {
+  try {
+    await pullPages(context, onChanges);
+  } catch (error) {
+    if (error instanceof ApiError && error.code === "cursor_unknown") return false;
+    throw error;
+  }
+  return !(await context.database.read(hasUndeliveredAcknowledgement));
+}
+
+/** Pulls to the end of the feed. Each page commits together with its cursor. */
+export async function pullChanges(
+  context: SyncContext,
+  onChanges: ChangeListener,
+): Promise<PullResult> {
+  const { database, clock } = context;
+  if (!(await pullAndVerify(context, onChanges))) {
+    await database.write(beginRestoreRecovery);
+    await pullPages(context, onChanges);
+  }
+
+  const completedAt = clock.now();
+  return database.write(async (transaction) => {
+    await updateFeedState(transaction, { lastSyncedAt: completedAt });
+    return { completedAt, requeuedCount: await requeueUnverifiedEntries(transaction, completedAt) };
+  });
+}

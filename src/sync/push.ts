@@ -1,0 +1,108 @@
+import type { ApiClient } from "@/api/api-client";
+import { ApiError } from "@/api/api-error";
+import { postBatch, postEntry, type PostResult } from "@/api/entry-requests";
+import {
+  type AcceptedEntry,
+  type BatchLimits,
+  claimBatch,
+  failClaimedEntries,
+  hasDueEntry,
+  recordResults,
+  type RejectedEntry,
+} from "@/db/repositories/outbox-delivery";
+import type { Entry } from "@/domain/entries";
+import { getRetryDelayMs } from "@/sync/backoff";
+import type { SyncContext } from "@/sync/sync-context";
+
+/** At 3 bytes per character, `maxJsonLength` stays under the server's 10 MB. */
+const BATCH_LIMITS: BatchLimits = { maxEntryCount: 1000, maxJsonLength: 3_000_000 };
+
+interface BatchOutcome {
+  accepted: AcceptedEntry[];
+  rejected: RejectedEntry[];
+  /** Why the remaining entries of the batch have no answer. */
+  failure: ApiError | null;
+}
+
+function isTemporaryFailure(result: PostResult): result is ApiError {
+  return result instanceof ApiError && !result.isRejection;
+}
+
+/** Stops at the first temporary failure, so that no entry is sent ahead of its predecessor. */
+async function postSingly(api: ApiClient, batch: Entry[]): Promise<PostResult[]> {
+  const results: PostResult[] = [];
+  for (const entry of batch) {
+    const result = await postEntry(api, entry);
+    results.push(result);
+    if (isTemporaryFailure(result)) break;
+  }
+  return results;
+}
+
+async function postEntries(api: ApiClient, batch: Entry[]): Promise<PostResult[]> {
+  if (batch.length === 1) return postSingly(api, batch);
+  const response = await postBatch(api, batch);
+  if (!(response instanceof ApiError)) return response;
+  // One bad entry can cause the rejection of a whole batch, and must not block the others.
+  return response.isRejection ? postSingly(api, batch) : [response];
+}
+
+async function sendBatch(api: ApiClient, batch: Entry[]): Promise<BatchOutcome> {
+  const results = await postEntries(api, batch);
+  const outcome: BatchOutcome = { accepted: [], rejected: [], failure: null };
+  for (const [index, entry] of batch.entries()) {
+    const result = results[index];
+    if (!result) break;
+    if (!(result instanceof ApiError)) outcome.accepted.push({ entry, acknowledgement: result });
+    else if (result.isRejection) outcome.rejected.push({ entry, error: result });
+    else outcome.failure = result;
+  }
+  return outcome;
+}
+
+async function storeOutcome({ database, clock, userId }: SyncContext, outcome: BatchOutcome) {
+  const { accepted, rejected, failure } = outcome;
+  await database.write(async (transaction) => {
+    await recordResults(transaction, accepted, rejected);
+    if (!failure) return;
+    await failClaimedEntries(transaction, userId, {
+      error: failure,
+      failedAt: clock.now(),
+      getDelayMs: (attemptCount) => getRetryDelayMs(attemptCount, failure.retryAfterMs),
+    });
+  });
+}
+
+/**
+ * If any of the user's entries is due, sends all that are not rejected, in order. Resolves with the
+ * number of rejections, or rejects with the `ApiError` that interrupted the push.
+ *
+ * One request is in flight at a time, which keeps the order. Meanwhile the previous batch's results
+ * are stored and the next batch is claimed.
+ */
+export async function pushEntries(context: SyncContext): Promise<number> {
+  const { database, api, clock, userId } = context;
+  if (!(await database.read((connection) => hasDueEntry(connection, userId, clock.now())))) return 0;
+
+  const claimNextBatch = () =>
+    database.write((transaction) => claimBatch(transaction, userId, BATCH_LIMITS));
+  let batch = await claimNextBatch();
+  let previousWrite = Promise.resolve();
+  let rejectionCount = 0;
+
+  while (batch.length > 0) {
+    const [outcome, nextBatch] = await Promise.all([
+      sendBatch(api, batch),
+      previousWrite.then(claimNextBatch),
+    ]);
+    rejectionCount += outcome.rejected.length;
+    previousWrite = storeOutcome(context, outcome);
+    if (outcome.failure) {
+      await previousWrite;
+      throw outcome.failure;
+    }
+    batch = nextBatch;
+  }
+  await previousWrite;
+  return rejectionCount;
+}
