@@ -1,0 +1,46 @@
+import { useWindowDimensions } from "react-native";
+
+import type { GridColumn } from "@/components/ui/grid/grid-types";
+import { useIsTablet } from "@/hooks/use-is-tablet";
+
+export interface GridLayout {
+  rowHeight: number;
+  headerHeight: number;
+  rowHeaderWidth: number;
+  columnWidths: number[];
+  contentWidth: number;
+}
+
+interface GridLayoutOptions {
+  columns: readonly GridColumn[];
+  viewportWidth: number;
+  rowHeaderWidth?: number;
+  headerHeight?: number;
+}
+
+const ROW_HEIGHT = 56;
+const HEADER_HEIGHT = 52;
+const MIN_COLUMN_WIDTH = 104;
+const ROW_HEADER_WIDTH = { phone: 132, tablet: 224 };
+
+/** Cells grow with the system font scale up to this factor, which also caps their text. */
+export const MAX_GRID_FONT_SCALE = 1.4;
+
+/** Every size is known before layout, so a cell that is not mounted can be scrolled to. */
+export function useGridLayout({ columns, viewportWidth, ...sizes }: GridLayoutOptions): GridLayout {
+  const isTablet = useIsTablet();
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_GRID_FONT_SCALE);
+  const rowHeaderWidth = sizes.rowHeaderWidth ?? ROW_HEADER_WIDTH[isTablet ? "tablet" : "phone"];
+  const minWidths = columns.map(({ minWidth = MIN_COLUMN_WIDTH }) => minWidth * scale);
+  const minContentWidth = minWidths.reduce((sum, width) => sum + width, rowHeaderWidth);
+  const contentWidth = Math.max(minContentWidth, viewportWidth);
+  return {
+    rowHeight: Math.round(ROW_HEIGHT * scale),
+    headerHeight: Math.round((sizes.headerHeight ?? HEADER_HEIGHT) * scale),
+    rowHeaderWidth,
+    columnWidths: minWidths.map(
+      (width) => width + (contentWidth - minContentWidth) / columns.length,
+    ),
+    contentWidth,
+  };
+}
