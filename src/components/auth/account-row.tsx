@@ -1,0 +1,54 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Account } from "@/auth/account-registry";
+import { getOfflineDeadline } from "@/auth/pin-access";
+import { Avatar } from "@/components/ui/avatar";
+import { ListRow } from "@/components/ui/list-row";
+import { StatusPill } from "@/components/ui/status-pill";
+import { usePinRefusal, useWorkCounts } from "@/hooks/auth/use-accounts";
+import { useZoneFormatters } from "@/hooks/use-zone-formatters";
+
+interface AccountRowProps {
+  account: Account;
+  hasFacilityName: boolean;
+}
+
+export function AccountRow({ account, hasFacilityName }: AccountRowProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatMonthDay, formatTime } = useZoneFormatters(account.facility.timezone);
+  const refusal = usePinRefusal(account);
+  const counts = useWorkCounts(account.id);
+
+  const deadline = getOfflineDeadline(account);
+  const access = refusal
+    ? t(`auth.refusals.${refusal}.title`)
+    : t("auth.offlineUntil", { date: formatMonthDay(deadline), time: formatTime(deadline) });
+  const waiting = counts?.entryCount
+    ? t("auth.waitingEntries", { count: counts.entryCount })
+    : counts?.mediaCount
+      ? t("auth.waitingMedia", { count: counts.mediaCount })
+      : null;
+
+  return (
+    <ListRow
+      title={account.displayName}
+      subtitle={hasFacilityName ? `${account.facility.name}\n${access}` : access}
+      subtitleColor={refusal ? "warning" : "textSecondary"}
+      leading={<Avatar name={account.displayName} />}
+      hasChevron
+      onPress={() => router.push({ pathname: "/enter-pin", params: { accountId: account.id } })}
+    >
+      {waiting ? (
+        <View style={styles.pill}>
+          <StatusPill tone="warning" icon="cloud-upload-outline" label={waiting} />
+        </View>
+      ) : null}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ pill: { flexDirection: "row" } });

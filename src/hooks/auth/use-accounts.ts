@@ -1,0 +1,27 @@
+import { useValue } from "@legendapp/state/react";
+import { useEffect, useState } from "react";
+
+import type { Account } from "@/auth/account-registry";
+import { findPinRefusal, type PinRefusal } from "@/auth/pin-access";
+import type { UserWorkCounts } from "@/db/repositories/queue";
+import { useAppServices } from "@/hooks/use-app-services";
+import { useClockValue } from "@/hooks/use-clock-value";
+
+export function useAccounts(): Account[] {
+  return useValue(useAppServices().auth.accounts$);
+}
+
+export function usePinRefusal(account: Account): PinRefusal | null {
+  const { device } = useAppServices();
+  return useClockValue(() => findPinRefusal(account, device.clock.now()) ?? "") || null;
+}
+
+/** For an account that is not signed in, whose queue cannot change. Null until it has been read. */
+export function useWorkCounts(accountId: string): UserWorkCounts | null {
+  const { auth, reportError } = useAppServices();
+  const [counts, setCounts] = useState<UserWorkCounts | null>(null);
+  useEffect(() => {
+    auth.getWorkCounts(accountId).then(setCounts, reportError);
+  }, [auth, accountId, reportError]);
+  return counts;
+}

@@ -1,0 +1,54 @@
+import { useValue } from "@legendapp/state/react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Account } from "@/auth/account-registry";
+import type { LoginRejection } from "@/auth/auth-state";
+import { useAccounts } from "@/hooks/auth/use-accounts";
+import { useBrowserSignIn } from "@/hooks/auth/use-browser-sign-in";
+import { useAppServices } from "@/hooks/use-app-services";
+
+export interface SignInForm {
+  /** By name, so that each person finds their row where it was yesterday. */
+  accounts: Account[];
+  hasSeveralFacilities: boolean;
+  /** Why the previous user was signed out. */
+  rejection: LoginRejection | null;
+  facilityName: string;
+  errorMessage: string | null;
+  isPending: boolean;
+  changeFacilityName(facilityName: string): void;
+  submit(): void;
+}
+
+export function useSignInForm(): SignInForm {
+  const { t } = useTranslation();
+  const state = useValue(useAppServices().auth.state$);
+  const accounts = useAccounts();
+  const { isPending, error, clearError, signIn } = useBrowserSignIn();
+  const [facilityName, setFacilityName] = useState(accounts.at(-1)?.facility.name ?? "");
+  const [isNameMissing, setIsNameMissing] = useState(false);
+  const errorKey = isNameMissing ? "facilityNameMissing" : error;
+
+  return {
+    accounts: [...accounts].sort((first, second) =>
+      first.displayName.localeCompare(second.displayName),
+    ),
+    hasSeveralFacilities: new Set(accounts.map(({ facility }) => facility.id)).size > 1,
+    rejection: state.status === "signedOut" ? state.rejection : null,
+    facilityName,
+    errorMessage: errorKey && t(`auth.errors.${errorKey}`),
+    isPending,
+
+    changeFacilityName(text) {
+      setFacilityName(text);
+      setIsNameMissing(false);
+      clearError();
+    },
+
+    submit() {
+      if (facilityName.trim() === "") setIsNameMissing(true);
+      else signIn({ facilityName });
+    },
+  };
+}
