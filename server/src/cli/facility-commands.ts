@@ -7,8 +7,15 @@ import type { ImportOptions } from "../configuration/import-configuration.js";
 import { importJsonFile } from "../configuration/import-json-file.js";
 import { groupRows } from "../configuration/merge-definitions.js";
 import { facilityInputSchema } from "../configuration/schema.js";
+import { importCsvDirectory } from "../csv-import/import-csv-directory.js";
+import { SHEETS } from "../csv-import/sheets.js";
 import { createFacility } from "../facilities/manage-facilities.js";
-import { type CliContext, printLines } from "./cli-context.js";
+import {
+  type CliContext,
+  createFacilityOption,
+  type FacilityOptions,
+  printLines,
+} from "./cli-context.js";
 
 interface ImportFlags {
   dryRun?: boolean;
@@ -56,6 +63,23 @@ export function addFacilityCommands(program: Command, context: CliContext): void
       const { sequelize, models } = context.getDatabase();
       await sequelize.transaction((transaction) => createFacility(models, input.data, transaction));
       printLines(context, [`Created "${input.data.name}" in ${input.data.timezone}.`]);
+    });
+
+  addImportFlags(program.command("import"))
+    .description("import the CSV files of a directory")
+    .argument(
+      "<directory>",
+      `holds any of ${SHEETS.map(({ section }) => `${section}.csv`).join(", ")}`,
+    )
+    .addOption(createFacilityOption())
+    .action(async (directory: string, flags: ImportFlags & FacilityOptions) => {
+      const { changes, notices } = await importCsvDirectory(
+        context.getDatabase(),
+        flags.facility,
+        resolveArgumentPath(directory),
+        toImportOptions(flags),
+      );
+      printLines(context, [...formatChanges(changes, flags), ...notices]);
     });
 
   addImportFlags(program.command("import-json"))

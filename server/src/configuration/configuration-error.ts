@@ -2,6 +2,8 @@ export interface ConfigurationIssue {
   /** The position in the document, such as `["animals", 3, "enclosure"]`. */
   path: PropertyKey[];
   message: string;
+  /** `referencedSection` is set on a reference to a name that the section lacks. */
+  params?: { referencedSection?: string };
 }
 
 export class ConfigurationError extends Error {

@@ -32,11 +32,14 @@ export function createEnumSchema<const Values extends readonly string[]>(
   return z.enum(values, `must be one of: ${values.join(", ")}`);
 }
 
-export function createReferenceSchema(subject: string, knownKeys: Set<string>): z.ZodString {
-  return nameSchema.refine(
-    (name) => name === "" || knownKeys.has(toNameKey(name)),
-    `is an unknown ${subject}`,
-  );
+export function createReferenceSchema(
+  referencedSection: string,
+  knownKeys: Set<string>,
+): z.ZodString {
+  return nameSchema.refine((name) => name === "" || knownKeys.has(toNameKey(name)), {
+    error: (issue) => `unknown ${referencedSection.replace(/s$/, "")} "${String(issue.input)}"`,
+    params: { referencedSection },
+  });
 }
 
 export type UncheckedRow = Record<string, unknown>;

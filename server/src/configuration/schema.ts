@@ -98,7 +98,7 @@ function createSectionSchema<Row extends z.ZodType>(rowSchema: Row, ...keyFields
 }
 
 function createConfigurationSchema(knownKeys: KnownKeys) {
-  const enclosureReference = createReferenceSchema("enclosure", knownKeys.enclosures);
+  const enclosureReference = createReferenceSchema("enclosures", knownKeys.enclosures);
 
   const enclosureSchema = z.strictObject({
     name: nameSchema,
@@ -106,7 +106,7 @@ function createConfigurationSchema(knownKeys: KnownKeys) {
     type: createEnumSchema(ENCLOSURE_TYPES).optional(),
     habitat: createEnumSchema(HABITATS).nullish(),
     sortOrder: createIntegerSchema(0, 1_000_000).optional(),
-    assignedUsers: z.array(createReferenceSchema("username", knownKeys.users)).optional(),
+    assignedUsers: z.array(createReferenceSchema("users", knownKeys.users)).optional(),
   });
 
   const animalSchema = z
@@ -123,7 +123,7 @@ function createConfigurationSchema(knownKeys: KnownKeys) {
   const rangeSchema = z
     .strictObject({
       enclosure: enclosureReference,
-      parameter: createReferenceSchema("parameter", knownKeys.parameters),
+      parameter: createReferenceSchema("parameters", knownKeys.parameters),
       ...rangeFields,
       intervalDays: intervalDaysSchema,
     })
