@@ -4,7 +4,12 @@ import type { Connection } from "@/db/database";
 import { findStoredEntry, listStoredEntries } from "@/db/repositories/stored-entries";
 import { entries } from "@/db/schema";
 import { groupIntoChains, type CorrectionChain } from "@/domain/corrections";
-import { getChainId, type CorrectableEntry, type EntryOfKind } from "@/domain/entries";
+import {
+  getChainId,
+  type CorrectableEntry,
+  type EntryOfKind,
+  type StoredEntry,
+} from "@/domain/entries";
 
 /** `entryId` is the id of the original or of any of its corrections. */
 export async function findCorrectionChain<Kind extends CorrectableEntry["kind"]>(
@@ -13,8 +18,9 @@ export async function findCorrectionChain<Kind extends CorrectableEntry["kind"]>
   entryId: string,
 ): Promise<CorrectionChain<EntryOfKind<Kind>> | null> {
   const stored = await findStoredEntry(connection, entryId);
-  const versions = await listStoredEntries<EntryOfKind<Kind>>(connection, {
+  const versions = await listStoredEntries(connection, {
     where: eq(entries.chainId, stored ? getChainId(stored.entry) : entryId),
   });
-  return groupIntoChains(versions.filter(({ entry }) => entry.kind === kind))[0] ?? null;
+  const versionsOfKind = versions.filter(({ entry }) => entry.kind === kind);
+  return groupIntoChains(versionsOfKind as StoredEntry<EntryOfKind<Kind>>[])[0] ?? null;
 }
