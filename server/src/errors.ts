@@ -43,9 +43,14 @@ export function createProblem(
   return { type: "about:blank", title, status, code, detail, ...extensions };
 }
 
-/** A problem with one field, such as `createFieldProblem("validation_failed", "note", "is required")`. */
-export function createFieldProblem(code: ProblemCode, field: string, message: string): Problem {
-  return createProblem(code, `${field}: ${message}`, { errors: [{ field, message }] });
+export interface FieldError {
+  field: string;
+  message: string;
+}
+
+export function createFieldProblem(code: ProblemCode, ...errors: FieldError[]): Problem {
+  const detail = errors.map(({ field, message }) => `${field}: ${message}`).join("; ");
+  return createProblem(code, detail, { errors });
 }
 
 /** Thrown by a route or command; the error handler sends it as a problem document. */

@@ -1,39 +1,18 @@
 import { z } from "zod";
 
 import { checklistValueSchema } from "../entries/schemas.js";
+import { CHECKLIST_ITEM_KINDS, ENCLOSURE_TYPES, HABITATS, MEASUREMENT_TYPES, PERMISSIONS, SCORE_DIRECTIONS } from "../models/enums.js";
 import { createTextSchema, uuidSchema } from "../validation/scalars.js";
 
 const boundSchema = z.number().nullable();
 
-export const permissionSchema = z
-  .enum([
-    "field.access",
-    "checklist.write",
-    "water.write",
-    "welfare.write",
-    "note.write",
-    "exhibits.all",
-    "records.export",
-  ])
+const permissionSchema = z.enum(PERMISSIONS)
   .meta({ id: "Permission" });
 
-export const habitatSchema = z
-  .enum([
-    "reef",
-    "ocean",
-    "jelly",
-    "kelp",
-    "polar",
-    "river",
-    "desert",
-    "forest",
-    "savanna",
-    "aviary",
-  ])
+const habitatSchema = z.enum(HABITATS)
   .meta({ id: "Habitat" });
 
-export const measurementTypeSchema = z
-  .enum(["temperature", "ph", "salinity", "totalAmmonia"])
+const measurementTypeSchema = z.enum(MEASUREMENT_TYPES)
   .meta({ id: "MeasurementType", description: "A temperature's unit is °C or °F." });
 
 export const facilitySchema = z
@@ -71,7 +50,7 @@ const enclosureSchema = z
   .object({
     id: uuidSchema,
     name: z.string(),
-    type: z.enum(["exhibit", "tank", "holding"]),
+    type: z.enum(ENCLOSURE_TYPES),
     habitat: z.union([habitatSchema, z.null()]),
     sortOrder: z.int(),
     assignedUserIds: z.array(uuidSchema),
@@ -99,7 +78,7 @@ const checklistItemSchema = z
   .object({
     id: uuidSchema,
     label: z.string(),
-    kind: z.enum(["bool", "number", "text", "choice"]),
+    kind: z.enum(CHECKLIST_ITEM_KINDS),
     unit: z.string().nullable(),
     choices: z.array(z.string()).nullable(),
     required: z.boolean(),
@@ -144,7 +123,7 @@ const welfareProtocolSchema = z
     name: z.string(),
     scaleMin: z.int(),
     scaleMax: z.int(),
-    scoreDirection: z.enum(["higherIsBetter", "lowerIsBetter"]),
+    scoreDirection: z.enum(SCORE_DIRECTIONS),
     scoreLabels: z
       .array(z.string())
       .nullable()
@@ -175,5 +154,4 @@ export const referenceQuerySchema = z.object({
   since: createTextSchema(200).optional().describe("The `revision` that the device holds."),
 });
 
-export type Permission = z.infer<typeof permissionSchema>;
 export type ReferenceData = z.infer<typeof referenceDataSchema>;

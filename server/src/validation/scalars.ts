@@ -50,15 +50,22 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-/** Checks the length before the elements, so that an oversized array is refused in constant time. */
+/**
+ * zod reports every issue of every element, which takes seconds and gigabytes for a large invalid
+ * array. This schema checks the length first, and reports only the first invalid element.
+ */
 export function createBoundedArraySchema<Element extends z.ZodType>(
   elementSchema: Element,
   maxLength: number,
 ): z.ZodType<z.output<Element>[]> {
   return z.preprocess((value, context) => {
-    if (Array.isArray(value) && value.length > maxLength) {
-      context.addIssue(`must have at most ${maxLength} elements, but has ${value.length}`);
+    if (!Array.isArray(value)) return value;
+    const elements: unknown[] = value;
+    if (elements.length > maxLength) {
+      context.addIssue(`must have at most ${maxLength} elements, but has ${elements.length}`);
+      return elements;
     }
-    return value;
+    const invalidIndex = elements.findIndex((element) => !elementSchema.safeParse(element).success);
+    return invalidIndex === -1 ? elements : elements.slice(0, invalidIndex + 1);
   }, z.array(elementSchema).min(1).max(maxLength));
 }

@@ -1,0 +1,76 @@
+import type { Transaction } from "sequelize";
+
+import type { Database } from "../database/connect.js";
+import { insertRows, selectRows } from "../database/queries.js";
+import type { Change } from "./schemas.js";
+
+function getParentId(change: Change): string | null {
+  if (change.kind === "checklist") return null;
+  return change.kind === "media" ? change.parentId : change.rootEntryId;
+}
+
+/**
+ * Locks the facility's counter until `transaction` ends, and returns the last sequence in use.
+ * The lock makes sequence order equal commit order, so a cursor never passes an uncommitted row.
+ */
+export async function lockChangeLog(
+  { models }: Database,
+  facilityId: string,
+  transaction: Transaction,
+): Promise<number> {
+  const counter = await models.ChangeCounter.findByPk(facilityId, {
+    lock: transaction.LOCK.UPDATE,
+    rejectOnEmpty: true,
+    raw: true,
+    transaction,
+  });
+  return Number(counter.lastSequence);
+}
+
+/** The sequences of `changes` must continue, without a gap, from what `lockChangeLog` returned. */
+export async function appendChanges(
+  database: Database,
+  facilityId: string,
+  changes: Change[],
+  transaction: Transaction,
+): Promise<void> {
+  const lastChange = changes.at(-1);
+  if (!lastChange) return;
+
+  const rows = changes.map((change) => ({
+    facilityId,
+    sequence: change.sequence,
+    id: change.id,
+    parentId: getParentId(change),
+    receivedAt: change.receivedAt,
+    payload: JSON.stringify(change),
+  }));
+  await insertRows(database, database.models.Change, rows, transaction);
+  await database.models.ChangeCounter.update(
+    { lastSequence: String(lastChange.sequence) },
+    { where: { facilityId }, transaction },
+  );
+}
+
+/** Returns the facility's entries and finished uploads that have one of `ids`, by id. */
+export async function findChanges(
+  database: Database,
+  facilityId: string,
+  ids: string[],
+  transaction?: Transaction,
+): Promise<Map<string, Change>> {
+  // LIMIT keeps the planner to one index lookup per id. During a bulk load the statistics are
+  // stale, and it would otherwise scan all of the facility's rows.
+  const rows = await selectRows<{ id: string; payload: string }>(
+    database,
+    `SELECT change.id, change.payload
+     FROM unnest($ids::uuid[]) AS requested (id)
+     CROSS JOIN LATERAL (
+       SELECT id, payload FROM changes
+       WHERE id = requested.id AND facility_id = $facilityId LIMIT 1
+     ) change`,
+    { ids, facilityId },
+    transaction,
+  );
+  return new Map(rows.map(({ id, payload }) => [id, JSON.parse(payload) as Change]));
+}
