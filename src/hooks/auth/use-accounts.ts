@@ -11,9 +11,12 @@ export function useAccounts(): Account[] {
   return useValue(useAppServices().auth.accounts$);
 }
 
-export function usePinRefusal(account: Account): PinRefusal | null {
+export function usePinRefusal(account: Account | undefined): PinRefusal | null {
   const { device } = useAppServices();
-  return useClockValue(() => findPinRefusal(account, device.clock.now()) ?? "") || null;
+  const refusal = useClockValue(
+    () => (account && findPinRefusal(account, device.clock.now())) ?? "none",
+  );
+  return refusal === "none" ? null : refusal;
 }
 
 /** For an account that is not signed in, whose queue cannot change. Null until it has been read. */
