@@ -20,6 +20,7 @@ const UNCOMPILED_PACKAGES = [
   "@shopify/flash-list",
   "@gorhom",
   "@noble",
+  "uuid",
 ];
 
 /** @type {import('jest').Config} */
@@ -40,7 +41,7 @@ module.exports = {
       preset: "jest-expo",
       testMatch: ["**/__tests__/**/*.test.tsx"],
       resolver: "react-native-reanimated/jest/resolver",
-      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/setup/components.ts"],
       transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,

@@ -22,6 +22,10 @@ export function createPreviewDeviceServices(): DeviceServices {
     buildSettings: { ...portableServices.buildSettings, isDevelopment: true },
     secureStorage: unencryptedStorage,
     signInBrowser: createPopupSignInBrowser(),
+    overrideColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme =
+        colorScheme === "auto" ? "light dark" : colorScheme;
+    },
     controls: createPreviewControlServices(),
     documents: createPreviewDocumentServices(),
     media: createPreviewMediaServices(),

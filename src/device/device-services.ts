@@ -6,6 +6,8 @@ import type { SystemServices } from "@/device/system-services";
 
 /** Everything that differs between a phone, the browser preview and a test. Entry points hand it in. */
 export interface DeviceServices extends CoreServices {
+  /** Makes native controls and system bars use `colorScheme`; "auto" follows the system. */
+  overrideColorScheme(colorScheme: "light" | "dark" | "auto"): void;
   controls: ControlServices;
   documents: DocumentServices;
   media: MediaServices;

@@ -9,6 +9,7 @@ import { createTestSystemServices } from "./create-test-system-services";
 export function createTestDeviceServices(core: TestCoreServices = createTestCoreServices()) {
   // Assigned onto `core`, so that a test which replaces `core.fetch` affects this object too.
   return Object.assign(core, {
+    overrideColorScheme: jest.fn(),
     controls: createTestControlServices(),
     documents: createTestDocumentServices(),
     media: createTestMediaServices(),

@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import { createPortableServices } from "@/device/create-portable-services";
 import type { DeviceServices } from "@/device/device-services";
 import { createNativeControlServices } from "@/device/native/create-native-control-services";
@@ -12,6 +14,7 @@ export function createNativeDeviceServices(): DeviceServices {
     ...createPortableServices(),
     secureStorage: createNativeSecureStorage(),
     signInBrowser: createNativeSignInBrowser(),
+    overrideColorScheme: Appearance.setColorScheme,
     controls: createNativeControlServices(),
     documents: createNativeDocumentServices(),
     media: createNativeMediaServices(),

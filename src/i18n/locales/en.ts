@@ -6,6 +6,7 @@ import corrections from "./en/corrections.json";
 import enclosures from "./en/enclosures.json";
 import recordExport from "./en/export.json";
 import format from "./en/format.json";
+import forms from "./en/forms.json";
 import home from "./en/home.json";
 import media from "./en/media.json";
 import notes from "./en/notes.json";
@@ -24,6 +25,7 @@ export const en = {
   enclosures,
   export: recordExport,
   format,
+  forms,
   home,
   media,
   notes,

@@ -6,6 +6,7 @@ import corrections from "./es/corrections.json";
 import enclosures from "./es/enclosures.json";
 import recordExport from "./es/export.json";
 import format from "./es/format.json";
+import forms from "./es/forms.json";
 import home from "./es/home.json";
 import media from "./es/media.json";
 import notes from "./es/notes.json";
@@ -24,6 +25,7 @@ export const es = {
   enclosures,
   export: recordExport,
   format,
+  forms,
   home,
   media,
   notes,

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { FieldError } from "@/components/ui/field-error";
+import { spacing } from "@/constants/layout";
+
+interface SaveFooterProps {
+  label: string;
+  /** Says why Save is disabled. */
+  hint?: string | null;
+  isDisabled?: boolean;
+  isSaving: boolean;
+  hasSaveFailed: boolean;
+  onSave: () => void;
+  /** Drawn beside Save, which then takes only the width that it needs. */
+  children?: ReactNode;
+}
+
+export function SaveFooter({
+  label,
+  hint,
+  isDisabled,
+  isSaving,
+  hasSaveFailed,
+  onSave,
+  children,
+}: SaveFooterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {hasSaveFailed && (
+        <FieldError message={`${t("forms.saveFailed")} ${t("forms.freeUpStorage")}`} />
+      )}
+      {hint ? (
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color="textSecondary"
+          align={children ? "right" : "center"}
+        >
+          {hint}
+        </AppText>
+      ) : null}
+      <View style={styles.row}>
+        {children ? <View style={styles.fill}>{children}</View> : null}
+        <Button
+          label={label}
+          isDisabled={isDisabled}
+          isLoading={isSaving}
+          onPress={onSave}
+          style={children ? styles.sideButton : styles.fill}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  fill: { flex: 1 },
+  sideButton: { minWidth: 140, maxWidth: "50%" },
+});

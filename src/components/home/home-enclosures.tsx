@@ -1,0 +1,59 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EnclosureProgressRow } from "@/components/checklist/enclosure-progress-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { SectionLabel } from "@/components/ui/section-label";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
+import type { Home } from "@/hooks/home/use-home";
+
+function EnclosureRows({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { round, draftEnclosureIds, openAlerts } = home;
+
+  if (round.status === "pending") return <SkeletonList />;
+  if (round.status === "error") return <ErrorMessage onRetry={round.retry} />;
+  if (round.rows.length === 0)
+    return (
+      <EmptyMessage
+        habitat="kelp"
+        title={t("home.empty.title")}
+        message={t("home.empty.message")}
+      />
+    );
+  return (
+    <RowGroup>
+      {round.rows.map((row) => {
+        const enclosureId = row.enclosure.id;
+        return (
+          <EnclosureProgressRow
+            key={enclosureId}
+            row={row}
+            hasDraft={draftEnclosureIds.has(enclosureId)}
+            hasAlert={openAlerts.enclosureIds.has(enclosureId)}
+            onPress={() =>
+              router.push({ pathname: "/checklists/[enclosureId]", params: { enclosureId } })
+            }
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+export function HomeEnclosures({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const { doneCount, requiredCount } = home.totalProgress;
+  return (
+    <>
+      <SectionLabel
+        title={t("home.myEnclosures")}
+        count={requiredCount > 0 ? `${doneCount}/${requiredCount}` : undefined}
+      />
+      <EnclosureRows home={home} />
+    </>
+  );
+}

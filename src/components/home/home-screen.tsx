@@ -1,0 +1,60 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { HomeEnclosures } from "@/components/home/home-enclosures";
+import { HomeNotices } from "@/components/home/home-notices";
+import { HomeTiles } from "@/components/home/home-tiles";
+import { SyncBadge } from "@/components/home/sync-badge";
+import { Avatar } from "@/components/ui/avatar";
+import { TabScreen } from "@/components/ui/tab-screen";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
+import { useHome } from "@/hooks/home/use-home";
+import { useReference } from "@/hooks/session/use-reference";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useIsTablet } from "@/hooks/use-is-tablet";
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatLongDate } = useFormatters();
+  const { displayName } = useReference().user;
+  const isTablet = useIsTablet();
+  const home = useHome();
+  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
+
+  return (
+    <TabScreen
+      isWide
+      title={t("home.title")}
+      overline={formatLongDate(home.today)}
+      actions={
+        <Touchable
+          aria-label={t("home.switchUser", { name: displayName })}
+          onPress={() => router.push("/switch-user")}
+        >
+          <Avatar name={displayName} size={MIN_TOUCH_TARGET} />
+        </Touchable>
+      }
+    >
+      <SyncBadge />
+      <View style={isTablet ? styles.tabletColumns : styles.column}>
+        <View style={columnStyle}>
+          <HomeNotices home={home} />
+          <HomeTiles home={home} />
+        </View>
+        <View style={columnStyle}>
+          <HomeEnclosures home={home} />
+        </View>
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  tabletColumns: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xl },
+  tabletColumn: { flex: 1 },
+});

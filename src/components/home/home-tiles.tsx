@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { HomeTile } from "@/components/home/home-tile";
+import { spacing } from "@/constants/layout";
+import { countOpenItems } from "@/domain/checklist";
+import type { Home } from "@/hooks/home/use-home";
+import { usePermission } from "@/hooks/session/use-reference";
+import { useSyncStatus } from "@/hooks/session/use-sync-status";
+import { useDueEnclosures } from "@/hooks/water/use-due-enclosures";
+
+function ChecklistTile({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const caption =
+    home.round.status === "success"
+      ? t("home.tiles.openItemCount", { count: countOpenItems(home.totalProgress) })
+      : undefined;
+  return (
+    <HomeTile
+      feature="checklist"
+      title={t("home.tiles.checklists")}
+      caption={caption}
+      href="/checklists"
+    />
+  );
+}
+
+function WaterTile(): ReactElement {
+  const { t } = useTranslation();
+  const dueEnclosures = useDueEnclosures();
+  const caption = dueEnclosures && t("home.tiles.dueTankCount", { count: dueEnclosures.length });
+  return <HomeTile feature="water" title={t("home.tiles.water")} caption={caption} href="/water" />;
+}
+
+function SyncTile(): ReactElement {
+  const { t } = useTranslation();
+  const { pendingCount, pendingMediaCount } = useSyncStatus();
+  const caption =
+    pendingCount === 0 && pendingMediaCount > 0
+      ? t("home.tiles.uploadCount", { count: pendingMediaCount })
+      : t("home.tiles.waitingCount", { count: pendingCount });
+  return <HomeTile feature="sync" title={t("home.tiles.sync")} caption={caption} href="/sync" />;
+}
+
+export function HomeTiles({ home }: { home: Home }): ReactElement {
+  const canWriteChecklists = usePermission("checklist.write");
+  const canWriteReadings = usePermission("water.write");
+  return (
+    <View style={styles.tiles}>
+      {canWriteChecklists && <ChecklistTile home={home} />}
+      {canWriteReadings && <WaterTile />}
+      <SyncTile />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+});

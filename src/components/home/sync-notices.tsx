@@ -1,0 +1,60 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { NoticeBanner } from "@/components/ui/notice-banner";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { useSyncStatus } from "@/hooks/session/use-sync-status";
+import { useCurrentMinute } from "@/hooks/use-clock-value";
+import { useFormatters } from "@/hooks/use-formatters";
+
+const OVERDUE_AGE_MS = 24 * 3_600_000;
+
+export function SyncNotices(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatTimestamp } = useFormatters();
+  const nowMs = useCurrentMinute();
+  const { rejectedCount, oldestPendingAt, clockSkewMs, historyProgress } = useSyncStatus();
+  const openQueue = (): void => router.push("/sync");
+  return (
+    <>
+      {rejectedCount > 0 && (
+        <NoticeBanner
+          tone="warning"
+          icon="cloud-alert-outline"
+          title={t("home.rejectedCount", { count: rejectedCount })}
+          message={t("home.rejectedMessage")}
+          onPress={openQueue}
+        />
+      )}
+      {oldestPendingAt !== null && nowMs - oldestPendingAt > OVERDUE_AGE_MS && (
+        <NoticeBanner
+          tone="warning"
+          icon="clock-alert-outline"
+          title={t("home.overdueTitle")}
+          message={t("home.overdueMessage", { time: formatTimestamp(oldestPendingAt) })}
+          onPress={openQueue}
+        />
+      )}
+      {clockSkewMs !== null && (
+        <NoticeBanner
+          tone="warning"
+          icon="clock-outline"
+          title={t(clockSkewMs > 0 ? "home.clockAhead" : "home.clockBehind")}
+          message={t("home.clockMessage")}
+        />
+      )}
+      {historyProgress && (
+        <Card>
+          <AppText variant="caption" color="textSecondary">
+            {t("home.historyProgress", historyProgress)}
+          </AppText>
+          <ProgressBar progress={historyProgress.completedCount / historyProgress.totalCount} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useValue } from "@legendapp/state/react";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { SheetHost } from "@/components/ui/sheet-host";
+import { SessionProvider } from "@/hooks/session/session-provider";
+import { useAppServices } from "@/hooks/use-app-services";
+
+/** Everything that belongs to the active user is mounted below it, and unmounts with the session. */
+export function SignedInLayout(): ReactElement | null {
+  const authState = useValue(useAppServices().auth.state$);
+  if (authState.status !== "signedIn") return null;
+  const { session } = authState;
+  return (
+    <SessionProvider key={session.userId} session={session}>
+      <SheetHost>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SheetHost>
+    </SessionProvider>
+  );
+}

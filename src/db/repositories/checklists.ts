@@ -1,0 +1,33 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Connection } from "@/db/database";
+import { isCurrentEntry, listStoredEntries } from "@/db/repositories/stored-entries";
+import { entries } from "@/db/schema";
+import { isInList } from "@/db/sql-helpers";
+import type { ChecklistAnswers } from "@/domain/checklist";
+import type { ChecklistEntry } from "@/domain/entries";
+import { getStartOfDate, type CalendarDate } from "@/domain/facility-time";
+
+export interface ChecklistAnswerQuery {
+  date: CalendarDate;
+  timezone: string;
+  enclosureIds: string[];
+}
+
+/** Includes every user's unsynced answers, so that nobody on a shared device repeats a task. */
+export async function listChecklistAnswers(
+  connection: Connection,
+  { date, timezone, enclosureIds }: ChecklistAnswerQuery,
+): Promise<ChecklistAnswers> {
+  const storedEntries = await listStoredEntries<ChecklistEntry>(connection, {
+    where: and(eq(entries.date, date), isInList(entries.enclosureId, enclosureIds), isCurrentEntry),
+  });
+  const startOfDate = getStartOfDate(date, timezone).getTime();
+  const answers: ChecklistAnswers = {};
+  for (const stored of storedEntries) {
+    const { enclosureId, itemId, value } = stored.entry;
+    const isPostdated = stored.receivedAt !== null && stored.receivedAt < startOfDate;
+    (answers[enclosureId] ??= {})[itemId] = { ...stored, value: isPostdated ? null : value };
+  }
+  return answers;
+}

@@ -1,0 +1,122 @@
+import type { ChecklistEntry, StoredEntry } from "@/domain/entries";
+import { getIsoWeekday, type CalendarDate } from "@/domain/facility-time";
+import { isOutOfRange } from "@/domain/range";
+import type { ChecklistItem, ChecklistTemplate } from "@/domain/reference";
+
+/** Null is no answer. */
+export type ChecklistValue = ChecklistEntry["value"];
+
+export interface ChecklistAnswer extends StoredEntry<ChecklistEntry> {
+  /** The entry's value, or null if the entry was dated in the future and so answers nothing. */
+  value: ChecklistValue;
+}
+
+/** The current answers of one date, by enclosure id and then item id. */
+export type ChecklistAnswers = Partial<Record<string, EnclosureAnswers>>;
+export type EnclosureAnswers = Partial<Record<string, ChecklistAnswer>>;
+
+/** "unexpected" counts as done, but needs someone's attention. */
+export type ItemStatus = "open" | "done" | "unexpected";
+
+export interface ChecklistProgress {
+  /** Counts required items only, like `requiredCount`. */
+  doneCount: number;
+  requiredCount: number;
+  unexpectedCount: number;
+}
+
+export const EDITABLE_DAY_COUNT = 2;
+export const READABLE_DAY_COUNT = 7;
+
+export function getItemStatus(item: ChecklistItem, value: ChecklistValue): ItemStatus {
+  if (value === null || (typeof value === "string" && value.trim() === "")) return "open";
+  if (typeof value === "number" && isOutOfRange({ value, qualifier: null }, item))
+    return "unexpected";
+  return item.expectedValue === null || matchesExpectedValue(value, item.expectedValue)
+    ? "done"
+    : "unexpected";
+}
+
+function matchesExpectedValue(value: ChecklistValue, expectedValue: ChecklistValue): boolean {
+  return typeof value === "string" && typeof expectedValue === "string"
+    ? value.trim().toLowerCase() === expectedValue.trim().toLowerCase()
+    : value === expectedValue;
+}
+
+export function getActiveItems(template: ChecklistTemplate): ChecklistItem[] {
+  return template.items.filter((item) => !item.isArchived);
+}
+
+export function getTemplatesOnDate(
+  templates: ChecklistTemplate[],
+  date: CalendarDate,
+): ChecklistTemplate[] {
+  const weekday = getIsoWeekday(date);
+  return templates.filter(
+    (template) =>
+      (template.weekdays?.includes(weekday) ?? true) && getActiveItems(template).length > 0,
+  );
+}
+
+/** The items that each enclosure is asked for on `date`. An enclosure with none has no key. */
+export function getItemsByEnclosureId(
+  templates: ChecklistTemplate[],
+  date: CalendarDate,
+): Map<string, ChecklistItem[]> {
+  const itemsByEnclosureId = new Map<string, ChecklistItem[]>();
+  for (const template of getTemplatesOnDate(templates, date)) {
+    const items = getActiveItems(template);
+    for (const enclosureId of template.enclosureIds) {
+      itemsByEnclosureId.set(enclosureId, [
+        ...(itemsByEnclosureId.get(enclosureId) ?? []),
+        ...items,
+      ]);
+    }
+  }
+  return itemsByEnclosureId;
+}
+
+export function calculateProgress(
+  items: ChecklistItem[],
+  getValue: (item: ChecklistItem) => ChecklistValue,
+): ChecklistProgress {
+  const progress = { doneCount: 0, requiredCount: 0, unexpectedCount: 0 };
+  for (const item of items) {
+    const status = getItemStatus(item, getValue(item));
+    if (item.required) progress.requiredCount += 1;
+    if (item.required && status !== "open") progress.doneCount += 1;
+    if (status === "unexpected") progress.unexpectedCount += 1;
+  }
+  return progress;
+}
+
+export function calculateSavedProgress(
+  items: ChecklistItem[],
+  answers: EnclosureAnswers | undefined,
+): ChecklistProgress {
+  return calculateProgress(items, (item) => answers?.[item.id]?.value ?? null);
+}
+
+export function sumProgress(progressList: ChecklistProgress[]): ChecklistProgress {
+  const sumCounts = (key: keyof ChecklistProgress): number =>
+    progressList.reduce((sum, progress) => sum + progress[key], 0);
+  return {
+    doneCount: sumCounts("doneCount"),
+    requiredCount: sumCounts("requiredCount"),
+    unexpectedCount: sumCounts("unexpectedCount"),
+  };
+}
+
+export function countOpenItems({ doneCount, requiredCount }: ChecklistProgress): number {
+  return requiredCount - doneCount;
+}
+
+/** The first unfinished enclosure after `enclosureId` in walking order, wrapping around. */
+export function findNextUnfinished<
+  Row extends { enclosure: { id: string }; progress: ChecklistProgress },
+>(rows: Row[], enclosureId?: string): Row | undefined {
+  const index = rows.findIndex(({ enclosure }) => enclosure.id === enclosureId);
+  return [...rows.slice(index + 1), ...rows.slice(0, Math.max(index, 0))].find(
+    ({ progress }) => countOpenItems(progress) > 0,
+  );
+}

@@ -1,0 +1,156 @@
+import { v5 as deriveUuid } from "uuid";
+
+import { hasDraftAttachments } from "@/db/repositories/draft-attachments";
+import { deleteDraft, findDraft, saveDraft } from "@/db/repositories/drafts";
+import type { Clock, RandomSource, Unsubscribe } from "@/device/core-services";
+import type { Entry } from "@/domain/entries";
+import type { Session } from "@/sync/open-session";
+
+/** Determines the uuids that a draft's entries are saved under, so that a repeated save is one save. */
+export interface DraftIdentity {
+  seed: string;
+  /** Entries that were saved while the rest of the draft stayed. */
+  savedEntryIds: string[];
+}
+
+export interface StoredDraft<Values> extends DraftIdentity {
+  values: Values;
+}
+
+export interface DraftStoreOptions<Values> {
+  session: Session;
+  clock: Clock;
+  random: RandomSource;
+  draftKey: string;
+  getValues(): Values;
+  isEmpty(values: Values): boolean;
+  /** The form must show `values`, or its defaults if they are null. */
+  onReplace(identity: DraftIdentity, values: Values | null): void;
+  onWriteError(error: unknown): void;
+}
+
+export interface DraftStore<Values> {
+  load(): Promise<void>;
+  /** Stores the form's values. Calls made before the database is free share one write. */
+  scheduleWrite(): void;
+  save(entries: Entry[], remainingValues?: Values): Promise<void>;
+  discard(): Promise<void>;
+  /** Follows attachments, and edits by a second screen that shows the same draft. */
+  subscribe(): Unsubscribe;
+}
+
+export function deriveEntryId({ seed, savedEntryIds }: DraftIdentity, fieldKey: string): string {
+  let entryId = deriveUuid(fieldKey, seed);
+  while (savedEntryIds.includes(entryId)) entryId = deriveUuid(fieldKey, entryId);
+  return entryId;
+}
+
+export function createDraftStore<Values>(options: DraftStoreOptions<Values>): DraftStore<Values> {
+  const { session, clock, random, draftKey, getValues, isEmpty, onReplace, onWriteError } = options;
+  const { database, userId } = session;
+  const draftId = { userId, key: draftKey };
+
+  /** Null until the draft has loaded. Until then nothing is written, so nothing is overwritten. */
+  let identity: DraftIdentity | null = null;
+  let isStored = false;
+  let isWriteQueued = false;
+  let isSaving = false;
+  let activeWriteCount = 0;
+  let hasWriteFailed = false;
+
+  const isAheadOfDatabase = (): boolean => activeWriteCount > 0 || isSaving || hasWriteFailed;
+
+  function replaceDraft(draft: StoredDraft<Values> | null): void {
+    // Null while the form resets, because the reset reports a change that needs no write.
+    identity = null;
+    const { seed, savedEntryIds } = draft ?? { seed: random.createUuid(), savedEntryIds: [] };
+    onReplace({ seed, savedEntryIds }, draft?.values ?? null);
+    identity = { seed, savedEntryIds };
+    isStored = draft !== null;
+  }
+
+  async function load(): Promise<void> {
+    const row = await database.read((connection) =>
+      findDraft<StoredDraft<Values>>(connection, draftId),
+    );
+    if (identity) {
+      const shownDraft = isStored ? { ...identity, values: getValues() } : undefined;
+      if (isAheadOfDatabase() || JSON.stringify(row?.values) === JSON.stringify(shownDraft)) return;
+    }
+    replaceDraft(row?.values ?? null);
+  }
+
+  async function writeDraft(): Promise<void> {
+    activeWriteCount += 1;
+    try {
+      await database.write(async (transaction) => {
+        isWriteQueued = false;
+        const draft = { ...identity, values: getValues() };
+        isStored = !isEmpty(draft.values) || (await hasDraftAttachments(transaction, draftId));
+        if (!isStored) await deleteDraft(transaction, draftId);
+        else await saveDraft(transaction, { ...draftId, values: draft, updatedAt: clock.now() });
+      });
+      hasWriteFailed = false;
+    } catch (error) {
+      isWriteQueued = false;
+      if (!hasWriteFailed) onWriteError(error);
+      hasWriteFailed = true;
+    } finally {
+      activeWriteCount -= 1;
+    }
+  }
+
+  function scheduleWrite(): void {
+    // A write queued behind a save would bring back the values that the save has just stored.
+    if (!identity || isWriteQueued || isSaving) return;
+    isWriteQueued = true;
+    void writeDraft();
+  }
+
+  /** Runs a transaction that leaves `nextDraft` in the database, then shows `nextDraft`. */
+  async function commitDraft(
+    runTransaction: () => Promise<unknown>,
+    nextDraft: StoredDraft<Values> | null,
+  ): Promise<void> {
+    isSaving = true;
+    try {
+      await runTransaction();
+      replaceDraft(nextDraft);
+    } finally {
+      isSaving = false;
+      scheduleWrite();
+    }
+  }
+
+  return {
+    load,
+    scheduleWrite,
+
+    save(entries, remainingValues) {
+      const remainingDraft =
+        identity && remainingValues
+          ? {
+              seed: identity.seed,
+              savedEntryIds: [...identity.savedEntryIds, ...entries.map(({ id }) => id)],
+              values: remainingValues,
+            }
+          : undefined;
+      return commitDraft(
+        () => session.saveEntries({ entries, draftKey, remainingDraft }),
+        remainingDraft ?? null,
+      );
+    },
+
+    discard: () =>
+      commitDraft(() => database.write((transaction) => deleteDraft(transaction, draftId)), null),
+
+    subscribe: () =>
+      database.subscribe((topics) => {
+        if (topics.has("drafts")) {
+          if (!isAheadOfDatabase()) load().catch(onWriteError);
+        } else if (topics.has("attachments") && isEmpty(getValues())) {
+          scheduleWrite();
+        }
+      }),
+  };
+}
