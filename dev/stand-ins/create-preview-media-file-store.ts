@@ -47,6 +47,8 @@ export function createPreviewMediaFileStore(): MediaFileStore {
       return writeBlob(path, await response.blob());
     },
 
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+
     async getUri(path) {
       const blob = await readBlob(path);
       if (!blob) return null;

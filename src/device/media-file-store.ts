@@ -22,8 +22,9 @@ export interface UploadResponse {
  * root that can move between launches, so a URI must never be stored.
  */
 export interface MediaFileStore {
-  /** Moves the file at `sourceUri` to `path`. */
+  /** Copies the file at `sourceUri` to `path`. The source remains, so a failed save can be repeated. */
   importFile(path: string, sourceUri: string): Promise<FileDigest>;
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Resolves with a URI to display or play, or null if the file does not exist. */
   getUri(path: string): Promise<string | null>;
   listPaths(directory: string): Promise<string[]>;

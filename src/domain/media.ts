@@ -25,6 +25,14 @@ export interface CapturedMedia {
   durationMs: number | null;
 }
 
+export interface AttachmentTarget {
+  parentType: "checklist" | "reading" | "welfare" | "note";
+  /** The uuid of a saved entry, or the uuid under which a draft will save it. */
+  parentId: string;
+  /** Set only while the entry is part of a draft. */
+  draftKey?: string;
+}
+
 export interface LibraryItem extends CapturedMedia {
   bytes: number;
 }

@@ -44,8 +44,11 @@ export function createTestMediaFileStore(
       const content = cacheFiles.get(sourceUri);
       if (!content) throw new Error(`File ${sourceUri} does not exist`);
       storedFiles.set(path, content);
-      cacheFiles.delete(sourceUri);
       return digestContent(content);
+    },
+
+    async deleteTemporaryFile(uri) {
+      cacheFiles.delete(uri);
     },
 
     getUri: async (path) => (storedFiles.has(path) ? rootUri + path : null),

@@ -14,6 +14,10 @@ function prepareDestination(path: string): File {
   return file;
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 async function digestFile(file: File): Promise<FileDigest> {
   return { bytes: file.size, sha256: await file.digest("SHA-256") };
 }
@@ -22,9 +26,11 @@ export function createNativeMediaFileStore(): MediaFileStore {
   return {
     async importFile(path, sourceUri) {
       const destination = prepareDestination(path);
-      await new File(sourceUri).move(destination);
+      await new File(sourceUri).copy(destination);
       return digestFile(destination);
     },
+
+    deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
 
     async getUri(path) {
       const file = getFile(path);
@@ -36,10 +42,7 @@ export function createNativeMediaFileStore(): MediaFileStore {
       return directory.exists ? directory.list().map(({ name }) => `${directoryName}/${name}`) : [];
     },
 
-    async deleteFile(path) {
-      const file = getFile(path);
-      if (file.exists) file.delete();
-    },
+    deleteFile: async (path) => deleteIfExists(getFile(path)),
 
     upload(path, { url, headers, signal, onProgress }) {
       return getFile(path).upload(url, {
