@@ -33,6 +33,11 @@ export interface AttachmentTarget {
   draftKey?: string;
 }
 
+export interface AttachmentScope extends Omit<AttachmentTarget, "parentType"> {
+  /** Saved entries whose attachments are listed too, such as the rest of a correction chain. */
+  relatedIds?: string[];
+}
+
 export interface LibraryItem extends CapturedMedia {
   bytes: number;
 }
