@@ -77,3 +77,6 @@ export function formatFileSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1024 ? `${kilobytes} KB` : `${Math.ceil(bytes / BYTES_PER_MEGABYTE)} MB`;
 }
+
+/** Only `unreachable` is retried automatically. */
+export type UploadError = "unreachable" | "fileMissing" | "fileDamaged" | "forbidden" | "rejected";

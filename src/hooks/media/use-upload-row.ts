@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import type { QueuedUpload } from "@/db/repositories/uploads";
+import { formatFileSize } from "@/domain/media";
+import { useMediaOverlay } from "@/hooks/media/use-media-overlay";
+import { type UploadStatus, useUploadStatus } from "@/hooks/media/use-upload-status";
+import { useSession } from "@/hooks/session/use-session";
+import { useAppServices } from "@/hooks/use-app-services";
+import { useFormatters } from "@/hooks/use-formatters";
+
+export interface UploadRowModel {
+  title: string;
+  subtitle: string;
+  status: UploadStatus;
+  percent: number;
+  openViewer(): void;
+  retry(): void;
+}
+
+export function useUploadRow({ attachment, isParentSynced }: QueuedUpload, subject: string | null): UploadRowModel {
+  const { t } = useTranslation();
+  const { reportError } = useAppServices();
+  const { media } = useSession();
+  const { formatTime } = useFormatters();
+  const overlay$ = useMediaOverlay();
+  const { status, percent } = useUploadStatus(attachment);
+  const { id, parentId, kind, bytes, lastError, nextAttemptAt } = attachment;
+
+  function describeStatus(): string {
+    const size = formatFileSize(bytes);
+    if (status === "uploading") return `${t("media.uploads.progress", { percent })} · ${size}`;
+    if (lastError === null) {
+      return `${t(isParentSynced ? "media.state.pending" : "media.uploads.waitingForEntry")} · ${size}`;
+    }
+    const reason = t(`media.uploads.errors.${lastError}`);
+    return nextAttemptAt === null ? reason : t("media.uploads.nextRetry", { reason, time: formatTime(nextAttemptAt) });
+  }
+
+  return {
+    title: [t(`media.kinds.${kind}`), subject].filter(Boolean).join(" · "),
+    subtitle: describeStatus(),
+    status,
+    percent,
+    openViewer: () => overlay$.viewer.set({ scope: { parentId }, attachmentId: id }),
+    retry: () => void media.retryUpload(id).catch(reportError),
+  };
+}
