@@ -3,7 +3,7 @@ import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlit
 
 import type { ApiErrorCode } from "@/api/api-error";
 import type { ChecklistConflict, Entry, EntryKind, SyncState } from "@/domain/entries";
-import type { MediaKind } from "@/domain/media";
+import type { MediaKind, UploadError } from "@/domain/media";
 import type { CurrentUser, ReferenceData } from "@/domain/reference";
 
 // Integer columns whose names end in "At" hold epoch milliseconds.
@@ -136,7 +136,7 @@ export const attachments = sqliteTable(
     sequence: integer(),
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: integer(),
-    lastError: text(),
+    lastError: text().$type<UploadError>(),
     lastOpenedAt: integer(),
   },
   (table) => [

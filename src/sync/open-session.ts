@@ -18,6 +18,7 @@ import type { Entry } from "@/domain/entries";
 import type { ReferenceData } from "@/domain/reference";
 import { createSyncStatusStore, type SyncStatus, type SyncStatusStore } from "@/state/sync-status";
 import { listMissingHistory } from "@/sync/history-download";
+import { createMediaService, type MediaService } from "@/sync/media/media-service";
 import { openReferenceCache, type ReferenceObservable } from "@/sync/reference-cache";
 import type { ServerClock } from "@/sync/server-clock";
 import type { SyncContext } from "@/sync/sync-context";
@@ -45,6 +46,7 @@ export interface Session {
   userId: string;
   database: Database;
   api: ApiClient;
+  media: MediaService;
   reference$: ReferenceObservable;
   syncStatus$: Observable<SyncStatus>;
   /** Commits the entries and deletes the draft in one transaction. A repeat saves nothing twice. */
@@ -99,13 +101,27 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   reportHistoryProgress(passContext, missingIds.length);
 
   const unwatchQueue = watchQueue(context, status, reportError);
-  const engine = startSyncEngine({ ...passContext, lifecycle: device.lifecycle, reportError });
+  const media = createMediaService({
+    ...context,
+    device,
+    facilityId,
+    tokenSource,
+    reportError,
+    requestPass: () => engine.requestPass(),
+  });
+  const engine = startSyncEngine({
+    ...passContext,
+    uploader: media,
+    lifecycle: device.lifecycle,
+    reportError,
+  });
 
   return {
     facilityId,
     userId,
     database,
     api,
+    media,
     reference$: referenceCache.reference$,
     syncStatus$: status.syncStatus$,
     syncNow: engine.syncNow,
@@ -142,7 +158,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     },
 
     async close() {
-      const stopped = engine.stop();
+      const stopped = Promise.all([engine.stop(), media.close()]);
       api.close();
       await stopped;
       unwatchQueue();

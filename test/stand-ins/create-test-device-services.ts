@@ -12,7 +12,7 @@ export function createTestDeviceServices(core: TestCoreServices = createTestCore
     overrideColorScheme: jest.fn(),
     controls: createTestControlServices(),
     documents: createTestDocumentServices(),
-    media: createTestMediaServices(),
+    media: createTestMediaServices((url, options) => core.fetch(url, options)),
     system: createTestSystemServices(),
   }) satisfies DeviceServices;
 }
