@@ -2,7 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { SheetHost } from "@/components/ui/sheet-host";
+import { MediaSheetHost } from "@/components/media/media-sheet-host";
 import { SessionProvider } from "@/hooks/session/session-provider";
 import { useAppServices } from "@/hooks/use-app-services";
 
@@ -13,9 +13,9 @@ export function SignedInLayout(): ReactElement | null {
   const { session } = authState;
   return (
     <SessionProvider key={session.userId} session={session}>
-      <SheetHost>
+      <MediaSheetHost>
         <Stack screenOptions={{ headerShown: false }} />
-      </SheetHost>
+      </MediaSheetHost>
     </SessionProvider>
   );
 }
