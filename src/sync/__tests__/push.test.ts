@@ -1,0 +1,234 @@
+import {
+  answerWithPortalPage,
+  answerWithProblem,
+  interceptRequests,
+  loseResponse,
+  recordRequestPaths,
+  resetConnection,
+} from "../../../test/fixtures/network-faults";
+import { getIds, getServerIds, readEntry, readQueue, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import { createTestFacility } from "../../../test/fixtures/test-facility";
+
+describe("pushing entries", () => {
+  it("keeps an entry local, and sends no request, while offline", async () => {
+    const { session, device, buildReading } = await createTestFacility().openSession({ isOnline: false });
+    const paths = recordRequestPaths(device);
+
+    await saveAndSettle(session, buildReading());
+
+    expect(await readQueue(session)).toMatchObject([{ syncState: "local" }]);
+    expect(session.syncStatus$.get()).toMatchObject({ pendingCount: 1, isOnline: false });
+    expect(paths).toEqual([]);
+  });
+
+  it("sends entries of every kind in one batch, in order, on reconnect", async () => {
+    const facility = createTestFacility();
+    const { session, setOnline, ...factory } = await facility.openSession({ isOnline: false });
+    const entries = [factory.buildNote(), factory.buildAnswer(), factory.buildAssessment(), factory.buildReading()];
+    await saveAndSettle(session, ...entries);
+
+    setOnline(true);
+    await session.waitUntilIdle();
+
+    expect(getServerIds(facility.server)).toEqual(getIds(entries));
+    expect(session.syncStatus$.get()).toMatchObject({ pendingCount: 0, isOnline: true });
+  });
+
+  it.each([
+    ["buildAnswer", "/checklist-entries"],
+    ["buildReading", "/water-readings"],
+    ["buildAssessment", "/welfare-assessments"],
+    ["buildNote", "/enclosure-notes"],
+  ] as const)("sends a single entry from %s to %s", async (builder, path) => {
+    const app = await createTestFacility().openSession();
+    const paths = recordRequestPaths(app.device);
+
+    await saveAndSettle(app.session, app[builder]());
+
+    expect(paths).toEqual([path, "/changes"]);
+    expect(await readQueue(app.session)).toEqual([]);
+  });
+
+  it("splits 2,500 entries into three batches and keeps their order", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession();
+    const paths = recordRequestPaths(device);
+    const readings = Array.from({ length: 2500 }, () => buildReading());
+
+    await saveAndSettle(session, ...readings);
+
+    expect(paths.filter((path) => path === "/entries/batch")).toHaveLength(3);
+    expect(getServerIds(facility.server)).toEqual(getIds(readings));
+  });
+
+  it("failure scenario 1: keeps a reading through a 500, a portal page and a reset, then syncs it once", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession({ isOnline: false });
+    const reading = buildReading();
+    await saveAndSettle(session, reading);
+    device.fetch = facility.server.fetch;
+
+    const errorCodes = [];
+    for (const fault of [answerWithProblem(500, "internal_error"), answerWithPortalPage, resetConnection]) {
+      const removeFault = interceptRequests(device, /water-readings/, fault);
+      await session.syncNow();
+      errorCodes.push((await readQueue(session))[0]?.lastError);
+      removeFault();
+    }
+    await session.syncNow();
+
+    expect(errorCodes).toEqual(["unavailable", "unexpectedResponse", "network"]);
+    expect(getServerIds(facility.server)).toEqual([reading.id]);
+    expect(await readQueue(session)).toEqual([]);
+  });
+
+  it.each([
+    ["JSON without the uuid", 200, '{"status":"ok"}'],
+    ["JSON null", 200, "null"],
+    ["an empty body", 200, ""],
+    ["a proxy's 403 page", 403, "<html>Blocked</html>"],
+  ])("retries a batch that was answered with %s", async (_, status, body) => {
+    const { session, device, buildReading } = await createTestFacility().openSession();
+    interceptRequests(device, /batch/, async () => new Response(body, { status }));
+
+    await saveAndSettle(session, buildReading(), buildReading());
+
+    const failure = { syncState: "failed", lastError: "unexpectedResponse", isRejected: false };
+    expect(await readQueue(session)).toMatchObject([failure, failure]);
+  });
+
+  it("failure scenario 18: resends an entry whose acknowledgement was not stored, and it exists once", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession();
+    const reading = buildReading();
+    interceptRequests(device, /water-readings/, async (forward) => {
+      const response = await forward();
+      device.disk.beforeStatement = () => {
+        throw new Error("The process was killed");
+      };
+      return response;
+    });
+    await saveAndSettle(session, reading);
+    device.disk.beforeStatement = () => {};
+
+    const restarted = await facility.openSession({ device, isOnline: false });
+    const queueAtStartup = await readQueue(restarted.session);
+    restarted.setOnline(true);
+    await restarted.session.waitUntilIdle();
+
+    expect(queueAtStartup).toMatchObject([{ syncState: "local", isDeletable: false }]);
+    expect(getServerIds(facility.server)).toEqual([reading.id]);
+    expect(await readEntry(restarted.session, reading)).toMatchObject({ syncState: "synced" });
+  });
+
+  it("failure scenario 19: syncs the other four entries when one causes a 422 for its batch", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading, buildNote } = await facility.openSession();
+    const [first, second, third, fourth] = [buildReading(), buildReading(), buildReading(), buildReading()];
+    const note = buildNote();
+    interceptRequests(device, /batch|enclosure-notes/, answerWithProblem(422, "validation_failed"));
+
+    await saveAndSettle(session, first, second, note, third, fourth);
+
+    expect(getServerIds(facility.server)).toEqual(getIds([first, second, third, fourth]));
+    expect(await readQueue(session)).toMatchObject([
+      { entry: note, syncState: "failed", errorDetail: "detail of validation_failed", nextAttemptAt: null },
+    ]);
+  });
+
+  it("refreshes an expired token and sends the entry in the same pass", async () => {
+    const facility = createTestFacility();
+    const { session, buildReading } = await facility.openSession();
+    const reading = buildReading();
+    facility.server.state.accessTokens.clear();
+
+    await saveAndSettle(session, reading);
+
+    expect(getServerIds(facility.server)).toEqual([reading.id]);
+  });
+
+  it("leaves another user's entries queued until that user signs in again", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession({ isOnline: false });
+    const reading = buildReading();
+    await saveAndSettle(session, reading);
+
+    const keeper = await facility.openSession({ device, username: "keeper" });
+    expect(getServerIds(facility.server)).toEqual([]);
+    expect(await readQueue(keeper.session)).toEqual([]);
+
+    await facility.openSession({ device });
+    expect(getServerIds(facility.server)).toEqual([reading.id]);
+  });
+
+  it("settles another user's entry when the feed shows that it arrived", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession();
+    const reading = buildReading();
+    interceptRequests(device, /water-readings/, loseResponse);
+    await saveAndSettle(session, reading);
+
+    const keeper = await facility.openSession({ device, username: "keeper" });
+
+    expect(await readEntry(keeper.session, reading)).toMatchObject({ syncState: "synced" });
+  });
+
+  it("does not replace a queued entry with the server's other entry of that id", async () => {
+    const facility = createTestFacility();
+    const { session, buildReading } = await facility.openSession();
+    const reading = buildReading({ value: 8.2 });
+    facility.server.commitEntry({ ...reading, value: 8.3 });
+
+    await saveAndSettle(session, reading);
+
+    expect(await readQueue(session)).toMatchObject([{ entry: reading, lastError: "id_reused" }]);
+  });
+});
+
+describe("a forbidden entry", () => {
+  async function arrangeForbiddenAssessment() {
+    const facility = createTestFacility();
+    const app = await facility.openSession({ username: "volunteer" });
+    const assessment = app.buildAssessment();
+    await saveAndSettle(app.session, assessment);
+    const user = facility.server.state.users.find(({ id }) => id === app.session.userId)!;
+    const grantPermission = () => (user.permissions = [...user.permissions, "welfare.write"]);
+    return { ...app, server: facility.server, assessment, grantPermission };
+  }
+
+  it("fails with the reason forbidden, and is not current", async () => {
+    const { session } = await arrangeForbiddenAssessment();
+
+    expect(await readQueue(session)).toMatchObject([
+      { syncState: "failed", lastError: "forbidden", isCurrent: false },
+    ]);
+  });
+
+  it("is not sent again by a sync", async () => {
+    const { session, device } = await arrangeForbiddenAssessment();
+    const paths = recordRequestPaths(device);
+
+    await session.syncNow();
+
+    expect(paths).toEqual(["/changes"]);
+  });
+
+  it("is sent again when the user retries it", async () => {
+    const { session, server, assessment, grantPermission } = await arrangeForbiddenAssessment();
+    grantPermission();
+
+    await session.retryEntry(assessment.id);
+    await session.waitUntilIdle();
+
+    expect(getServerIds(server)).toEqual([assessment.id]);
+  });
+
+  it("is sent again when the user's permissions change", async () => {
+    const { session, server, assessment, grantPermission } = await arrangeForbiddenAssessment();
+    grantPermission();
+
+    await session.refreshReference();
+
+    expect(getServerIds(server)).toEqual([assessment.id]);
+  });
+});
