@@ -4,6 +4,7 @@ import createClient, { type Client } from "openapi-fetch";
 import { ApiError, createResponseError } from "@/api/api-error";
 import type { paths } from "@/api/schema";
 import { LoginRejectedError, type TokenSource } from "@/api/token-source";
+import { isUrlAllowed } from "@/api/url-policy";
 import type { CoreServices } from "@/device/core-services";
 
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -106,6 +107,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   return {
     request(send, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       if (isClosed) return Promise.reject(new ApiError("network"));
+      if (!isUrlAllowed(device.buildSettings.apiUrl, device.buildSettings)) {
+        return Promise.reject(new ApiError("https_required"));
+      }
       const controller = new AbortController();
       // Rejects without waiting for the abort, which does not interrupt a token refresh.
       return new Promise((resolve, reject) => {

@@ -33,6 +33,8 @@ function createConnection(driver: SqlDriver): Connection {
       // For `get`, Drizzle expects the row itself, or undefined.
       return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
     },
+    // This driver reads `casing` only from its third argument.
+    undefined,
     { casing: "snake_case" },
   );
 }

@@ -3,7 +3,7 @@ import type { Observable } from "@legendapp/state";
 import { type ApiClient, createApiClient } from "@/api/api-client";
 import type { TokenSource } from "@/api/token-source";
 import type { Database } from "@/db/database";
-import { deleteDraft } from "@/db/repositories/drafts";
+import { deleteDraft, saveDraft } from "@/db/repositories/drafts";
 import { getFeedState } from "@/db/repositories/feed";
 import {
   deleteQueuedEntry,
@@ -40,6 +40,13 @@ export interface SessionOptions {
   reportError(error: unknown): void;
 }
 
+export interface EntrySave {
+  entries: Entry[];
+  draftKey?: string;
+  /** For a form that saves part of its draft: the draft's new values, instead of its deletion. */
+  remainingDraft?: unknown;
+}
+
 /** One user's access to one facility. It uses that user's `TokenSource` for its whole life. */
 export interface Session {
   facilityId: string;
@@ -50,7 +57,7 @@ export interface Session {
   reference$: ReferenceObservable;
   syncStatus$: Observable<SyncStatus>;
   /** Commits the entries and deletes the draft in one transaction. A repeat saves nothing twice. */
-  saveEntries(save: { entries: Entry[]; draftKey?: string }): Promise<void>;
+  saveEntries(save: EntrySave): Promise<void>;
   /** Also discards a conflicted version. Resolves with false if the server may have the entry. */
   deleteEntry(entryId: string): Promise<boolean>;
   /** Sends a failed entry again. */
@@ -127,14 +134,16 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     syncNow: engine.syncNow,
     waitUntilIdle: engine.waitUntilIdle,
 
-    async saveEntries({ entries, draftKey }) {
+    async saveEntries({ entries, draftKey, remainingDraft }) {
       const foreignEntry = entries.find((entry) => entry.userId !== userId);
       if (foreignEntry) {
         throw new Error(`userId (${foreignEntry.userId}) is not the session's user (${userId})`);
       }
       await database.write(async (transaction) => {
         await enqueueEntries(transaction, entries, clock.now());
-        if (draftKey !== undefined) await deleteDraft(transaction, { userId, key: draftKey });
+        if (draftKey === undefined) return;
+        const draft = { userId, key: draftKey, values: remainingDraft, updatedAt: clock.now() };
+        await (remainingDraft === undefined ? deleteDraft : saveDraft)(transaction, draft);
       });
       engine.requestPass();
     },

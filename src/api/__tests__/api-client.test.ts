@@ -46,7 +46,10 @@ describe("the API client", () => {
 
   it("does not refresh the token after a captive portal's 401", async () => {
     const refresh = jest.fn();
-    const { requestHealth } = arrangeClient(async () => new Response("Log in", { status: 401 }), refresh);
+    const { requestHealth } = arrangeClient(
+      async () => new Response("Log in", { status: 401 }),
+      refresh,
+    );
 
     await expect(requestHealth()).rejects.toMatchObject({ code: "unexpectedResponse" });
     expect(refresh).not.toHaveBeenCalled();
@@ -70,15 +73,31 @@ describe("the API client", () => {
     expect(fetch).not.toHaveBeenCalled();
   });
 
+  it("sends nothing to a cleartext address outside development", async () => {
+    const fetch = jest.fn();
+    const buildSettings = { apiUrl: "http://api.tidefern.test", isDevelopment: false };
+    const api = createApiClient({ device: createTestCoreServices({ fetch, buildSettings }) });
+
+    const request = api.request((client) => client.GET("/health"));
+
+    await expect(request).rejects.toMatchObject({ code: "https_required", isRejection: false });
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
   it("compresses a body that is marked as gzip", async () => {
     const fetch = jest.fn(async (_: string, __?: RequestInit) => Response.json({ results: [] }));
     const { api } = arrangeClient(fetch);
 
     await api.request((client) =>
-      client.POST("/entries/batch", { body: { entries: [] }, headers: { "Content-Encoding": "gzip" } }),
+      client.POST("/entries/batch", {
+        body: { entries: [] },
+        headers: { "Content-Encoding": "gzip" },
+      }),
     );
 
-    expect(gunzipSync(fetch.mock.calls[0]?.[1]?.body as Uint8Array).toString()).toBe('{"entries":[]}');
+    expect(gunzipSync(fetch.mock.calls[0]?.[1]?.body as Uint8Array).toString()).toBe(
+      '{"entries":[]}',
+    );
   });
 });
 

@@ -1,8 +1,17 @@
 import { findDraft, saveDraft } from "@/db/repositories/drafts";
 import type { Session } from "@/sync/open-session";
 
-import { answerWithProblem, interceptRequests, loseResponse } from "../../../test/fixtures/network-faults";
-import { readAllEntries, readEntry, readQueue, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import {
+  answerWithProblem,
+  interceptRequests,
+  loseResponse,
+} from "../../../test/fixtures/network-faults";
+import {
+  readAllEntries,
+  readEntry,
+  readQueue,
+  saveAndSettle,
+} from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
 const DRAFT_KEY = "water";
@@ -37,6 +46,15 @@ describe("saving entries", () => {
     await session.saveEntries({ entries: [buildReading()], draftKey: DRAFT_KEY });
 
     expect(await readDraft(session)).toBeNull();
+  });
+
+  it("keeps the part of a draft that was not saved", async () => {
+    const { session, buildReading } = await openOfflineSession();
+    const remainingDraft = { salinity: "35" };
+
+    await session.saveEntries({ entries: [buildReading()], draftKey: DRAFT_KEY, remainingDraft });
+
+    expect((await readDraft(session))?.values).toEqual(remainingDraft);
   });
 
   it("saves once after a double tap", async () => {
