@@ -1,11 +1,11 @@
 import type { Command } from "commander";
 
 import { AdminError } from "../admin-error.js";
+import { groupBy } from "../collections.js";
 import { resolveArgumentPath } from "../config.js";
 import type { ConfigurationChange } from "../configuration/describe-changes.js";
 import type { ImportOptions } from "../configuration/import-configuration.js";
 import { importJsonFile } from "../configuration/import-json-file.js";
-import { groupRows } from "../configuration/merge-definitions.js";
 import { facilityInputSchema } from "../configuration/schema.js";
 import { importCsvDirectory } from "../csv-import/import-csv-directory.js";
 import { SHEETS } from "../csv-import/sheets.js";
@@ -34,7 +34,7 @@ function toImportOptions(flags: ImportFlags): ImportOptions {
 
 function formatChanges(changes: ConfigurationChange[], flags: ImportFlags): string[] {
   if (changes.length === 0) return ["No changes."];
-  const counts = [...groupRows(changes, (change) => change.action)]
+  const counts = [...groupBy(changes, (change) => change.action)]
     .map(([action, group]) => `${action} ${group.length}`)
     .join(", ");
   return [

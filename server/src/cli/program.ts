@@ -2,7 +2,9 @@ import { Command } from "commander";
 
 import { assertMigrated, runMigrations } from "../database/migrations.js";
 import { type CliContext, printLines } from "./cli-context.js";
+import { addExportCommand } from "./export-command.js";
 import { addFacilityCommands } from "./facility-commands.js";
+import { addPasswordCommands } from "./password-commands.js";
 import { addUserCommands } from "./user-commands.js";
 
 export function createProgram(context: CliContext): Command {
@@ -22,6 +24,8 @@ export function createProgram(context: CliContext): Command {
     });
   addFacilityCommands(program, context);
   addUserCommands(program, context);
+  addPasswordCommands(program, context);
+  addExportCommand(program, context);
 
   return program.hook("preAction", async (_program, command) => {
     if (command !== migrateCommand) await assertMigrated(context.getDatabase().sequelize);

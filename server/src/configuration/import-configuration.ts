@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import moment from "moment-timezone";
 import type { Transaction } from "sequelize";
 import { z } from "zod";
 
 import type { Database } from "../database/connect.js";
+import { getToday } from "../facility-time.js";
 import type { Facility } from "../models/facility.js";
 import { toNameKey } from "../name-key.js";
+import { revokeLogins } from "../users/manage-users.js";
 import { ConfigurationError } from "./configuration-error.js";
 import { type ConfigurationChange, describeChanges } from "./describe-changes.js";
 import { mergeChecklists, mergeRequirements } from "./merge-checklists.js";
@@ -24,6 +25,11 @@ export interface ImportOptions {
   shouldArchiveMissing?: boolean;
 }
 
+export interface ImportTarget {
+  facility: Facility;
+  isNew?: boolean;
+}
+
 /** Reads the names in a section that is not validated yet. Undefined if there is no section. */
 function listNames(document: unknown, section: string, field: string): string[] | undefined {
   const rowSchema = z.object({ [field]: z.string() }).catch({ [field]: "" });
@@ -32,10 +38,14 @@ function listNames(document: unknown, section: string, field: string): string[] 
 }
 
 /** The names that will be in use after the import. */
-function collectKnownKeys(document: unknown, stored: Snapshot, options: ImportOptions): KnownKeys {
+function collectKnownKeys(
+  document: unknown,
+  stored: Snapshot,
+  shouldArchiveMissing: boolean,
+): KnownKeys {
   function collectKeys(section: "enclosures" | "parameters"): Set<string> {
     const listedNames = listNames(document, section, "name");
-    const keptRows = listedNames && options.shouldArchiveMissing ? [] : stored[section];
+    const keptRows = listedNames && shouldArchiveMissing ? [] : stored[section];
     const renamedKeys = new Set(listNames(document, section, "previousName")?.map(toNameKey));
     const keptKeys = keptRows.filter((row) => !row.isArchived).map((row) => toNameKey(row.name));
     return new Set([
@@ -71,50 +81,75 @@ function mergeSnapshot(context: MergeContext, today: string): Snapshot {
   };
 }
 
+function describeFacilityChange(
+  { facility, isNew }: ImportTarget,
+  timezone: string,
+): ConfigurationChange[] {
+  const change = { subject: "facility", name: facility.name };
+  if (isNew) return [{ ...change, action: "add", details: [] }];
+  if (timezone === facility.timezone) return [];
+  return [
+    { ...change, action: "change", details: [`timezone: ${facility.timezone} -> ${timezone}`] },
+  ];
+}
+
+async function applyDocument(
+  database: Database,
+  target: ImportTarget,
+  document: unknown,
+  { shouldArchiveMissing = false }: ImportOptions,
+  transaction: Transaction,
+): Promise<ConfigurationChange[]> {
+  const { models } = database;
+  const facilityId = target.facility.id;
+  const stored = await loadSnapshot(models, facilityId, transaction);
+  const knownKeys = collectKnownKeys(document, stored, shouldArchiveMissing);
+  const { data: configuration, error } = parseConfiguration(document, knownKeys);
+  if (error) throw new ConfigurationError(error.issues);
+
+  const { timezone } = configuration.facility ?? target.facility;
+  const context = { facilityId, stored, configuration, shouldArchiveMissing };
+  const merged = mergeSnapshot(context, getToday(timezone));
+  const rowChanges = diffSnapshots(stored, merged);
+  await saveRowChanges(models, rowChanges, transaction);
+  for (const { after } of rowChanges) {
+    if (after && "isActive" in after && !after.isActive) {
+      await revokeLogins(database, after.id, transaction);
+    }
+  }
+
+  const changes = [
+    ...describeFacilityChange(target, timezone),
+    ...describeChanges(rowChanges, merged),
+  ];
+  if (changes.length > 0) {
+    await models.Facility.update(
+      { timezone, referenceRevision: randomUUID() },
+      { where: { id: facilityId }, transaction },
+    );
+  }
+  return changes;
+}
+
 /**
- * Validates `document` and merges it into the facility that `lockFacility` returns, in one
- * transaction. A dry run executes the same statements and rolls them back.
+ * Validates `document` and merges it into a facility, in one transaction. A dry run executes the
+ * same statements and rolls them back.
  * @throws ConfigurationError with every issue of the document.
  */
 export async function importConfiguration(
-  { sequelize, models }: Database,
-  lockFacility: (transaction: Transaction) => Promise<Facility>,
+  database: Database,
+  lockFacility: (transaction: Transaction) => Promise<ImportTarget>,
   document: unknown,
   options: ImportOptions = {},
 ): Promise<ConfigurationChange[]> {
-  const transaction = await sequelize.transaction();
-  let changes: ConfigurationChange[];
+  const transaction = await database.sequelize.transaction();
+  let shouldCommit = false;
   try {
-    const { id: facilityId, timezone: storedTimezone } = await lockFacility(transaction);
-    const stored = await loadSnapshot(models, facilityId, transaction);
-    const result = parseConfiguration(document, collectKnownKeys(document, stored, options));
-    if (!result.success) throw new ConfigurationError(result.error.issues);
-
-    const configuration = result.data;
-    const { name, timezone } = configuration.facility ?? { name: "", timezone: storedTimezone };
-    const shouldArchiveMissing = options.shouldArchiveMissing ?? false;
-    const merged = mergeSnapshot(
-      { facilityId, stored, configuration, shouldArchiveMissing },
-      moment.tz(timezone).format("YYYY-MM-DD"),
-    );
-    const rowChanges = diffSnapshots(stored, merged);
-    await saveRowChanges(models, rowChanges, transaction);
-
-    changes = describeChanges(rowChanges, merged);
-    if (timezone !== storedTimezone) {
-      const details = [`timezone: ${storedTimezone} -> ${timezone}`];
-      changes.unshift({ action: "change", subject: "facility", name, details });
-    }
-    if (changes.length > 0) {
-      await models.Facility.update(
-        { timezone, referenceRevision: randomUUID() },
-        { where: { id: facilityId }, transaction },
-      );
-    }
-  } catch (error) {
-    await transaction.rollback();
-    throw error;
+    const target = await lockFacility(transaction);
+    const changes = await applyDocument(database, target, document, options, transaction);
+    shouldCommit = !options.isDryRun;
+    return changes;
+  } finally {
+    await (shouldCommit ? transaction.commit() : transaction.rollback());
   }
-  await (options.isDryRun ? transaction.rollback() : transaction.commit());
-  return changes;
 }

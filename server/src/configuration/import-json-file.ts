@@ -40,9 +40,14 @@ export async function importJsonFile(
     const { facility } = header.data;
     return await importConfiguration(
       database,
-      async (transaction) =>
-        (await findFacilityByName(database.models, facility.name, transaction)) ??
-        createFacility(database.models, facility, transaction),
+      async (transaction) => {
+        const existing = await findFacilityByName(database.models, facility.name, transaction);
+        if (existing) return { facility: existing };
+        return {
+          facility: await createFacility(database.models, facility, transaction),
+          isNew: true,
+        };
+      },
       document,
       options,
     );

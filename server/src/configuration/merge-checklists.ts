@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { groupBy } from "../collections.js";
 import type {
   ChecklistItem,
   ChecklistRequirement,
@@ -8,7 +9,7 @@ import type {
 import type { Enclosure } from "../models/enclosure.js";
 import { toNameKey } from "../name-key.js";
 import { createIdResolver, type MergeContext, toBounds, toSortedSet } from "./merge-context.js";
-import { groupRows, mergeDefinitions } from "./merge-definitions.js";
+import { mergeDefinitions } from "./merge-definitions.js";
 import type { Configuration } from "./schema.js";
 import type { Snapshot } from "./snapshot.js";
 
@@ -58,7 +59,7 @@ export function mergeChecklists(
     shouldArchiveMissing,
   });
 
-  const itemsByTemplateId = groupRows(stored.items, (item) => item.templateId);
+  const itemsByTemplateId = groupBy(stored.items, (item) => item.templateId);
   templates.listedRows.forEach(({ id: templateId }, index) => {
     const items = mergeDefinitions<ChecklistItem>({
       storedRows: itemsByTemplateId.get(templateId) ?? [],
@@ -89,7 +90,7 @@ export function mergeRequirements(
   today: string,
 ): ChecklistRequirement[] {
   const activeIds = new Set(enclosures.filter((row) => !row.isArchived).map((row) => row.id));
-  const requiredItems = groupRows(
+  const requiredItems = groupBy(
     items.filter((item) => item.required && !item.isArchived),
     (item) => item.templateId,
   );

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { groupBy } from "../collections.js";
 import { toNameKey } from "../name-key.js";
 
 interface Definition {
@@ -41,16 +42,6 @@ export function omitUndefined<Fields extends object>(fields: Fields): Fields {
   ) as Fields;
 }
 
-export function groupRows<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(getKey(row));
-    if (group) group.push(row);
-    else groups.set(getKey(row), [row]);
-  }
-  return groups;
-}
-
 /**
  * Matches inputs to stored rows by name. A compatible row is updated, or restored if archived.
  * An incompatible row is archived and gets a successor with a new id.
@@ -63,7 +54,7 @@ export function mergeDefinitions<Row extends Definition>(
   if (!inputs) return { rows: storedRows, listedRows: [], successorIds };
 
   const activeFirst = storedRows.toSorted((a, b) => Number(a.isArchived) - Number(b.isArchived));
-  const unmatchedRows = groupRows(activeFirst, (row) => toNameKey(getName(row)));
+  const unmatchedRows = groupBy(activeFirst, (row) => toNameKey(getName(row)));
   const takeMatches = (name: string): Row[] | undefined => {
     const rows = unmatchedRows.get(toNameKey(name));
     unmatchedRows.delete(toNameKey(name));

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { groupBy } from "../collections.js";
 import type { WelfareCriterion, WelfareProtocol } from "../models/welfare-protocol.js";
 import { toNameKey } from "../name-key.js";
 import type { MergeContext } from "./merge-context.js";
-import { groupRows, mergeDefinitions } from "./merge-definitions.js";
+import { mergeDefinitions } from "./merge-definitions.js";
 import type { Snapshot } from "./snapshot.js";
 
 function findCriterion(criteria: WelfareCriterion[], label: string): WelfareCriterion | undefined {
@@ -12,7 +13,7 @@ function findCriterion(criteria: WelfareCriterion[], label: string): WelfareCrit
 
 export function mergeProtocols(context: MergeContext): Pick<Snapshot, "protocols" | "criteria"> {
   const { facilityId, stored, configuration, shouldArchiveMissing } = context;
-  const criteriaByProtocolId = groupRows(stored.criteria, (criterion) => criterion.protocolId);
+  const criteriaByProtocolId = groupBy(stored.criteria, (criterion) => criterion.protocolId);
   const directionByKey = new Map(
     stored.protocols
       .filter((protocol) => !protocol.isArchived)

@@ -72,7 +72,9 @@ export async function importCsvDirectory(
     // After an unreadable cell, a dry run still finds the problems of the other cells.
     const changes = await importConfiguration(
       database,
-      (transaction) => getFacilityByName(database.models, facilityName, transaction),
+      async (transaction) => ({
+        facility: await getFacilityByName(database.models, facilityName, transaction),
+      }),
       document,
       { ...options, isDryRun: options.isDryRun === true || !report.isEmpty },
     );

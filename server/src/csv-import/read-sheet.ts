@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { groupRows } from "../configuration/merge-definitions.js";
+import { groupBy } from "../collections.js";
 import { toNameKey } from "../name-key.js";
 import { CellError } from "./cell-error.js";
 import {
@@ -91,7 +91,7 @@ function readRow(
 /** A line with an empty group name continues the group above it, as merged cells are saved. */
 function groupLines(table: Table, nameColumn: Column): Line[][] {
   let name = "";
-  const groups = groupRows(table.lines, (line) => {
+  const groups = groupBy(table.lines, (line) => {
     name = getCellText(table, line, nameColumn) || name;
     return toNameKey(name);
   });

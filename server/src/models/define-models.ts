@@ -8,10 +8,18 @@ import {
   defineChecklistTemplate,
 } from "./checklist-template.js";
 import { defineEnclosure } from "./enclosure.js";
-import { defineChecklistEntry, defineEnclosureNote, defineWaterReading, defineWelfareAssessment, defineWelfareScore, defineWelfareSubject } from "./entries.js";
+import {
+  defineChecklistEntry,
+  defineEnclosureNote,
+  defineWaterReading,
+  defineWelfareAssessment,
+  defineWelfareScore,
+  defineWelfareSubject,
+} from "./entries.js";
 import { defineChangeCounter, defineFacility } from "./facility.js";
 import { defineAuthorizationCode, defineLogin, defineTokenPair } from "./oauth.js";
 import { defineEnclosureParameter, defineParameter } from "./parameter.js";
+import { definePasswordLink } from "./password-link.js";
 import { defineUser } from "./user.js";
 import { defineWelfareCriterion, defineWelfareProtocol } from "./welfare-protocol.js";
 
@@ -30,6 +38,7 @@ const MODEL_DEFINITIONS = {
   Facility: defineFacility,
   Login: defineLogin,
   Parameter: defineParameter,
+  PasswordLink: definePasswordLink,
   TokenPair: defineTokenPair,
   User: defineUser,
   WaterReading: defineWaterReading,
