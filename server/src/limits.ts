@@ -15,3 +15,11 @@ export const MAX_PAGE_CHANGE_COUNT = 10_000;
 export const MAX_SKIPPED_CHANGE_COUNT = 100_000;
 export const MAX_PAGE_BYTES = 5 * 1024 * 1024;
 export const MAX_HISTORY_ENCLOSURE_COUNT = 50;
+
+const MEGABYTE = 1024 * 1024;
+
+export const MEDIA_LIMITS = {
+  photo: { maxBytes: 20 * MEGABYTE, maxSeconds: 0 },
+  video: { maxBytes: 100 * MEGABYTE, maxSeconds: 60 },
+  audio: { maxBytes: 20 * MEGABYTE, maxSeconds: 300 },
+};

@@ -28,8 +28,8 @@ export function hasStoredFile(mediaDirectory: string, remoteKey: string): boolea
 export function checkByteCount(byteCount: number, expected: ExpectedFile): void {
   if (byteCount === expected.bytes) return;
   throw byteCount > expected.bytes
-    ? new ProblemError("payload_too_large", `body is longer than bytes (${expected.bytes})`)
-    : new ProblemError("upload_incomplete", `body has ${byteCount} of ${expected.bytes} bytes`);
+    ? new ProblemError("payload_too_large", `The body is longer than bytes (${expected.bytes}).`)
+    : new ProblemError("upload_incomplete", `The body has ${byteCount} of ${expected.bytes} bytes.`);
 }
 
 async function writeVerifiedFile(
@@ -53,12 +53,12 @@ async function writeVerifiedFile(
     if (sha256 !== expected.sha256) {
       throw new ProblemError(
         "checksum_mismatch",
-        `body has SHA-256 ${sha256}, expected ${expected.sha256}`,
+        `The body has SHA-256 ${sha256}, not ${expected.sha256}.`,
       );
     }
     const { buffer } = await file.read({ buffer: Buffer.alloc(FILE_SIGNATURE_BYTES), position: 0 });
     if (!matchesFileSignature(expected.mimeType, buffer)) {
-      throw new ProblemError("unsupported_media_type", `body is not ${expected.mimeType}`);
+      throw new ProblemError("unsupported_media_type", `The body is not ${expected.mimeType}.`);
     }
     await file.sync();
   } finally {

@@ -17,6 +17,7 @@ import {
   defineWelfareSubject,
 } from "./entries.js";
 import { defineChangeCounter, defineFacility } from "./facility.js";
+import { defineMediaAttachment } from "./media-attachment.js";
 import { defineAuthorizationCode, defineLogin, defineTokenPair } from "./oauth.js";
 import { defineEnclosureParameter, defineParameter } from "./parameter.js";
 import { definePasswordLink } from "./password-link.js";
@@ -37,6 +38,7 @@ const MODEL_DEFINITIONS = {
   EnclosureParameter: defineEnclosureParameter,
   Facility: defineFacility,
   Login: defineLogin,
+  MediaAttachment: defineMediaAttachment,
   Parameter: defineParameter,
   PasswordLink: definePasswordLink,
   TokenPair: defineTokenPair,
