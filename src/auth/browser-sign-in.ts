@@ -52,7 +52,6 @@ async function runAuthorizationFlow(
   oauth: OAuthClient,
   { facilityName, language, username }: SignInRequest,
 ): Promise<BrowserSignInResult> {
-  if (!isUrlAllowed(buildSettings.apiUrl, buildSettings)) return createFailure("insecureAddress");
   const { signInUrl } = await oauth.resolveFacility(facilityName.trim());
   if (!isUrlAllowed(signInUrl, buildSettings)) return createFailure("insecureAddress");
 

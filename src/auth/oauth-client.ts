@@ -9,7 +9,10 @@ import type { ReferenceData } from "@/domain/reference";
 
 export const CLIENT_ID = "tidefern-app";
 
-const FORM_HEADERS = { "Content-Type": "application/x-www-form-urlencoded" };
+const FORM_ENCODING = {
+  headers: { "Content-Type": "application/x-www-form-urlencoded" },
+  bodySerializer: (body: Record<string, string>) => new URLSearchParams(body).toString(),
+};
 /** Someone is waiting for this request, and it is the first sign of a missing connection. */
 const RESOLVE_TIMEOUT_MS = 10_000;
 
@@ -48,7 +51,7 @@ export function createOAuthClient(device: CoreServices): OAuthClient {
     let oauthErrorCode: string | undefined;
     try {
       const data = await api.request(async (client) => {
-        const result = await client.POST("/oauth/token", { body, headers: FORM_HEADERS });
+        const result = await client.POST("/oauth/token", { body, ...FORM_ENCODING });
         // OAuth errors are not problem documents, so the API client cannot classify them.
         if (result.response.status === 400) {
           oauthErrorCode = (result.error as components["schemas"]["OAuthError"] | undefined)?.error;
@@ -93,7 +96,7 @@ export function createOAuthClient(device: CoreServices): OAuthClient {
     async revokeToken(token) {
       await api.request(async (client) => {
         const body = { token, client_id: CLIENT_ID };
-        const result = await client.POST("/oauth/revoke", { body, headers: FORM_HEADERS });
+        const result = await client.POST("/oauth/revoke", { body, ...FORM_ENCODING });
         // A success has no body, which the API client accepts only from a 204.
         return { ...result, data: null };
       });

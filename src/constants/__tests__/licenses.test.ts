@@ -1,0 +1,13 @@
+import licenseCatalog from "@/constants/licenses.json";
+
+import manifest from "../../../package.json";
+
+it("lists every dependency (regenerate with scripts/generate-licenses.ts)", () => {
+  const listedNames = licenseCatalog.packages.map(({ name }) => name);
+
+  const missingNames = Object.keys(manifest.dependencies).filter(
+    (name) => !listedNames.includes(name),
+  );
+
+  expect(missingNames).toEqual([]);
+});
