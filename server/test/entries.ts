@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { Config } from "../src/config.js";
 import {
   type ChecklistEntry,
   type EnclosureNote,
@@ -8,11 +9,24 @@ import {
   type WaterReading,
   type WelfareAssessment,
 } from "../src/entries/schemas.js";
-import type { Config } from "../src/config.js";
+import { submitEntries } from "../src/entries/submit-entries.js";
 import { startApp } from "./app.js";
+import { database } from "./database.js";
 import { createAnimal, createChecklistItem, createChecklistTemplate, createEnclosure, createParameter, createWelfareProtocol } from "./factories.js";
 
 const NOT_A_CORRECTION = { rootEntryId: null, correctionReason: null, isVoid: false };
+
+export function buildCorrection<Original extends WaterReading | WelfareAssessment | EnclosureNote>(
+  original: Original,
+  overrides: Partial<Original> = {},
+): Original {
+  const correction = { id: randomUUID(), rootEntryId: original.id, correctionReason: "Typo" };
+  return { ...original, ...correction, ...overrides };
+}
+
+export function getInstantDaysAgo(dayCount: number) {
+  return new Date(Date.now() - dayCount * 24 * 60 * 60 * 1000);
+}
 
 /**
  * Starts the app with a signed-in user and one definition of each kind. The `build` functions
@@ -107,6 +121,8 @@ export async function setUpFacility(configOverrides: Partial<Config> = {}) {
     postEntry: <Body extends { kind: EntryKind }>(entry: Body, sender = api) =>
       sender.post(ENTRY_PATH_BY_KIND[entry.kind]).send(entry),
     postBatch: (entries: unknown[]) => api.post("/entries/batch").send({ entries }),
+    /** Stores `entries` as if the server had received them at `receivedAt`. */
+    storeEntries: (entries: unknown[], receivedAt: Date) => submitEntries(database, user, entries, receivedAt),
     listChanges: async () => (await api.get("/changes?cursor=0&limit=10000")).body.changes,
   };
 }

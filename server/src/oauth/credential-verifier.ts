@@ -55,13 +55,18 @@ export function createCredentialVerifier({
     // Hashed for a fixed key length, and because people type passwords into the username field.
     const accountKey = hashToken(`${facilityId} ${username}`);
     const addressKey = hashToken(address);
-    const retryAfterSeconds =
-      (await consumePoint(addressLimiter, addressKey)) ??
-      (await consumePoint(accountLimiter, accountKey));
-    if (retryAfterSeconds !== null) return { outcome: "throttled", retryAfterSeconds };
+    const addressDelay = await consumePoint(addressLimiter, addressKey);
+    if (addressDelay !== null) return { outcome: "throttled", retryAfterSeconds: addressDelay };
+    const accountDelay = await consumePoint(accountLimiter, accountKey);
+    if (accountDelay !== null) {
+      // One blocked person who keeps trying must not use up their colleagues' attempts.
+      await addressLimiter.reward(addressKey);
+      return { outcome: "throttled", retryAfterSeconds: accountDelay };
+    }
 
     const user = await database.models.User.findOne({ where: { facilityId, username } });
-    if (!(await isPasswordCorrect(user, password)) || !user) return { outcome: "rejected" };
+    const isVerified = await isPasswordCorrect(user, password);
+    if (!user || !isVerified) return { outcome: "rejected" };
 
     await addressLimiter.reward(addressKey);
     await accountLimiter.delete(accountKey);
