@@ -1,0 +1,75 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import type { Schemas } from "../api-types";
+import type { Backend } from "../tooling/open-backend";
+import { DEMO_PASSWORD } from "./accounts";
+import type { FacilityConfiguration } from "./configuration-types";
+import type { FacilityDefinitions } from "./facility-definitions";
+import { createDemoHistory } from "./history/create-demo-history";
+
+/** Each user's entries reach the server in one batch per period. */
+const SYNC_PERIOD_MS = 4 * 60 * 60 * 1000;
+/** An earlier run stored the entry with another time, or a developer has answered the item. */
+const ALREADY_RECORDED_CODES = ["id_reused", "version_conflict"];
+
+interface Batch {
+  userId: string;
+  entries: Schemas["Entry"][];
+  receivedAt: Date;
+}
+
+/** Imports `configuration` with the admin CLI, and gives every user the demo password. */
+export async function loadDemoConfiguration(
+  backend: Backend,
+  configuration: FacilityConfiguration,
+  importFlags: string[] = [],
+): Promise<FacilityDefinitions> {
+  const directory = await mkdtemp(path.join(tmpdir(), "tidefern-demo-"));
+  try {
+    const filePath = path.join(directory, "facility.json");
+    await writeFile(filePath, JSON.stringify(configuration));
+    await backend.runAdminCommand(["import-json", filePath, ...importFlags]);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+
+  const facilityName = configuration.facility.name;
+  const usernames = configuration.users.map(({ username }) => username);
+  await backend.runAdminCommand(
+    ["set-password", ...usernames, "--facility", facilityName],
+    `${DEMO_PASSWORD}\n`.repeat(usernames.length),
+  );
+  return backend.readDefinitions(facilityName);
+}
+
+/** `entries` is in time order, and so is the result. A batch arrives when its last entry is made. */
+function groupIntoBatches(entries: Schemas["Entry"][]): Batch[] {
+  const batches = new Map<string, Batch>();
+  for (const entry of entries) {
+    const receivedAt = new Date(entry.recordedAt);
+    const key = `${entry.userId} ${Math.floor(receivedAt.getTime() / SYNC_PERIOD_MS)}`;
+    const earlierEntries = batches.get(key)?.entries ?? [];
+    batches.set(key, { userId: entry.userId, entries: [...earlierEntries, entry], receivedAt });
+  }
+  return [...batches.values()].sort((first, second) => +first.receivedAt - +second.receivedAt);
+}
+
+/** Stores the demo entries that the facility lacks. It changes no stored entry. */
+export async function loadDemoHistory(
+  backend: Backend,
+  definitions: FacilityDefinitions,
+  now: Date,
+): Promise<void> {
+  const batches = groupIntoBatches(createDemoHistory(definitions, now));
+  for (const { userId, entries, receivedAt } of batches) {
+    const author = definitions.users.find(({ id }) => id === userId);
+    if (!author) throw new Error(`Demo author ${userId} is not a user of the facility`);
+    for (const { id, problem } of await backend.submitEntries(author, entries, receivedAt)) {
+      if (problem && !ALREADY_RECORDED_CODES.includes(problem.code)) {
+        throw new Error(`Demo entry ${id} was rejected: ${problem.detail}`);
+      }
+    }
+  }
+}

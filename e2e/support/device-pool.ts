@@ -1,0 +1,77 @@
+import type { Browser, BrowserContextOptions, ConsoleMessage } from "@playwright/test";
+
+import { createI18n, selectLanguage } from "@/i18n/create-i18n";
+
+import { API_URL } from "./addresses";
+import { Device, OFFLINE_STORAGE_KEY } from "./device";
+import type { TestFacility } from "./test-facility";
+
+const VIEWPORTS = {
+  smallPhone: { width: 320, height: 640 },
+  phone: { width: 390, height: 844 },
+  tabletPortrait: { width: 820, height: 1180 },
+  tablet: { width: 1180, height: 820 },
+};
+
+export interface DeviceOptions extends BrowserContextOptions {
+  size?: keyof typeof VIEWPORTS;
+  /** The route at which the app starts. */
+  path?: string;
+}
+
+export interface DevicePool {
+  /** A freshly installed app. Other options, such as `colorScheme`, go to the browser context. */
+  openDevice(options?: DeviceOptions): Promise<Device>;
+  /** Closes every device, and returns their console errors and uncaught exceptions. */
+  close(): Promise<string[]>;
+}
+
+/** Chromium logs every failed request. The app is expected to handle those to its API. */
+function isFailedApiRequest(message: ConsoleMessage): boolean {
+  return (
+    message.text().startsWith("Failed to load resource") &&
+    message.location().url.startsWith(API_URL)
+  );
+}
+
+function installNetworkStatusSwitch(storageKey: string): void {
+  Object.defineProperty(navigator, "onLine", {
+    get: () => localStorage.getItem(storageKey) !== "true",
+  });
+}
+
+export function createDevicePool(browser: Browser, facility: TestFacility): DevicePool {
+  const devices: Device[] = [];
+  const errors: string[] = [];
+
+  return {
+    async openDevice({ size = "phone", path = "/", locale = "en-US", ...options } = {}) {
+      const context = await browser.newContext({
+        viewport: VIEWPORTS[size],
+        locale,
+        // Never the facility's zone, so that a time shown in the device's zone fails a test.
+        timezoneId: "Asia/Kathmandu",
+        ...options,
+      });
+      context.on("weberror", (webError) => errors.push(String(webError.error().stack)));
+      context.on("console", (message) => {
+        if (message.type() === "error" && !isFailedApiRequest(message)) {
+          errors.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+      await context.addInitScript(installNetworkStatusSwitch, OFFLINE_STORAGE_KEY);
+
+      const { t } = createI18n(selectLanguage("system", [new Intl.Locale(locale).language]));
+      const device = new Device(await context.newPage(), t, facility);
+      devices.push(device);
+      await device.open(path);
+      return device;
+    },
+
+    async close() {
+      const errorsBeforeClose = [...errors];
+      await Promise.all(devices.map(({ context }) => context.close()));
+      return errorsBeforeClose;
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+  ).find((candidate) => existsSync(candidate));
+  if (executablePath) return executablePath;
+  throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+}

@@ -1,0 +1,57 @@
+import { test as base, expect } from "@playwright/test";
+
+import { createHostResolverRules } from "./addresses";
+import { createDevicePool, type DevicePool } from "./device-pool";
+import { findChromium } from "./find-chromium";
+import { startPreviewServer } from "./preview";
+import { createTestFacility, type TestFacility } from "./test-facility";
+import { startTestServer, type TestServer } from "./test-server";
+
+export { expect };
+
+interface TestFixtures {
+  /** The demo facility with no entries, alone in its database. */
+  facility: TestFacility;
+  /** Fails the test if the device logs a console error. */
+  openDevice: DevicePool["openDevice"];
+}
+
+interface WorkerFixtures {
+  server: TestServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  server: [
+    // Playwright reads a fixture's dependencies from this pattern, even when it has none.
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  launchOptions: [
+    async ({ server }, provide) => {
+      const preview = await startPreviewServer();
+      await provide({
+        executablePath: findChromium(),
+        args: [
+          `--host-resolver-rules=${createHostResolverRules(server.port, preview.port)}`,
+          "--use-fake-device-for-media-stream",
+          "--deny-permission-prompts",
+        ],
+      });
+      await preview.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  facility: async ({ server }, provide) => provide(await createTestFacility(server)),
+
+  openDevice: async ({ browser, facility }, provide) => {
+    const pool = createDevicePool(browser, facility);
+    await provide(pool.openDevice);
+    expect(await pool.close(), "console errors").toEqual([]);
+  },
+});
