@@ -13,7 +13,6 @@ export type ChecklistInput = string | boolean;
 
 /** An edit that is not saved yet, with the cell's state as the user saw it when the edit began. */
 export interface ChecklistEdit {
-  templateId: string;
   input: ChecklistInput;
   baseInput: ChecklistInput;
   baseVersion: number;
@@ -28,9 +27,10 @@ export interface ChecklistDraft {
   edits: Partial<Record<string, EnclosureEdits>>;
 }
 
-export interface LocatedEdit extends ChecklistEdit {
+export interface ChecklistCellAddress {
   enclosureId: string;
-  itemId: string;
+  templateId: string;
+  item: ChecklistItem;
 }
 
 export type ParsedInput = { value: ChecklistValue; error: InvalidNumberReason | null };
@@ -69,7 +69,6 @@ export function parseChecklistInput(
 }
 
 interface InputChange {
-  templateId: string;
   input: ChecklistInput;
   edit: ChecklistEdit | null | undefined;
   answer: ChecklistAnswer | undefined;
@@ -78,27 +77,18 @@ interface InputChange {
 
 /** The cell's edit after the user enters `input`, or null if the cell is back at its saved answer. */
 export function applyInput({
-  templateId,
   input,
   edit,
   answer,
   decimalSeparator,
 }: InputChange): ChecklistEdit | null {
   const savedInput = convertValueToInput(answer?.value ?? null, decimalSeparator);
-  const base = edit ?? { templateId, baseInput: savedInput, ...getChecklistBase(answer) };
+  const base = edit ?? { baseInput: savedInput, ...getChecklistBase(answer) };
   const isBlank = typeof input === "string" && input.trim() === "";
   const nextInput = isBlank ? "" : input;
   // If a colleague's answer arrived during the edit, the user's own answer stays an edit.
   const isUndone = nextInput === base.baseInput && (nextInput === savedInput || isBlank);
   return isUndone ? null : { ...base, input: nextInput };
-}
-
-export function listEdits({ edits }: ChecklistDraft): LocatedEdit[] {
-  return Object.entries(edits).flatMap(([enclosureId, enclosureEdits = {}]) =>
-    Object.entries(enclosureEdits).flatMap(([itemId, edit]) =>
-      edit ? [{ ...edit, enclosureId, itemId }] : [],
-    ),
-  );
 }
 
 export function hasEdits(enclosureEdits: EnclosureEdits | undefined): boolean {
@@ -109,6 +99,24 @@ export function isChecklistDraftEmpty({ edits }: ChecklistDraft): boolean {
   return !Object.values(edits).some(hasEdits);
 }
 
-export function omitEnclosure({ edits }: ChecklistDraft, enclosureId: string): ChecklistDraft {
-  return { edits: Object.fromEntries(Object.entries(edits).filter(([id]) => id !== enclosureId)) };
+export function omitEnclosures({ edits }: ChecklistDraft, enclosureIds: string[]): ChecklistDraft {
+  const omittedIds = new Set(enclosureIds);
+  return { edits: Object.fromEntries(Object.entries(edits).filter(([id]) => !omittedIds.has(id))) };
+}
+
+/** Names a cell for `getEntryId`. */
+export function getCellKey(enclosureId: string, itemId: string): string {
+  return `${enclosureId}/${itemId}`;
+}
+
+/** The edited value if there is an edit, otherwise the saved one. An invalid number has no value. */
+export function getDisplayedValue(
+  item: ChecklistItem,
+  edit: ChecklistEdit | null | undefined,
+  answer: ChecklistAnswer | undefined,
+  decimalSeparator: DecimalSeparator,
+): ParsedInput {
+  return edit
+    ? parseChecklistInput(item, edit.input, decimalSeparator)
+    : { value: answer?.value ?? null, error: null };
 }

@@ -9,6 +9,8 @@ export type ChecklistValue = ChecklistEntry["value"];
 export interface ChecklistAnswer extends StoredEntry<ChecklistEntry> {
   /** The entry's value, or null if the entry was dated in the future and so answers nothing. */
   value: ChecklistValue;
+  /** This entry and the earlier ones of its cell, whose attachments stay visible after an edit. */
+  chainEntryIds: string[];
 }
 
 /** The current answers of one date, by enclosure id and then item id. */
@@ -74,6 +76,34 @@ export function getItemsByEnclosureId(
     }
   }
   return itemsByEnclosureId;
+}
+
+export interface ChecklistSection {
+  template: ChecklistTemplate;
+  items: ChecklistItem[];
+  /** Items that no longer apply, but that have an answer or an edit on this date. */
+  retiredItems: ChecklistItem[];
+}
+
+/** An enclosure's form. `templates` includes the archived ones. */
+export function getChecklistSections(
+  templates: ChecklistTemplate[],
+  enclosureId: string,
+  date: CalendarDate,
+  usedItemIds: string[],
+): ChecklistSection[] {
+  const applicableTemplates = getTemplatesOnDate(templates, date).filter(
+    (template) => !template.isArchived && template.enclosureIds.includes(enclosureId),
+  );
+  return templates
+    .map((template) => {
+      const items = applicableTemplates.includes(template) ? getActiveItems(template) : [];
+      const retiredItems = template.items.filter(
+        (item) => usedItemIds.includes(item.id) && !items.includes(item),
+      );
+      return { template, items, retiredItems };
+    })
+    .filter(({ items, retiredItems }) => items.length + retiredItems.length > 0);
 }
 
 export function calculateProgress(

@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 
 import type { Connection } from "@/db/database";
-import { isCurrentEntry, listStoredEntries } from "@/db/repositories/stored-entries";
+import { listStoredEntries } from "@/db/repositories/stored-entries";
 import { entries } from "@/db/schema";
 import { isInList } from "@/db/sql-helpers";
 import type { ChecklistAnswers } from "@/domain/checklist";
@@ -20,14 +20,24 @@ export async function listChecklistAnswers(
   { date, timezone, enclosureIds }: ChecklistAnswerQuery,
 ): Promise<ChecklistAnswers> {
   const storedEntries = await listStoredEntries<ChecklistEntry>(connection, {
-    where: and(eq(entries.date, date), isInList(entries.enclosureId, enclosureIds), isCurrentEntry),
+    where: and(eq(entries.date, date), isInList(entries.enclosureId, enclosureIds)),
   });
   const startOfDate = getStartOfDate(date, timezone).getTime();
   const answers: ChecklistAnswers = {};
-  for (const stored of storedEntries) {
-    const { enclosureId, itemId, value } = stored.entry;
+
+  for (const stored of storedEntries.filter(({ isCurrent }) => isCurrent)) {
+    const { id, enclosureId, itemId, value } = stored.entry;
     const isPostdated = stored.receivedAt !== null && stored.receivedAt < startOfDate;
-    (answers[enclosureId] ??= {})[itemId] = { ...stored, value: isPostdated ? null : value };
+    (answers[enclosureId] ??= {})[itemId] = {
+      ...stored,
+      value: isPostdated ? null : value,
+      chainEntryIds: [id],
+    };
+  }
+  for (const { entry } of storedEntries.filter(
+    ({ isCurrent, isRejected }) => !isCurrent && !isRejected,
+  )) {
+    answers[entry.enclosureId]?.[entry.itemId]?.chainEntryIds.push(entry.id);
   }
   return answers;
 }

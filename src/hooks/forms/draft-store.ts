@@ -1,5 +1,7 @@
 import { v5 as deriveUuid } from "uuid";
 
+import type { Transaction } from "@/db/database";
+import { deleteEntryAttachments } from "@/db/repositories/attachment-lifecycle";
 import { hasDraftAttachments } from "@/db/repositories/draft-attachments";
 import { deleteDraft, findDraft, saveDraft } from "@/db/repositories/drafts";
 import type { Clock, RandomSource, Unsubscribe } from "@/device/core-services";
@@ -15,6 +17,12 @@ export interface DraftIdentity {
 
 export interface StoredDraft<Values> extends DraftIdentity {
   values: Values;
+}
+
+/** The part of a draft to discard: the entries that it would have saved, and what is left without them. */
+export interface DraftPart<Values> {
+  entryIds: string[];
+  remainingValues: Values;
 }
 
 export interface DraftStoreOptions<Values> {
@@ -34,7 +42,7 @@ export interface DraftStore<Values> {
   /** Stores the form's values. Calls made before the database is free share one write. */
   scheduleWrite(): void;
   save(entries: Entry[], remainingValues?: Values): Promise<void>;
-  discard(): Promise<void>;
+  discard(part?: DraftPart<Values>): Promise<void>;
   /** Follows attachments, and edits by a second screen that shows the same draft. */
   subscribe(): Unsubscribe;
 }
@@ -141,8 +149,15 @@ export function createDraftStore<Values>(options: DraftStoreOptions<Values>): Dr
       );
     },
 
-    discard: () =>
-      commitDraft(() => database.write((transaction) => deleteDraft(transaction, draftId)), null),
+    discard(part) {
+      const remainingDraft =
+        identity && part ? { ...identity, values: part.remainingValues } : null;
+      const discardRows = (transaction: Transaction): Promise<void> =>
+        part
+          ? deleteEntryAttachments(transaction, part.entryIds)
+          : deleteDraft(transaction, draftId);
+      return commitDraft(() => database.write(discardRows), remainingDraft);
+    },
 
     subscribe: () =>
       database.subscribe((topics) => {

@@ -3,7 +3,12 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import { useTranslation } from "react-i18next";
 
 import type { Entry } from "@/domain/entries";
-import { createDraftStore, deriveEntryId, type DraftIdentity } from "@/hooks/forms/draft-store";
+import {
+  createDraftStore,
+  deriveEntryId,
+  type DraftIdentity,
+  type DraftPart,
+} from "@/hooks/forms/draft-store";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useToast } from "@/hooks/use-toast";
@@ -33,7 +38,8 @@ export interface DraftForm<Values extends FieldValues> {
    * `remainingValues`. Resolves with false if nothing was saved; the form then keeps its values.
    */
   save(entries: Entry[], remainingValues?: Values): Promise<boolean>;
-  discard(): Promise<void>;
+  /** Deletes the draft, or only `part` of it, with its attachments. */
+  discard(part?: DraftPart<Values>): Promise<void>;
 }
 
 /** A react-hook-form whose every change is stored as the active user's draft. */
@@ -125,6 +131,6 @@ export function useDraftForm<Values extends FieldValues>({
     isSaving: saveState === "saving",
     hasSaveFailed: saveState === "failed",
     save,
-    discard: () => store.discard().catch(reportError),
+    discard: (part) => store.discard(part).catch(reportError),
   };
 }

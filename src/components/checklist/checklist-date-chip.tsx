@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip } from "@/components/ui/chip";
+import { OptionRow } from "@/components/ui/option-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Sheet } from "@/components/ui/sheet";
+import { EDITABLE_DAY_COUNT, READABLE_DAY_COUNT } from "@/domain/checklist";
+import { addDays, type CalendarDate } from "@/domain/facility-time";
+import type { ChecklistDate } from "@/hooks/checklist/use-checklist-date";
+import { useFormatters } from "@/hooks/use-formatters";
+
+export function ChecklistDateChip({
+  checklistDate,
+}: {
+  checklistDate: ChecklistDate;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const { date, today, setDate } = checklistDate;
+  const dates = Array.from({ length: READABLE_DAY_COUNT }, (_, ageInDays) =>
+    addDays(today, -ageInDays),
+  );
+
+  function getLabel(option: CalendarDate): string {
+    if (option === today) return t("checklist.today");
+    return option === dates[1] ? t("checklist.yesterday") : formatShortDate(option);
+  }
+
+  return (
+    <>
+      <Chip
+        icon="calendar-blank-outline"
+        tone={date === today ? undefined : "warning"}
+        label={getLabel(date)}
+        aria-label={t("checklist.changeDay", { date: getLabel(date) })}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} title={t("checklist.chooseDay")} onClose={() => setIsOpen(false)}>
+        <RowGroup>
+          {dates.map((option, ageInDays) => (
+            <OptionRow
+              key={option}
+              title={getLabel(option)}
+              subtitle={
+                ageInDays < EDITABLE_DAY_COUNT ? formatShortDate(option) : t("checklist.readOnly")
+              }
+              isSelected={option === date}
+              onPress={() => {
+                setIsOpen(false);
+                setDate(option);
+              }}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

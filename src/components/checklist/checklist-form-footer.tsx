@@ -1,0 +1,58 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SaveFooter } from "@/components/forms/save-footer";
+import { findNextUnfinished } from "@/domain/checklist";
+import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
+import { useChecklistSave } from "@/hooks/checklist/use-checklist-save";
+import { useExhibitScope } from "@/hooks/use-exhibit-scope";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useToast } from "@/hooks/use-toast";
+
+interface ChecklistFormFooterProps {
+  editor: ChecklistEditor;
+  enclosureId: string;
+}
+
+export function ChecklistFormFooter({
+  editor,
+  enclosureId,
+}: ChecklistFormFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const showToast = useToast();
+  const { date, draft } = editor;
+  const { label, hint, isDisabled, save } = useChecklistSave(editor);
+  const { rows } = useChecklistRound(useExhibitScope().enclosures, date);
+
+  async function saveAndLeave(): Promise<void> {
+    if (!(await save())) return;
+    const next = findNextUnfinished(rows, enclosureId)?.enclosure;
+    goBack();
+    showToast({
+      message: t("common.savedOnDevice"),
+      action: next && {
+        label: t("checklist.next", { name: next.name }),
+        onPress: () =>
+          router.push({
+            pathname: "/checklists/[enclosureId]",
+            params: { enclosureId: next.id, date },
+          }),
+      },
+    });
+  }
+
+  return (
+    <SaveFooter
+      label={label}
+      hint={hint}
+      isDisabled={isDisabled}
+      isSaving={draft.isSaving}
+      hasSaveFailed={draft.hasSaveFailed}
+      onSave={() => void saveAndLeave()}
+    />
+  );
+}

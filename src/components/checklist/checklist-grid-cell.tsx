@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/app-text";
+import { GridButtonCell } from "@/components/ui/grid/grid-button-cell";
+import { GridChoiceCell } from "@/components/ui/grid/grid-choice-cell";
+import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
+import { Icon } from "@/components/ui/icon";
+import { OptionRow } from "@/components/ui/option-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Sheet } from "@/components/ui/sheet";
+import type { Tone } from "@/constants/color-tokens";
+import type { IconName } from "@/constants/icons";
+import { MAX_TEXT_ANSWER_LENGTH } from "@/domain/checklist-draft";
+import type { ChecklistItem, Enclosure } from "@/domain/reference";
+import { useChecklistCell, type ChecklistCell } from "@/hooks/checklist/use-checklist-cell";
+import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useChecklistText } from "@/hooks/checklist/use-checklist-text";
+
+function getAppearance({ error, status }: ChecklistCell): { tone?: Tone; icon?: IconName } {
+  if (error) return { tone: "danger", icon: "alert-circle" };
+  return status === "unexpected" ? { tone: "warning", icon: "alert" } : {};
+}
+
+function ChoiceSheetCell({
+  cell,
+  enclosureName,
+}: {
+  cell: ChecklistCell;
+  enclosureName: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { item, input } = cell;
+  const { tone, icon } = getAppearance(cell);
+  const isAnswered = input !== "";
+
+  function selectChoice(choice: string): void {
+    setIsOpen(false);
+    cell.setInput(choice);
+  }
+
+  return (
+    <>
+      <GridButtonCell
+        tone={tone}
+        valueLabel={isAnswered ? String(input) : t("checklist.notAnswered")}
+        onPress={() => setIsOpen(!cell.isReadOnly)}
+      >
+        {icon && <Icon name={icon} size={16} color="warning" />}
+        {isAnswered && (
+          <AppText
+            variant="bodyStrong"
+            color={tone ? "warning" : "text"}
+            numberOfLines={2}
+            align="center"
+          >
+            {input}
+          </AppText>
+        )}
+        {!cell.isReadOnly && <Icon name="chevron-down" size={18} color="textSecondary" />}
+      </GridButtonCell>
+      <Sheet
+        isOpen={isOpen}
+        title={item.label}
+        message={enclosureName}
+        onClose={() => setIsOpen(false)}
+      >
+        <RowGroup>
+          {item.choices?.map((choice) => (
+            <OptionRow
+              key={choice}
+              title={choice}
+              isSelected={choice === input}
+              onPress={() => selectChoice(choice)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
+
+interface ChecklistGridCellProps {
+  editor: ChecklistEditor;
+  enclosure: Enclosure;
+  templateId: string;
+  item: ChecklistItem;
+}
+
+export function ChecklistGridCell({
+  editor,
+  enclosure,
+  templateId,
+  item,
+}: ChecklistGridCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatValue, getOptions } = useChecklistText();
+  const cell = useChecklistCell(editor, { enclosureId: enclosure.id, templateId, item });
+  const { input, setInput, isReadOnly, previousValue } = cell;
+
+  if (item.kind === "choice") return <ChoiceSheetCell cell={cell} enclosureName={enclosure.name} />;
+  if (item.kind === "bool") {
+    return (
+      <GridChoiceCell
+        options={getOptions(item)}
+        value={input}
+        isDisabled={isReadOnly}
+        onChange={setInput}
+        {...getAppearance(cell)}
+      />
+    );
+  }
+  return (
+    <GridInputCell
+      kind={item.kind}
+      value={String(input)}
+      readOnly={isReadOnly}
+      maxLength={MAX_TEXT_ANSWER_LENGTH}
+      hint={
+        typeof previousValue === "number"
+          ? t("checklist.grid.lastValue", { value: formatValue(previousValue) })
+          : undefined
+      }
+      onChangeText={setInput}
+      {...getAppearance(cell)}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { ChecklistDateChip } from "@/components/checklist/checklist-date-chip";
+import { ChecklistGrid } from "@/components/checklist/checklist-grid";
+import { ChecklistGridFooter } from "@/components/checklist/checklist-grid-footer";
+import { ChecklistNotice } from "@/components/checklist/checklist-notice";
+import { ExhibitScopeControl } from "@/components/exhibits/exhibit-scope-control";
+import { FormScreen } from "@/components/ui/form-screen";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
+import { useChecklistDate, type ChecklistDate } from "@/hooks/checklist/use-checklist-date";
+import { useChecklistEditor, type ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useChecklistGrid, type ChecklistGridLayout } from "@/hooks/checklist/use-checklist-grid";
+import { useExhibitScope, type ExhibitScopeState } from "@/hooks/use-exhibit-scope";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
+
+interface GridBodyProps {
+  editor: ChecklistEditor;
+  layout: ChecklistGridLayout;
+  selection: GridSelection;
+}
+
+function GridBody({ editor, layout, selection }: GridBodyProps): ReactElement {
+  const { t } = useTranslation();
+  const { template, templates } = layout;
+
+  if (editor.status === "loading") return <SkeletonList rowCount={6} />;
+  if (editor.status === "error") return <ErrorMessage onRetry={editor.retry} />;
+  if (editor.enclosures.length === 0)
+    return (
+      <EmptyMessage
+        habitat="kelp"
+        title={t("home.empty.title")}
+        message={t("home.empty.message")}
+      />
+    );
+  if (!template)
+    return (
+      <EmptyMessage
+        habitat="kelp"
+        icon="clipboard-text-off-outline"
+        title={t("checklist.noChecklist")}
+        message={t("checklist.noChecklistMessage")}
+      />
+    );
+  return (
+    <>
+      <ChecklistNotice editor={editor} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.templates}>
+        <SegmentedControl
+          isCompact
+          label={t("checklist.grid.template")}
+          options={templates.map(({ id, name }) => ({ value: id, label: name }))}
+          value={template.id}
+          onChange={(templateId) => {
+            selection.selectCell(null);
+            layout.selectTemplate(templateId);
+          }}
+        />
+      </ScrollView>
+      <ChecklistGrid
+        key={template.id}
+        editor={editor}
+        layout={layout}
+        template={template}
+        selection={selection}
+      />
+    </>
+  );
+}
+
+interface DatedGridProps {
+  scope: ExhibitScopeState;
+  checklistDate: ChecklistDate;
+}
+
+function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatters();
+  const editor = useChecklistEditor(scope.enclosures, checklistDate);
+  const layout = useChecklistGrid(scope.enclosures, editor.date);
+  const selection = useGridSelection();
+  return (
+    <FormScreen
+      isWide
+      isScrollable={false}
+      title={t("checklist.title")}
+      subtitle={formatLongDate(editor.date)}
+      actions={
+        <>
+          <ChecklistDateChip checklistDate={checklistDate} />
+          <ExhibitScopeControl isCompact state={scope} />
+        </>
+      }
+      footer={
+        editor.status === "ready" &&
+        layout.template && (
+          <ChecklistGridFooter editor={editor} template={layout.template} selection={selection} />
+        )
+      }
+    >
+      <GridBody editor={editor} layout={layout} selection={selection} />
+    </FormScreen>
+  );
+}
+
+export function ChecklistGridScreen(): ReactElement {
+  const scope = useExhibitScope();
+  const checklistDate = useChecklistDate();
+  return <DatedGrid key={checklistDate.date} scope={scope} checklistDate={checklistDate} />;
+}
+
+const styles = StyleSheet.create({ templates: { flexGrow: 0, flexShrink: 0 } });

@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ChoiceButtons } from "@/components/ui/choice-buttons";
+import { NumberField } from "@/components/ui/number-field";
+import { TextField } from "@/components/ui/text-field";
+import { MAX_TEXT_ANSWER_LENGTH, type ChecklistInput } from "@/domain/checklist-draft";
+import type { ChecklistCell } from "@/hooks/checklist/use-checklist-cell";
+import { useChecklistText } from "@/hooks/checklist/use-checklist-text";
+
+interface ChecklistItemInputProps {
+  cell: ChecklistCell;
+  onChange: (input: ChecklistInput) => void;
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function ChecklistItemInput({
+  cell,
+  onChange,
+  onFocusChange,
+}: ChecklistItemInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { getOptions } = useChecklistText();
+  const { item, input, isReadOnly } = cell;
+
+  if (item.kind === "bool" || item.kind === "choice") {
+    return (
+      <ChoiceButtons
+        label={item.label}
+        variant={item.kind === "bool" ? "compact" : "fill"}
+        options={getOptions(item)}
+        value={input}
+        isDisabled={isReadOnly}
+        onChange={onChange}
+      />
+    );
+  }
+
+  const textProps = {
+    label: item.label,
+    value: String(input),
+    readOnly: isReadOnly,
+    onChangeText: onChange,
+    onFocus: () => onFocusChange(true),
+    onBlur: () => onFocusChange(false),
+  };
+  return item.kind === "number" ? (
+    <NumberField
+      unit={item.unit}
+      isInvalid={cell.error !== null}
+      style={styles.number}
+      {...textProps}
+    />
+  ) : (
+    <TextField
+      isLabelHidden
+      multiline
+      maxLength={MAX_TEXT_ANSWER_LENGTH}
+      placeholder={isReadOnly ? undefined : t("checklist.textPlaceholder")}
+      {...textProps}
+    />
+  );
+}
+
+// As wide as a pair of Yes and No buttons, plus room for a unit.
+const styles = StyleSheet.create({ number: { width: 118 } });

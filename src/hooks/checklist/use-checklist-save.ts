@@ -1,0 +1,117 @@
+import { useMemo } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { listChecklistChanges, type ChecklistChange } from "@/domain/checklist-changes";
+import { getCellKey, omitEnclosures, type ChecklistCellAddress } from "@/domain/checklist-draft";
+import type { ChecklistEntry } from "@/domain/entries";
+import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useDraftAttachmentCounts } from "@/hooks/media/use-attachments";
+import { useReference } from "@/hooks/session/use-reference";
+import { useAppServices } from "@/hooks/use-app-services";
+import { useFormatters } from "@/hooks/use-formatters";
+
+export interface ChecklistSave {
+  changeCount: number;
+  label: string;
+  /** Why the changes cannot be saved. */
+  hint: string | null;
+  isDisabled: boolean;
+  save(): Promise<boolean>;
+  discard(): Promise<void>;
+}
+
+function useCellFinder(): (
+  enclosureId: string,
+  itemId: string,
+) => ChecklistCellAddress | undefined {
+  const { templatesById } = useReference();
+  return useMemo(() => {
+    const definitions = new Map(
+      [...templatesById.values()].flatMap(({ id, items }) =>
+        items.map((item) => [item.id, { templateId: id, item }] as const),
+      ),
+    );
+    return (enclosureId, itemId) => {
+      const definition = definitions.get(itemId);
+      return definition && { enclosureId, ...definition };
+    };
+  }, [templatesById]);
+}
+
+/** Attachments name their cell only through its entry id, so this derives the id of each cell. */
+function useAttachedItemIds({ draft, enclosures }: ChecklistEditor): ReadonlyMap<string, string[]> {
+  const { templatesById } = useReference();
+  const countsByEntryId = useDraftAttachmentCounts(draft.draftKey);
+  const { getEntryId } = draft;
+  return useMemo(() => {
+    if (countsByEntryId.size === 0) return new Map();
+    const listAttachedIds = (enclosureId: string): string[] =>
+      [...templatesById.values()]
+        .filter(({ enclosureIds }) => enclosureIds.includes(enclosureId))
+        .flatMap(({ items }) => items.map(({ id }) => id))
+        .filter((itemId) => countsByEntryId.has(getEntryId(getCellKey(enclosureId, itemId))));
+    return new Map(enclosures.map(({ id }) => [id, listAttachedIds(id)]));
+  }, [countsByEntryId, enclosures, templatesById, getEntryId]);
+}
+
+/** Covers the editor's enclosures only. It re-renders on every edit: call it in the footer. */
+export function useChecklistSave(editor: ChecklistEditor): ChecklistSave {
+  const { t } = useTranslation();
+  const { clock } = useAppServices();
+  const { user, enclosuresById } = useReference();
+  const { decimalSeparator } = useFormatters();
+  const { draft, date, answers, enclosures } = editor;
+  const edits = useWatch({ control: draft.form.control, name: "edits" });
+  const attachedItemIds = useAttachedItemIds(editor);
+  const findCell = useCellFinder();
+
+  const enclosureIds = enclosures.map(({ id }) => id);
+  const changes = listChecklistChanges({
+    enclosureIds,
+    draft: { edits },
+    answers,
+    attachedItemIds,
+    findCell,
+    decimalSeparator,
+  });
+  const getEntryId = ({ cell }: ChecklistChange): string =>
+    draft.getEntryId(getCellKey(cell.enclosureId, cell.item.id));
+
+  function createEntry(change: ChecklistChange): ChecklistEntry {
+    const { cell, value, baseVersion, supersedesId } = change;
+    return {
+      kind: "checklist",
+      id: getEntryId(change),
+      userId: user.id,
+      recordedAt: new Date(clock.now()).toISOString(),
+      templateId: cell.templateId,
+      enclosureId: cell.enclosureId,
+      itemId: cell.item.id,
+      date,
+      value,
+      baseVersion,
+      supersedesId,
+    };
+  }
+
+  function describeProblem({ cell, problem }: ChecklistChange): string | null {
+    const enclosureName = enclosures.length > 1 && enclosuresById.get(cell.enclosureId)?.name;
+    const item = enclosureName ? `${cell.item.label} (${enclosureName})` : cell.item.label;
+    return problem && t(`checklist.${problem}`, { item });
+  }
+
+  const blockedChange = changes.find(({ problem }) => problem !== null);
+  return {
+    changeCount: changes.length,
+    label: t("checklist.saveCount", { count: changes.length }),
+    hint: blockedChange ? describeProblem(blockedChange) : null,
+    isDisabled: changes.length === 0 || blockedChange !== undefined,
+    save: () => draft.save(changes.map(createEntry), omitEnclosures({ edits }, enclosureIds)),
+    discard: () =>
+      draft.discard({
+        entryIds: changes.map(getEntryId),
+        remainingValues: omitEnclosures({ edits }, enclosureIds),
+      }),
+  };
+}
