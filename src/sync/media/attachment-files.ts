@@ -1,6 +1,12 @@
 import { Semaphore } from "async-mutex";
 
-import { type Attachment, insertAttachment, listLocalPaths, recordFileUse, releaseExcessFiles } from "@/db/repositories/attachments";
+import {
+  type Attachment,
+  insertAttachment,
+  listLocalPaths,
+  recordFileUse,
+  releaseExcessFiles,
+} from "@/db/repositories/attachments";
 import { type AttachmentTarget, type CapturedMedia, getFileExtension } from "@/domain/media";
 import { downloadAttachment } from "@/sync/media/download-attachment";
 import type { MediaContext } from "@/sync/media/media-context";
@@ -44,7 +50,9 @@ export function createAttachmentFiles(context: MediaContext): AttachmentFiles {
   }
 
   function recordUse(attachmentId: string, localPath: string): Promise<void> {
-    return database.write((transaction) => recordFileUse(transaction, attachmentId, { localPath, lastOpenedAt: clock.now() }));
+    return database.write((transaction) =>
+      recordFileUse(transaction, attachmentId, { localPath, lastOpenedAt: clock.now() }),
+    );
   }
 
   return {
@@ -54,7 +62,7 @@ export function createAttachmentFiles(context: MediaContext): AttachmentFiles {
       await trackWrite(localPath, async () => {
         const digest = await files.importFile(localPath, uri);
         const now = clock.now();
-        await database.write((transaction) =>
+        const uploadState = await database.write((transaction) =>
           insertAttachment(transaction, {
             ...target,
             ...digest,
@@ -68,9 +76,9 @@ export function createAttachmentFiles(context: MediaContext): AttachmentFiles {
             lastOpenedAt: now,
           }),
         );
+        if (uploadState === "pending") context.requestPass();
       });
       await files.deleteTemporaryFile(uri).catch(context.reportError);
-      context.requestPass();
       return id;
     },
 
@@ -85,7 +93,9 @@ export function createAttachmentFiles(context: MediaContext): AttachmentFiles {
     downloadFile(attachment) {
       const path = getPath(attachment.id, attachment.mimeType);
       return trackWrite(path, async () => {
-        await downloadSlots.runExclusive(() => downloadAttachment(context, attachment, path, closeController.signal));
+        await downloadSlots.runExclusive(() =>
+          downloadAttachment(context, attachment, path, closeController.signal),
+        );
         await recordUse(attachment.id, path);
       });
     },
@@ -95,7 +105,9 @@ export function createAttachmentFiles(context: MediaContext): AttachmentFiles {
       const storedPaths = await files.listPaths(facilityId);
       if (storedPaths.length === 0) return;
       const activePaths = [...activeWrites.keys()];
-      await database.write((transaction) => releaseExcessFiles(transaction, MAX_CACHED_MEDIA_BYTES));
+      await database.write((transaction) =>
+        releaseExcessFiles(transaction, MAX_CACHED_MEDIA_BYTES),
+      );
       const neededPaths = new Set([...activePaths, ...(await database.read(listLocalPaths))]);
       for (const path of storedPaths) {
         if (!neededPaths.has(path)) await files.deleteFile(path);
