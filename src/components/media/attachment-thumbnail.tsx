@@ -25,20 +25,51 @@ const MIN_SIZE_WITH_DURATION = 56;
 function PhotoPreview({ attachment }: { attachment: Attachment }): ReactElement {
   const file = useAttachmentFile(attachment);
   if (file.status === "ready") {
-    return <Image aria-hidden alt="" source={file.uri} recyclingKey={attachment.id} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+    return (
+      <Image
+        aria-hidden
+        accessibilityLabel=""
+        source={file.uri}
+        recyclingKey={attachment.id}
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
-  const icons = { loading: "image-outline", offline: "cloud-off-outline", failed: "image-broken-variant", missing: "image-broken-variant" } as const;
+  const icons = {
+    loading: "image-outline",
+    offline: "cloud-off-outline",
+    failed: "image-broken-variant",
+    missing: "image-broken-variant",
+  } as const;
   return <Icon name={icons[file.status]} color="textSecondary" />;
 }
 
 /** Decorative: the control around it carries the accessible name. Only a photo is downloaded for it. */
-export function AttachmentThumbnail({ attachment, size, uploadStatus }: AttachmentThumbnailProps): ReactElement {
+export function AttachmentThumbnail({
+  attachment,
+  size,
+  uploadStatus,
+}: AttachmentThumbnailProps): ReactElement {
   const colors = useColorTokens();
   const { kind, durationMs } = attachment;
   return (
     <View aria-hidden>
-      <View style={[styles.frame, { width: size, height: size, backgroundColor: kind === "photo" ? colors.input : colors.accentTint }]}>
-        {kind === "photo" ? <PhotoPreview attachment={attachment} /> : <Icon name={mediaKindIcons[kind]} color="accent" />}
+      <View
+        style={[
+          styles.frame,
+          {
+            width: size,
+            height: size,
+            backgroundColor: kind === "photo" ? colors.input : colors.accentTint,
+          },
+        ]}
+      >
+        {kind === "photo" ? (
+          <PhotoPreview attachment={attachment} />
+        ) : (
+          <Icon name={mediaKindIcons[kind]} color="accent" />
+        )}
         {durationMs !== null && size >= MIN_SIZE_WITH_DURATION && (
           <AppText variant="valueSmall" color="accent" allowFontScaling={false}>
             {formatClipDuration(durationMs)}
@@ -55,6 +86,18 @@ export function AttachmentThumbnail({ attachment, size, uploadStatus }: Attachme
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: "center", justifyContent: "center", gap: 2, borderRadius: radii.input, overflow: "hidden" },
-  badge: { position: "absolute", top: -spacing.xs, right: -spacing.xs - 2, borderRadius: radii.pill, borderWidth: 2 },
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderRadius: radii.input,
+    overflow: "hidden",
+  },
+  badge: {
+    position: "absolute",
+    top: -spacing.xs,
+    right: -spacing.xs - 2,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+  },
 });

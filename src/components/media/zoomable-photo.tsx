@@ -2,8 +2,19 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from "react-native-gesture-handler";
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from "react-native-gesture-handler";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { ANIMATION_DURATION_MS } from "@/constants/layout";
 
@@ -30,7 +41,10 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
     onUpdate: ({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)),
   });
   const pan = usePanGesture({
-    onUpdate: ({ changeX, changeY }) => offset.set(clampOffset(offset.get().x + changeX / scale.get(), offset.get().y + changeY / scale.get())),
+    onUpdate: ({ changeX, changeY }) =>
+      offset.set(
+        clampOffset(offset.get().x + changeX / scale.get(), offset.get().y + changeY / scale.get()),
+      ),
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
@@ -48,9 +62,21 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={({ nativeEvent }) => size.set(nativeEvent.layout)} style={styles.fill}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => size.set(nativeEvent.layout)}
+        style={styles.fill}
+      >
         <Animated.View style={[styles.fill, zoomStyle]}>
-          <Image accessible alt={t("media.kinds.photo")} source={uri} contentFit="contain" allowDownscaling={false} cachePolicy="none" style={styles.fill} />
+          <Image
+            accessible
+            accessibilityLabel={t("media.kinds.photo")}
+            source={uri}
+            contentFit="contain"
+            allowDownscaling={false}
+            cachePolicy="none"
+            style={styles.fill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

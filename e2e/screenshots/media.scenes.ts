@@ -1,0 +1,155 @@
+import { API_URL } from "../support/addresses";
+import { createVideoStub, drawPhoto } from "../support/media-files";
+import {
+  answerYesAndSave,
+  attachToItem,
+  captureMedia,
+  chooseLibraryFiles,
+  chooseSource,
+  getButton,
+  getThumbnail,
+  openItemSources,
+  startRecording,
+  waitForViewfinder,
+} from "../support/media-steps";
+import { defineScenes, type Scene, type SceneContext } from "../support/scenes";
+
+const ITEM = "All animals seen";
+
+const CHECKLIST: Pick<Scene, "path" | "hasHistory"> = {
+  path: (facility) => `/checklists/${facility.getEnclosureId("Coral Reef")}`,
+  hasHistory: false,
+};
+
+async function openSources({ device }: SceneContext) {
+  await device.grantCameraAndMicrophone();
+  await openItemSources(device, ITEM);
+}
+
+async function attachPhoto({ device, page }: SceneContext) {
+  await openItemSources(device, ITEM);
+  await chooseLibraryFiles(device, await drawPhoto(page, 1500, 2000));
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+}
+
+async function attachPhotoAndAudio(context: SceneContext) {
+  await context.device.grantCameraAndMicrophone();
+  await attachPhoto(context);
+  await attachToItem(context.device, ITEM, "audio");
+}
+
+defineScenes("media", [
+  {
+    name: "sources",
+    ...CHECKLIST,
+    variants: ["390", "dark", "spanish", "320"],
+    async show(context) {
+      await attachPhotoAndAudio(context);
+      await openSources(context);
+      await context.page.getByText(context.t("media.sources.libraryHint")).waitFor();
+    },
+  },
+  {
+    name: "library-refusal",
+    ...CHECKLIST,
+    async show(context) {
+      await openSources(context);
+      await chooseLibraryFiles(context.device, createVideoStub(84));
+      await context.page.getByRole("alert").waitFor();
+    },
+  },
+  {
+    name: "permission-denied",
+    ...CHECKLIST,
+    variants: ["390", "spanish"],
+    async show({ device, t }) {
+      await openItemSources(device, ITEM);
+      await chooseSource(device, "photo");
+      await getButton(device, t("media.permission.openSettings")).waitFor();
+    },
+  },
+  {
+    name: "camera",
+    ...CHECKLIST,
+    variants: ["390", "320"],
+    async show(context) {
+      await openSources(context);
+      await chooseSource(context.device, "photo");
+      await waitForViewfinder(context.device);
+    },
+  },
+  {
+    name: "video-recording",
+    ...CHECKLIST,
+    async show(context) {
+      await openSources(context);
+      await startRecording(context.device, "video");
+    },
+  },
+  {
+    name: "video-review",
+    ...CHECKLIST,
+    async show(context) {
+      await openSources(context);
+      await captureMedia(context.device, "video");
+    },
+  },
+  {
+    name: "audio-recording",
+    ...CHECKLIST,
+    variants: ["390", "320"],
+    async show(context) {
+      await openSources(context);
+      await startRecording(context.device, "audio");
+    },
+  },
+  {
+    name: "audio-review",
+    ...CHECKLIST,
+    variants: ["390", "320"],
+    async show(context) {
+      await openSources(context);
+      await captureMedia(context.device, "audio");
+    },
+  },
+  {
+    name: "discard",
+    ...CHECKLIST,
+    async show(context) {
+      await openSources(context);
+      await captureMedia(context.device, "photo");
+      await getButton(context.device, context.t("common.close")).click();
+      await context.page.getByText(context.t("media.capture.discardMessage")).waitFor();
+    },
+  },
+  {
+    name: "thumbnails",
+    ...CHECKLIST,
+    variants: ["390", "dark"],
+    show: attachPhotoAndAudio,
+  },
+  {
+    name: "viewer",
+    ...CHECKLIST,
+    async show(context) {
+      await attachPhotoAndAudio(context);
+      await getThumbnail(context.device, "photo", "draft").click();
+      await getButton(context.device, context.t("media.viewer.next")).waitFor();
+    },
+  },
+  {
+    name: "uploads",
+    ...CHECKLIST,
+    async show(context) {
+      const { device, page, t } = context;
+      await attachPhotoAndAudio(context);
+      await page.route(`${API_URL}/media/*/content*`, (route) => route.abort(), { times: 1 });
+      await answerYesAndSave(device, ITEM);
+      await page
+        .getByRole("button", { name: t("home.tiles.sync") })
+        .last()
+        .click();
+      await page.getByText(t("media.uploads.errors.unreachable")).waitFor();
+    },
+  },
+]);
