@@ -36,8 +36,10 @@ function createCurrentView(tableName: string): string {
 export const up: Migration = ({ sequelize, transaction }) =>
   sequelize.query(
     `
+    -- facility_id has no foreign key, which would be checked once per row: every writer already
+    -- holds the lock on the facility's counter.
     CREATE TABLE changes (
-      facility_id uuid NOT NULL REFERENCES facilities,
+      facility_id uuid NOT NULL,
       sequence bigint NOT NULL,
       id uuid NOT NULL,
       parent_id uuid,
@@ -46,7 +48,7 @@ export const up: Migration = ({ sequelize, transaction }) =>
       PRIMARY KEY (facility_id, sequence),
       UNIQUE (id, facility_id)
     );
-    CREATE INDEX ON changes (facility_id, received_at);
+    CREATE INDEX ON changes (received_at, facility_id);
     CREATE INDEX ON changes (parent_id) WHERE parent_id IS NOT NULL;
 
     CREATE TABLE checklist_entries (

@@ -52,6 +52,17 @@ export async function appendChanges(
   );
 }
 
+/**
+ * A FROM clause for the changes of `$facilityId` whose `column` has a value that `valuesSql` selects.
+ * OFFSET 0 keeps the facility test out of the index lookup. For a facility that is newer than the
+ * table's statistics, the planner would otherwise scan all of its rows once per value.
+ */
+export function buildChangeLookupSql(column: "id" | "parent_id", valuesSql: string): string {
+  return `(${valuesSql}) AS requested (value)
+    JOIN LATERAL (SELECT * FROM changes WHERE ${column} = requested.value OFFSET 0) AS change
+      ON change.facility_id = $facilityId`;
+}
+
 /** Returns the facility's entries and finished uploads that have one of `ids`, by id. */
 export async function findChanges(
   database: Database,
@@ -59,16 +70,9 @@ export async function findChanges(
   ids: string[],
   transaction?: Transaction,
 ): Promise<Map<string, Change>> {
-  // LIMIT keeps the planner to one index lookup per id. During a bulk load the statistics are
-  // stale, and it would otherwise scan all of the facility's rows.
   const rows = await selectRows<{ id: string; payload: string }>(
     database,
-    `SELECT change.id, change.payload
-     FROM unnest($ids::uuid[]) AS requested (id)
-     CROSS JOIN LATERAL (
-       SELECT id, payload FROM changes
-       WHERE id = requested.id AND facility_id = $facilityId LIMIT 1
-     ) change`,
+    `SELECT id, payload FROM ${buildChangeLookupSql("id", "SELECT unnest($ids::uuid[])")}`,
     { ids, facilityId },
     transaction,
   );

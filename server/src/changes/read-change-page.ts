@@ -13,15 +13,20 @@ const CURSOR_SQL = `sequence || ':' || id || ':' || (extract(epoch FROM received
 // One statement, so that the counter, the cursor's row and the page come from one snapshot.
 const PAGE_SQL = `
   WITH candidate AS (
-    SELECT sequence, payload,
+    SELECT sequence,
       sum(octet_length(payload)) OVER (ORDER BY sequence) - octet_length(payload) AS byte_offset
     FROM changes
     WHERE facility_id = $facilityId AND sequence BETWEEN $firstSequence AND $lastSequence
   ), page AS (
-    SELECT string_agg(payload, ',' ORDER BY sequence) AS payloads, max(sequence) AS end_sequence
-    FROM candidate WHERE byte_offset < ${MAX_PAGE_BYTES}
+    SELECT max(sequence) AS end_sequence FROM candidate WHERE byte_offset < ${MAX_PAGE_BYTES}
   )
-  SELECT payloads,
+  SELECT
+    array_to_string(ARRAY(
+      SELECT payload FROM changes
+      WHERE facility_id = $facilityId AND sequence BETWEEN $firstSequence AND $lastSequence
+        AND sequence <= end_sequence
+      ORDER BY sequence
+    ), ',') AS payloads,
     coalesce(end_sequence < last_sequence, false) AS "hasMore",
     (SELECT ${CURSOR_SQL} FROM changes
      WHERE facility_id = $facilityId AND sequence = $cursorSequence) AS "startCursor",
@@ -38,7 +43,7 @@ const WINDOW_START_SQL = `
   FROM change_counters WHERE facility_id = $facilityId`;
 
 interface PageRow {
-  payloads: string | null;
+  payloads: string;
   hasMore: boolean;
   startCursor: string | null;
   endCursor: string | null;
@@ -74,5 +79,5 @@ export async function readChangePage(
     throw new ProblemError("cursor_unknown", `cursor (${cursor}) matches no change.`);
   }
   const nextCursor = page.endCursor ?? startCursor;
-  return `{"changes":[${page.payloads ?? ""}],"cursor":"${nextCursor}","hasMore":${page.hasMore}}`;
+  return `{"changes":[${page.payloads}],"cursor":"${nextCursor}","hasMore":${page.hasMore}}`;
 }

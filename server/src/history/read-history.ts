@@ -1,3 +1,4 @@
+import { buildChangeLookupSql } from "../changes/change-log.js";
 import type { Database } from "../database/connect.js";
 import { selectRow } from "../database/queries.js";
 
@@ -41,17 +42,14 @@ const HISTORY_SQL = `
   ), entry AS (
     SELECT id FROM root
     UNION
-    SELECT id FROM changes
-    WHERE parent_id = ANY (ARRAY(SELECT id FROM root)) AND facility_id = $facilityId
+    SELECT id FROM ${buildChangeLookupSql("parent_id", "SELECT id FROM root")}
   ), entry_or_media AS (
     SELECT id FROM entry
     UNION
-    SELECT id FROM changes
-    WHERE parent_id = ANY (ARRAY(SELECT id FROM entry)) AND facility_id = $facilityId
+    SELECT id FROM ${buildChangeLookupSql("parent_id", "SELECT id FROM entry")}
   )
   SELECT string_agg(payload, ',' ORDER BY sequence) AS payloads
-  FROM changes
-  WHERE id = ANY (ARRAY(SELECT id FROM entry_or_media)) AND facility_id = $facilityId`;
+  FROM ${buildChangeLookupSql("id", "SELECT id FROM entry_or_media")}`;
 
 /** Returns a `History` as JSON text. An id that is not the facility's selects nothing. */
 export async function readHistory(

@@ -39,7 +39,7 @@ export function renderPage(config: Config, { language, title, facilityName, cont
         <header>
           <div class="column">
             <h1>${facilityName ?? "Tidefern"}</h1>
-            <p>${facilityName && "Tidefern · "}${TEXT[language].tagline}</p>
+            <p>${facilityName ? "Tidefern" : TEXT[language].tagline}</p>
           </div>
         </header>
         <main class="column">${content}</main>
