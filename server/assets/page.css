@@ -35,38 +35,59 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   background: var(--page);
   color: var(--text);
-  font: 1rem/1.4 system-ui, sans-serif;
+  font:
+    1rem/1.4 system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
-h1, h2 { font-family: Solway, serif; font-weight: 800; line-height: 1.15; }
-h1 { font-size: clamp(1.625rem, 8vw, 2.125rem); }
-h2 { font-size: 1.3125rem; }
+h1,
+h2 {
+  font-family: Solway, serif;
+  font-weight: 800;
+  line-height: 1.15;
+}
+
+h1 {
+  font-size: clamp(1.625rem, 8vw, 2.125rem);
+}
+
+h2 {
+  font-size: 1.3125rem;
+}
 
 header {
   background:
     url("waves.svg") bottom / 100% 62% no-repeat,
-    radial-gradient(circle at 86% 0, #ffffff1f 170px, transparent 171px),
+    radial-gradient(circle at 86% 0, #ffffff1f 140px, transparent 141px),
     linear-gradient(#2ba3a6, #0b4f63 78%);
   color: #ffffff;
 }
 
 header .column {
   padding-block: clamp(112px, 17vh, 200px) 20px;
-  background: url("fish.svg") right 16px top clamp(4px, 2vh, 48px) / auto clamp(104px, 14vh, 150px) no-repeat;
+  background: url("fish.svg") right 16px top clamp(4px, 2vh, 48px) / auto clamp(104px, 14vh, 150px)
+    no-repeat;
 }
 
-header p { margin-top: 4px; font-size: 0.9375rem; }
+header p {
+  margin-top: 4px;
+  font-size: 0.9375rem;
+}
 
 .column {
   max-width: 480px;
   margin-inline: auto;
-  padding: 16px max(16px, env(safe-area-inset-right)) max(24px, env(safe-area-inset-bottom)) max(16px, env(safe-area-inset-left));
+  padding: 16px max(16px, env(safe-area-inset-right)) max(24px, env(safe-area-inset-bottom))
+    max(16px, env(safe-area-inset-left));
 }
 
 .card {
@@ -77,7 +98,11 @@ header p { margin-top: 4px; font-size: 0.9375rem; }
   background: var(--card);
 }
 
-.secondary { margin-top: 4px; color: var(--secondary-text); font-size: 0.9375rem; }
+.secondary {
+  margin-top: 4px;
+  color: var(--secondary-text);
+  font-size: 0.9375rem;
+}
 
 .footnote {
   margin: 8px 16px 0;
@@ -102,7 +127,8 @@ label {
   font-size: 0.9375rem;
 }
 
-input, button {
+input,
+button {
   min-height: 52px;
   padding: 0 16px;
   border: 0;
@@ -110,22 +136,69 @@ input, button {
   font: inherit;
 }
 
-input { width: 100%; min-width: 0; background: var(--input); color: inherit; }
+input {
+  width: 100%;
+  min-width: 0;
+  background: var(--input);
+  color: inherit;
+}
 
-button { font-weight: 600; cursor: pointer; }
-button:active { opacity: 0.75; }
+button {
+  font-weight: 600;
+  cursor: pointer;
+}
 
-:focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
+button:active {
+  opacity: 0.75;
+}
 
-.password { display: flex; border-radius: 14px; background: var(--input); }
-.password button { flex: none; background: none; color: var(--accent); }
-.password input { outline: none; }
-.password:has(input:focus-visible) { outline: 2px solid var(--accent); outline-offset: 2px; }
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
 
-.primary { width: 100%; margin-top: 24px; background: var(--accent); color: var(--on-accent); }
+input:focus-visible {
+  outline-offset: -2px;
+}
+
+.password {
+  display: flex;
+  border-radius: 14px;
+  background: var(--input);
+}
+
+.password button {
+  flex: none;
+  background: none;
+  color: var(--accent);
+}
+
+.password input {
+  outline: none;
+}
+
+.password:has(input:focus-visible) {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.primary {
+  width: 100%;
+  margin-top: 24px;
+  background: var(--accent);
+  color: var(--on-accent);
+}
 
 @media (min-width: 600px) {
-  main.column { padding-top: 32px; }
-  .card { padding: 24px; }
-  .footnote { margin-inline: 24px; }
+  main.column {
+    padding-top: 32px;
+  }
+
+  .card {
+    padding: 24px;
+  }
+
+  .footnote {
+    margin-inline: 24px;
+  }
 }

@@ -12,7 +12,12 @@ import { createRequestLogger } from "./logger.js";
 import { createMediaRouter, createMediaUploadRouter } from "./media/router.js";
 import { createAuthenticator, requireUser } from "./middleware/authentication.js";
 import { handleError, rejectUnknownRoute } from "./middleware/error-handler.js";
-import { createCorsHeaders, createSecurityHeaders, requireHttps, setCommonHeaders } from "./middleware/headers.js";
+import {
+  createCorsHeaders,
+  createSecurityHeaders,
+  requireHttps,
+  setCommonHeaders,
+} from "./middleware/headers.js";
 import { createRateLimiter } from "./middleware/rate-limit.js";
 import { createAuthorizeRouter } from "./oauth/authorize-router.js";
 import { createTokenRouter } from "./oauth/token-router.js";

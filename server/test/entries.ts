@@ -12,7 +12,14 @@ import {
 import { submitEntries } from "../src/entries/submit-entries.js";
 import { startApp } from "./app.js";
 import { database } from "./database.js";
-import { createAnimal, createChecklistItem, createChecklistTemplate, createEnclosure, createParameter, createWelfareProtocol } from "./factories.js";
+import {
+  createAnimal,
+  createChecklistItem,
+  createChecklistTemplate,
+  createEnclosure,
+  createParameter,
+  createWelfareProtocol,
+} from "./factories.js";
 
 const NOT_A_CORRECTION = { rootEntryId: null, correctionReason: null, isVoid: false };
 
@@ -91,7 +98,13 @@ export async function setUpFacility(configOverrides: Partial<Config> = {}) {
       animalIds,
       assessedAt: now,
       scores: animalIds.flatMap((animalId) =>
-        criteria.map(({ id }) => ({ id: randomUUID(), animalId, criterionId: id, score: 3, comment: null })),
+        criteria.map(({ id }) => ({
+          id: randomUUID(),
+          animalId,
+          criterionId: id,
+          score: 3,
+          comment: null,
+        })),
       ),
       ...NOT_A_CORRECTION,
       ...overrides,
@@ -110,7 +123,12 @@ export async function setUpFacility(configOverrides: Partial<Config> = {}) {
     };
   }
 
-  const builders = { checklist: buildAnswer, reading: buildReading, welfare: buildAssessment, note: buildNote };
+  const builders = {
+    checklist: buildAnswer,
+    reading: buildReading,
+    welfare: buildAssessment,
+    note: buildNote,
+  };
 
   return {
     app,
@@ -122,7 +140,8 @@ export async function setUpFacility(configOverrides: Partial<Config> = {}) {
       sender.post(ENTRY_PATH_BY_KIND[entry.kind]).send(entry),
     postBatch: (entries: unknown[]) => api.post("/entries/batch").send({ entries }),
     /** Stores `entries` as if the server had received them at `receivedAt`. */
-    storeEntries: (entries: unknown[], receivedAt: Date) => submitEntries(database, user, entries, receivedAt),
+    storeEntries: (entries: unknown[], receivedAt: Date) =>
+      submitEntries(database, user, entries, receivedAt),
     listChanges: async () => (await api.get("/changes?cursor=0&limit=10000")).body.changes,
   };
 }

@@ -11,7 +11,10 @@ import { createUser } from "./factories.js";
 export const PASSWORD = "correct horse battery";
 
 /** Starts the app with a user who has a password, and acts as that user's OAuth client. */
-export async function setUpOAuthClient(userOverrides: Partial<User> = {}, configOverrides: Partial<Config> = {}) {
+export async function setUpOAuthClient(
+  userOverrides: Partial<User> = {},
+  configOverrides: Partial<Config> = {},
+) {
   const { api, url } = await startApp(configOverrides);
   const user = await createUser({ password: PASSWORD, ...userOverrides });
   const verifier = generateToken();
@@ -43,7 +46,10 @@ export async function setUpOAuthClient(userOverrides: Partial<User> = {}, config
   }
 
   function requestToken(fields: object) {
-    return api.post("/oauth/token").type("form").send({ client_id: CLIENT_ID, ...fields });
+    return api
+      .post("/oauth/token")
+      .type("form")
+      .send({ client_id: CLIENT_ID, ...fields });
   }
 
   function exchangeCode(code: unknown, fields = {}) {
@@ -60,7 +66,9 @@ export async function setUpOAuthClient(userOverrides: Partial<User> = {}, config
     ...{ api, url, user, query, openPage, submitForm, getRedirectParameters },
     ...{ requestToken, exchangeCode },
     signIn: async () => (await exchangeCode((await getRedirectParameters()).code).expect(200)).body,
-    refreshTokens: (refreshToken: string) => requestToken({ grant_type: "refresh_token", refresh_token: refreshToken }),
-    getReference: (accessToken: string) => api.get("/reference").auth(accessToken, { type: "bearer" }),
+    refreshTokens: (refreshToken: string) =>
+      requestToken({ grant_type: "refresh_token", refresh_token: refreshToken }),
+    getReference: (accessToken: string) =>
+      api.get("/reference").auth(accessToken, { type: "bearer" }),
   };
 }

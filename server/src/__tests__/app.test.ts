@@ -82,9 +82,24 @@ describe("an entry body", () => {
   test.each([
     ["that is not JSON", {}, Buffer.from("{"), "malformed_request"],
     ["that is not gzip", gzipHeaders, Buffer.from("{}"), "malformed_request"],
-    ["of another type", { "Content-Type": "text/plain" }, Buffer.from("{}"), "unsupported_media_type"],
-    ["over the limit after decompression", gzipHeaders, gzipSync(oversizedBody), "payload_too_large"],
-    ["that is announced as over the limit", { "Content-Length": String(oversizedBody.length) }, Buffer.from("{"), "payload_too_large"],
+    [
+      "of another type",
+      { "Content-Type": "text/plain" },
+      Buffer.from("{}"),
+      "unsupported_media_type",
+    ],
+    [
+      "over the limit after decompression",
+      gzipHeaders,
+      gzipSync(oversizedBody),
+      "payload_too_large",
+    ],
+    [
+      "that is announced as over the limit",
+      { "Content-Length": String(oversizedBody.length) },
+      Buffer.from("{"),
+      "payload_too_large",
+    ],
   ])("%s is refused", async (_title, headers, body, code) => {
     const { api } = await (await startApp()).signIn();
 

@@ -10,7 +10,12 @@ import { setUpOAuthClient } from "../../test/oauth.js";
 async function setUpFacilities() {
   const [ours, theirs] = [await setUpFacility(), await setUpFacility()];
   const theirReading = theirs.buildReading();
-  await theirs.postBatch([theirReading, theirs.buildAnswer(), theirs.buildAssessment(), theirs.buildNote()]);
+  await theirs.postBatch([
+    theirReading,
+    theirs.buildAnswer(),
+    theirs.buildAssessment(),
+    theirs.buildNote(),
+  ]);
   return { ours, theirs, theirReading };
 }
 
@@ -49,7 +54,9 @@ describe("another facility's token reads nothing", () => {
   test("from a checklist conflict", async () => {
     const { ours, theirs } = await setUpFacilities();
 
-    const { body } = await ours.postEntry(theirs.buildAnswer({ userId: ours.user.id, value: false }));
+    const { body } = await ours.postEntry(
+      theirs.buildAnswer({ userId: ours.user.id, value: false }),
+    );
 
     expect(body.code).toBe("unknown_reference");
     expect(body).not.toHaveProperty("current");
@@ -75,11 +82,19 @@ describe("another facility's token writes nothing", () => {
     ["note", "enclosureId"],
   ] as const)("through a %s entry's %s, alone or in a batch", async (kind, field) => {
     const { ours, theirs } = await setUpFacilities();
-    const entry = { ...ours.buildEntry(kind), [field]: Reflect.get(theirs.buildEntry(kind), field) };
+    const entry = {
+      ...ours.buildEntry(kind),
+      [field]: Reflect.get(theirs.buildEntry(kind), field),
+    };
 
-    const problems = [(await ours.postEntry(entry)).body, (await ours.postBatch([entry])).body.results[0].problem];
+    const problems = [
+      (await ours.postEntry(entry)).body,
+      (await ours.postBatch([entry])).body.results[0].problem,
+    ];
 
-    expect(problems).toMatchObject(Array(2).fill({ code: "unknown_reference", errors: [{ field }] }));
+    expect(problems).toMatchObject(
+      Array(2).fill({ code: "unknown_reference", errors: [{ field }] }),
+    );
     expect(await ours.listChanges()).toEqual([]);
     expect(await theirs.listChanges()).toHaveLength(4);
   });
@@ -92,10 +107,13 @@ describe("another facility's token writes nothing", () => {
 
   test("by voiding that facility's reading", async () => {
     const { ours, theirs, theirReading } = await setUpFacilities();
-    const getTheirHistory = async () => (await theirs.api.get("/history").query({ enclosureIds: theirs.enclosure.id })).body;
+    const getTheirHistory = async () =>
+      (await theirs.api.get("/history").query({ enclosureIds: theirs.enclosure.id })).body;
     const historyBefore = await getTheirHistory();
 
-    await ours.postEntry(buildCorrection(ours.buildReading({ id: theirReading.id }), { isVoid: true }));
+    await ours.postEntry(
+      buildCorrection(ours.buildReading({ id: theirReading.id }), { isVoid: true }),
+    );
 
     expect(await getTheirHistory()).toEqual(historyBefore);
   });

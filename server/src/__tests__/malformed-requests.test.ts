@@ -9,7 +9,20 @@ import { createOpenApiDocument } from "../openapi/document.js";
 const SEED = 20_270_110;
 
 const edgeValue = fc.constantFrom<unknown>(
-  ...[undefined, null, true, "", " ", "\0", "\ud800", "%", "$1", "'", "__proto__", "x".repeat(2001)],
+  ...[
+    undefined,
+    null,
+    true,
+    "",
+    " ",
+    "\0",
+    "\ud800",
+    "%",
+    "$1",
+    "'",
+    "__proto__",
+    "x".repeat(2001),
+  ],
   ...[-0, -1, 0.5, 2 ** 31, 2 ** 53, 1e308, 5e-324, [], [null], {}, { toString: null }],
   ...["2027-02-30", "0000-01-01", "9999-12-31T23:59:59-23:59", "2027-01-10T00:00:00.123456789Z"],
   ...["00000000-0000-0000-0000-000000000000", "999999999999999999999", "../../package.json"],
@@ -44,22 +57,25 @@ async function expectNoServerError<Input>(
 
 const document = createOpenApiDocument();
 
-test.each(routes)("$title survives arbitrary parameters and bodies", async ({ method, template }) => {
-  const { api } = await setUpFacility();
-  const parameters = document.paths?.[template]?.[method]?.parameters ?? [];
-  const names = parameters.flatMap((parameter) => ("name" in parameter ? parameter.name : []));
-  const request = fc.record({
-    segment: fc.constantFrom("00000000-0000-0000-0000-000000000000", "%00", "%ff", "readings"),
-    query: fc.dictionary(fc.constantFrom("unknown", ...names), anyValue).map(encodeFields),
-    type: fc.constantFrom("json", "form", "text/plain", "application/json; charset=latin1"),
-    body: fc.oneof(fc.json({ maxDepth: 2 }), fc.string({ unit: "binary" })),
-  });
+test.each(routes)(
+  "$title survives arbitrary parameters and bodies",
+  async ({ method, template }) => {
+    const { api } = await setUpFacility();
+    const parameters = document.paths?.[template]?.[method]?.parameters ?? [];
+    const names = parameters.flatMap((parameter) => ("name" in parameter ? parameter.name : []));
+    const request = fc.record({
+      segment: fc.constantFrom("00000000-0000-0000-0000-000000000000", "%00", "%ff", "readings"),
+      query: fc.dictionary(fc.constantFrom("unknown", ...names), anyValue).map(encodeFields),
+      type: fc.constantFrom("json", "form", "text/plain", "application/json; charset=latin1"),
+      body: fc.oneof(fc.json({ maxDepth: 2 }), fc.string({ unit: "binary" })),
+    });
 
-  await expectNoServerError(request, 40, ({ segment, query, type, body }) => {
-    const pending = api[method](`${template.replace(/\{\w+\}/g, segment)}?${query}`);
-    return method === "get" ? pending : pending.type(type).send(body);
-  });
-});
+    await expectNoServerError(request, 40, ({ segment, query, type, body }) => {
+      const pending = api[method](`${template.replace(/\{\w+\}/g, segment)}?${query}`);
+      return method === "get" ? pending : pending.type(type).send(body);
+    });
+  },
+);
 
 test.each(["checklist", "reading", "welfare", "note"] as const)(
   "a batch survives %s entries with one arbitrary field",
@@ -74,7 +90,10 @@ test.each(["checklist", "reading", "welfare", "note"] as const)(
 test("an assessment survives a score with one arbitrary field", async () => {
   const { buildAssessment, postBatch } = await setUpFacility();
   const [first, second] = buildAssessment().scores;
-  const assessment = replaceOneField({ ...second }).map((score) => ({ ...buildAssessment(), scores: [first, score] }));
+  const assessment = replaceOneField({ ...second }).map((score) => ({
+    ...buildAssessment(),
+    scores: [first, score],
+  }));
 
   await expectNoServerError(fc.array(assessment, { minLength: 100, maxLength: 100 }), 5, postBatch);
 });
@@ -83,7 +102,9 @@ test("the sign-in page survives one arbitrary parameter", async () => {
   const { api, query } = await setUpOAuthClient();
   const fields = replaceOneField({ ...query, ui_locales: "es", login_hint: "keeper" });
 
-  await expectNoServerError(fields, 100, (input) => api.get(`/oauth/authorize?${encodeFields(input)}`));
+  await expectNoServerError(fields, 100, (input) =>
+    api.get(`/oauth/authorize?${encodeFields(input)}`),
+  );
 });
 
 test("the sign-in form survives one arbitrary field", async () => {
@@ -99,9 +120,21 @@ test("a token request survives one arbitrary field", async () => {
   const { api, query, signIn } = await setUpOAuthClient();
   const { client_id, redirect_uri } = query;
   const fields = fc.oneof(
-    replaceOneField({ grant_type: "refresh_token", client_id, refresh_token: (await signIn()).refresh_token }),
-    replaceOneField({ grant_type: "authorization_code", client_id, redirect_uri, code: "a", code_verifier: "b" }),
+    replaceOneField({
+      grant_type: "refresh_token",
+      client_id,
+      refresh_token: (await signIn()).refresh_token,
+    }),
+    replaceOneField({
+      grant_type: "authorization_code",
+      client_id,
+      redirect_uri,
+      code: "a",
+      code_verifier: "b",
+    }),
   );
 
-  await expectNoServerError(fields, 100, (input) => api.post("/oauth/token").type("form").send(encodeFields(input)));
+  await expectNoServerError(fields, 100, (input) =>
+    api.post("/oauth/token").type("form").send(encodeFields(input)),
+  );
 });

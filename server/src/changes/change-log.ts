@@ -1,8 +1,10 @@
 import type { Transaction } from "sequelize";
 
 import type { Database } from "../database/connect.js";
-import { insertRows, selectRows } from "../database/queries.js";
+import { insertRows, selectRow, selectRows } from "../database/queries.js";
 import type { Change } from "./schemas.js";
+
+const LOCK_IDLE_TIMEOUT_MS = 30_000;
 
 function getParentId(change: Change): string | null {
   if (change.kind === "checklist") return null;
@@ -14,17 +16,20 @@ function getParentId(change: Change): string | null {
  * The lock makes sequence order equal commit order, so a cursor never passes an uncommitted row.
  */
 export async function lockChangeLog(
-  { models }: Database,
+  database: Database,
   facilityId: string,
   transaction: Transaction,
 ): Promise<number> {
-  const counter = await models.ChangeCounter.findByPk(facilityId, {
-    lock: transaction.LOCK.UPDATE,
-    rejectOnEmpty: true,
-    raw: true,
+  // The timeout frees the lock if this instance's host disappears without closing the connection.
+  const { lastSequence } = await selectRow<{ lastSequence: string }>(
+    database,
+    `SELECT last_sequence AS "lastSequence",
+       set_config('idle_in_transaction_session_timeout', '${LOCK_IDLE_TIMEOUT_MS}', true)
+     FROM change_counters WHERE facility_id = $facilityId FOR UPDATE`,
+    { facilityId },
     transaction,
-  });
-  return Number(counter.lastSequence);
+  );
+  return Number(lastSequence);
 }
 
 /** The sequences of `changes` must continue, without a gap, from what `lockChangeLog` returned. */

@@ -1,4 +1,12 @@
-import { type AbstractDataType, type Attributes, type Model, type ModelAttributeColumnOptions, type ModelStatic, QueryTypes, type Transaction } from "sequelize";
+import {
+  type AbstractDataType,
+  type Attributes,
+  type Model,
+  type ModelAttributeColumnOptions,
+  type ModelStatic,
+  QueryTypes,
+  type Transaction,
+} from "sequelize";
 
 import type { Database } from "./connect.js";
 
@@ -17,8 +25,9 @@ export async function selectRow<Row extends object>(
   database: Database,
   sql: string,
   bind: Record<string, unknown>,
+  transaction?: Transaction,
 ): Promise<Row> {
-  const [row] = await selectRows<Row>(database, sql, bind);
+  const [row] = await selectRows<Row>(database, sql, bind, transaction);
   if (!row) throw new Error(`The query returned no row: ${sql}`);
   return row;
 }

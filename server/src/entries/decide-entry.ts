@@ -47,8 +47,7 @@ export interface Receipt {
 }
 
 export type Decision =
-  | { outcome: "accepted" | "repeated"; change: Change }
-  | { outcome: "rejected"; problem: Problem };
+  { outcome: "accepted" | "repeated"; change: Change } | { outcome: "rejected"; problem: Problem };
 
 /** The JSON round trip normalizes values as storage does, such as -0 to 0. */
 function getContent(entry: Entry | Change): unknown {

@@ -38,7 +38,9 @@ export async function loadDefinitions(
     findByIds(models.Parameter, (entry) => (entry.kind === "reading" ? entry.parameterId : [])),
     findByIds(models.ChecklistItem, (entry) => (entry.kind === "checklist" ? entry.itemId : [])),
     findByIds(models.Animal, (entry) => (entry.kind === "welfare" ? entry.animalIds : [])),
-    findByIds(models.WelfareProtocol, (entry) => (entry.kind === "welfare" ? entry.protocolId : [])),
+    findByIds(models.WelfareProtocol, (entry) =>
+      entry.kind === "welfare" ? entry.protocolId : [],
+    ),
   ]);
   const criteria =
     protocols.size === 0

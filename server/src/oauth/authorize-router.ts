@@ -21,7 +21,11 @@ interface AuthorizationRequest {
 }
 
 /** Returns the redirect URI with `state`, and a new code or the reason for refusing one. */
-async function authorizeUser({ models }: Database, user: User, query: AuthorizeQuery): Promise<URL> {
+async function authorizeUser(
+  { models }: Database,
+  user: User,
+  query: AuthorizeQuery,
+): Promise<URL> {
   const url = new URL(query.redirect_uri);
   url.searchParams.set("state", query.state);
 
@@ -78,7 +82,11 @@ export function createAuthorizeRouter(dependencies: Dependencies): Router {
     const credentials = credentialsSchema.safeParse(request.body).data;
     const verification =
       credentials &&
-      (await verifyCredentials({ ...credentials, facilityId: facility.id, address: String(request.ip) }));
+      (await verifyCredentials({
+        ...credentials,
+        facilityId: facility.id,
+        address: String(request.ip),
+      }));
     if (verification?.outcome === "verified") {
       response.redirect(303, (await authorizeUser(database, verification.user, query)).href);
       return;

@@ -16,8 +16,7 @@ interface SignInAttempt extends Credentials {
 }
 
 export type SignInFailure =
-  | { outcome: "rejected" }
-  | { outcome: "throttled"; retryAfterSeconds: number };
+  { outcome: "rejected" } | { outcome: "throttled"; retryAfterSeconds: number };
 
 type Verification = { outcome: "verified"; user: User } | SignInFailure;
 

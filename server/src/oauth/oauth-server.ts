@@ -4,7 +4,14 @@ import type { Database } from "../database/connect.js";
 import type { TokenPair } from "../models/oauth.js";
 import { getAccessDenial } from "./access-denial.js";
 import { CLIENT_ID } from "./schemas.js";
-import { addSuccessorPair, createLogin, deleteSupersededPairs, generateToken, hashToken, type IssuedTokens } from "./tokens.js";
+import {
+  addSuccessorPair,
+  createLogin,
+  deleteSupersededPairs,
+  generateToken,
+  hashToken,
+  type IssuedTokens,
+} from "./tokens.js";
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 60 * 60;
 const REFRESH_TOKEN_LIFETIME_SECONDS = 60 * 24 * 60 * 60;
@@ -20,12 +27,15 @@ export interface Grantee {
 }
 
 // Only the token endpoint uses the library, so the model has no methods for the other handlers.
-type TokenEndpointModel = Partial<OAuth2Server.AuthorizationCodeModel & OAuth2Server.RefreshTokenModel>;
+type TokenEndpointModel = Partial<
+  OAuth2Server.AuthorizationCodeModel & OAuth2Server.RefreshTokenModel
+>;
 
 async function loadGrantee({ models }: Database, userId: string): Promise<Grantee> {
   const user = await models.User.findByPk(userId, { rejectOnEmpty: true });
   const denial = getAccessDenial(user);
-  if (denial) throw new OAuth2Server.OAuthError(denial.description, { name: denial.code, code: 400 });
+  if (denial)
+    throw new OAuth2Server.OAuthError(denial.description, { name: denial.code, code: 400 });
   return { userId, facilityId: user.facilityId };
 }
 
@@ -49,7 +59,9 @@ function createModel(database: Database): TokenEndpointModel {
     },
 
     async getRefreshToken(refreshToken) {
-      const pair = await TokenPair.findOne({ where: { refreshTokenHash: hashToken(refreshToken) } });
+      const pair = await TokenPair.findOne({
+        where: { refreshTokenHash: hashToken(refreshToken) },
+      });
       const login = pair && (await Login.findByPk(pair.loginId));
       if (!pair || !login) return null;
       const user: Grantee = { ...(await loadGrantee(database, login.userId)), usedPair: pair };

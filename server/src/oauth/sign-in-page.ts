@@ -58,7 +58,17 @@ export function renderSignInPage(
       <p class="secondary">${text.introduction}</p>
       ${failure && renderError(describeFailure(failure, language))}
       <label for="username">${text.username}</label>
-      <input id="username" name="username" value="${username}" autocomplete="username" autocapitalize="none" autocorrect="off" spellcheck="false" maxlength="254" required />
+      <input
+        id="username"
+        name="username"
+        value="${username}"
+        autocomplete="username"
+        autocapitalize="none"
+        autocorrect="off"
+        spellcheck="false"
+        maxlength="254"
+        required
+      />
       ${renderPasswordField({ language, name: "password", label: text.password, autocomplete: "current-password", hasAutofocus: username !== "" })}
       <button class="primary" type="submit">${text.title}</button>
     </form>

@@ -66,7 +66,10 @@ export async function createLogin(
 ): Promise<void> {
   await sequelize.transaction(async (transaction) => {
     const login = await models.Login.create({ userId }, { transaction });
-    await models.TokenPair.create({ loginId: login.id, ...toTokenColumns(tokens) }, { transaction });
+    await models.TokenPair.create(
+      { loginId: login.id, ...toTokenColumns(tokens) },
+      { transaction },
+    );
   });
 }
 

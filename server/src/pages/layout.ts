@@ -22,7 +22,10 @@ interface PasswordField {
   hasAutofocus?: boolean;
 }
 
-export function renderPage(config: Config, { language, title, facilityName, content }: Page): string {
+export function renderPage(
+  config: Config,
+  { language, title, facilityName, content }: Page,
+): string {
   const assetsPath = new URL(`${config.publicUrl}/assets`).pathname;
   return html`<!doctype html>
     <html lang="${language}">
@@ -51,13 +54,31 @@ export function renderError(message: string): Html {
   return html`<p class="error" role="alert">${message}</p>`;
 }
 
-export function renderPasswordField({ language, name, label, autocomplete, hasAutofocus }: PasswordField): Html {
+export function renderPasswordField({
+  language,
+  name,
+  label,
+  autocomplete,
+  hasAutofocus,
+}: PasswordField): Html {
   const { show, hide } = TEXT[language];
   return html`
     <label for="${name}">${label}</label>
     <div class="password">
-      <input id="${name}" name="${name}" type="password" autocomplete="${autocomplete}" autocapitalize="none" autocorrect="off" spellcheck="false" required ${hasAutofocus && "autofocus"} />
-      <button type="button" aria-controls="${name}" data-show="${show}" data-hide="${hide}" hidden>${show}</button>
+      <input
+        id="${name}"
+        name="${name}"
+        type="password"
+        autocomplete="${autocomplete}"
+        autocapitalize="none"
+        autocorrect="off"
+        spellcheck="false"
+        required
+        ${hasAutofocus && "autofocus"}
+      />
+      <button type="button" aria-controls="${name}" data-show="${show}" data-hide="${hide}" hidden>
+        ${show}
+      </button>
     </div>
   `;
 }

@@ -1,18 +1,24 @@
 import { z } from "zod";
 
 import { checklistValueSchema } from "../entries/schemas.js";
-import { CHECKLIST_ITEM_KINDS, ENCLOSURE_TYPES, HABITATS, MEASUREMENT_TYPES, PERMISSIONS, SCORE_DIRECTIONS } from "../models/enums.js";
+import {
+  CHECKLIST_ITEM_KINDS,
+  ENCLOSURE_TYPES,
+  HABITATS,
+  MEASUREMENT_TYPES,
+  PERMISSIONS,
+  SCORE_DIRECTIONS,
+} from "../models/enums.js";
 import { createTextSchema, uuidSchema } from "../validation/scalars.js";
 
 const boundSchema = z.number().nullable();
 
-const permissionSchema = z.enum(PERMISSIONS)
-  .meta({ id: "Permission" });
+const permissionSchema = z.enum(PERMISSIONS).meta({ id: "Permission" });
 
-const habitatSchema = z.enum(HABITATS)
-  .meta({ id: "Habitat" });
+const habitatSchema = z.enum(HABITATS).meta({ id: "Habitat" });
 
-const measurementTypeSchema = z.enum(MEASUREMENT_TYPES)
+const measurementTypeSchema = z
+  .enum(MEASUREMENT_TYPES)
   .meta({ id: "MeasurementType", description: "A temperature's unit is °C or °F." });
 
 export const facilitySchema = z

@@ -52,7 +52,8 @@ describe("paging", () => {
 
   test("a page ends at the byte limit", async () => {
     const { buildNote, postBatch, getPage } = await setUpFeed();
-    const buildNotes = () => Array.from({ length: 500 }, () => buildNote({ text: "水".repeat(2000) }));
+    const buildNotes = () =>
+      Array.from({ length: 500 }, () => buildNote({ text: "水".repeat(2000) }));
     await Promise.all([postBatch(buildNotes()), postBatch(buildNotes())]);
 
     const first = await getPage();
@@ -71,7 +72,7 @@ describe("paging", () => {
       isWriting = false;
     });
 
-    for (let cursor = "0", isLastPoll = false; !isLastPoll; ) {
+    for (let cursor = "0", isLastPoll = false; !isLastPoll;) {
       isLastPoll = !isWriting;
       const page = await getPage({ cursor });
       pulledIds.push(...page.changes.map(({ id }) => id));

@@ -14,7 +14,10 @@ describe("cell versions", () => {
     const response = await postEntry(buildAnswer({ value: false, baseVersion: 1 }));
 
     expect(response.body.version).toBe(2);
-    expect(await listChanges()).toMatchObject([{ value: true, version: 1 }, { value: false, version: 2 }]);
+    expect(await listChanges()).toMatchObject([
+      { value: true, version: 1 },
+      { value: false, version: 2 },
+    ]);
   });
 
   test("an edit of an older version conflicts, and names the current value, author and time", async () => {
@@ -26,7 +29,10 @@ describe("cell versions", () => {
     const response = await postEntry(buildAnswer({ value: false, baseVersion: 0 }));
 
     expect(response.status).toBe(409);
-    expect(response.body).toMatchObject({ code: "version_conflict", current: { ...theirs, version: 1 } });
+    expect(response.body).toMatchObject({
+      code: "version_conflict",
+      current: { ...theirs, version: 1 },
+    });
   });
 
   test("a conflicted entry is accepted under the same id with the current version", async () => {
@@ -54,7 +60,10 @@ describe("cell versions", () => {
     const { buildAnswer, postBatch } = await setUpFacility();
     const first = buildAnswer({ value: true });
 
-    const { body } = await postBatch([first, buildAnswer({ value: false, supersedesId: first.id })]);
+    const { body } = await postBatch([
+      first,
+      buildAnswer({ value: false, supersedesId: first.id }),
+    ]);
 
     expect(body.results[1].acknowledgement.version).toBe(2);
   });
@@ -107,7 +116,9 @@ describe("cell versions", () => {
     const { item, buildAnswer, postEntry } = await setUpFacility();
     await item.update({ kind: "number" });
 
-    const responses = await Promise.all([1, 2, 3, 4].map((value) => postEntry(buildAnswer({ value }))));
+    const responses = await Promise.all(
+      [1, 2, 3, 4].map((value) => postEntry(buildAnswer({ value }))),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
   });

@@ -17,12 +17,16 @@ async function listCurrentValues(facilityId: string) {
 }
 
 test("of two people's corrections, the one received last is current, and all are kept", async () => {
-  const { app, facilityId, buildReading, postEntry, postBatch, listChanges } = await setUpFacility();
+  const { app, facilityId, buildReading, postEntry, postBatch, listChanges } =
+    await setUpFacility();
   const colleague = await app.signIn({ facilityId });
   const original = buildReading({ value: 8.1 });
   await postBatch([original, buildCorrection(original, { value: 8.2 })]);
 
-  await postEntry(buildCorrection(original, { value: 8.3, userId: colleague.user.id }), colleague.api);
+  await postEntry(
+    buildCorrection(original, { value: 8.3, userId: colleague.user.id }),
+    colleague.api,
+  );
 
   expect(await listCurrentValues(facilityId)).toEqual([8.3]);
   expect(await listChanges()).toHaveLength(3);

@@ -15,13 +15,16 @@ test.each([
   [{ value: 8.5, qualifier: "<" }, true],
   [{ value: 8.4, qualifier: ">" }, true],
   [{ value: 7.8, qualifier: ">" }, false],
-] as const)("%j against 7.8 to 8.4 has outOfRange %s, whatever the client says", async (fields, outOfRange) => {
-  const { buildReading, postEntry, listChanges } = await setUpFacility();
+] as const)(
+  "%j against 7.8 to 8.4 has outOfRange %s, whatever the client says",
+  async (fields, outOfRange) => {
+    const { buildReading, postEntry, listChanges } = await setUpFacility();
 
-  await postEntry(buildReading({ ...fields, outOfRange: !outOfRange, note: "Retesting" }));
+    await postEntry(buildReading({ ...fields, outOfRange: !outOfRange, note: "Retesting" }));
 
-  expect(await listChanges()).toMatchObject([{ outOfRange }]);
-});
+    expect(await listChanges()).toMatchObject([{ outOfRange }]);
+  },
+);
 
 test.each([
   [{ value: 8.7, note: null }, "note"],

@@ -17,7 +17,9 @@ describe.each(["checklist", "reading", "welfare", "note"] as const)("a %s entry"
     const { status, body } = await postEntry(entry);
 
     expect(status).toBe(201);
-    expect(await listChanges()).toMatchObject([{ ...entry, sequence: 1, receivedAt: body.receivedAt }]);
+    expect(await listChanges()).toMatchObject([
+      { ...entry, sequence: 1, receivedAt: body.receivedAt },
+    ]);
   });
 
   test("gets its first acknowledgement again after the permission is withdrawn", async () => {
@@ -59,7 +61,9 @@ describe("a repeated id", () => {
 
     const responses = await Promise.all(Array.from({ length: 20 }, () => postEntry(assessment)));
 
-    expect(responses.map(({ status, body }) => [status, body])).toEqual(Array(20).fill([201, responses[0]?.body]));
+    expect(responses.map(({ status, body }) => [status, body])).toEqual(
+      Array(20).fill([201, responses[0]?.body]),
+    );
     expect(await models.WelfareAssessment.count({ where: { facilityId } })).toBe(1);
     expect(await models.WelfareScore.count({ where: { facilityId } })).toBe(2);
   });
@@ -89,7 +93,11 @@ describe("a repeated id", () => {
     const reading = buildReading({ sampledAt: "2027-01-10T08:00:00.000Z" });
     const first = await postEntry(reading);
 
-    const repeat = await postEntry({ ...reading, id: reading.id.toUpperCase(), sampledAt: "2027-01-10T00:00:00-08:00" });
+    const repeat = await postEntry({
+      ...reading,
+      id: reading.id.toUpperCase(),
+      sampledAt: "2027-01-10T00:00:00-08:00",
+    });
 
     expect(repeat.body).toEqual(first.body);
   });
@@ -107,7 +115,8 @@ describe("a repeated id", () => {
 
 describe("a batch", () => {
   test("gives each entry the status of its own route, so that a bad one blocks no other", async () => {
-    const { buildAnswer, buildReading, buildNote, buildAssessment, postBatch } = await setUpFacility();
+    const { buildAnswer, buildReading, buildNote, buildAssessment, postBatch } =
+      await setUpFacility();
     const invalidNote = buildNote({ text: "a\0b" });
 
     const { body } = await postBatch([

@@ -10,13 +10,22 @@ const { models } = database;
 
 test("500 animals on 20 criteria are stored", async () => {
   const { facilityId, animal, buildAssessment, postEntry } = await setUpFacility();
-  const { protocol, criteria } = await createWelfareProtocol({ facilityId, weights: Array(20).fill(1) });
+  const { protocol, criteria } = await createWelfareProtocol({
+    facilityId,
+    weights: Array(20).fill(1),
+  });
   const animals = await models.Animal.bulkCreate(
     Array.from({ length: 500 }, () => ({ ...animal.get(), id: randomUUID() })),
   );
   const animalIds = animals.map(({ id }) => id);
   const scores = animalIds.flatMap((animalId) =>
-    criteria.map(({ id }) => ({ id: randomUUID(), animalId, criterionId: id, score: 5, comment: null })),
+    criteria.map(({ id }) => ({
+      id: randomUUID(),
+      animalId,
+      criterionId: id,
+      score: 5,
+      comment: null,
+    })),
   );
 
   await postEntry(buildAssessment({ protocolId: protocol.id, animalIds, scores })).expect(201);
@@ -88,7 +97,10 @@ test("two animals in single mode are refused", async () => {
 
 test("an animal that has moved and was archived is still a valid subject", async () => {
   const { facilityId, animal, buildAssessment, postEntry } = await setUpFacility();
-  await animal.update({ enclosureId: (await createEnclosure({ facilityId })).id, isArchived: true });
+  await animal.update({
+    enclosureId: (await createEnclosure({ facilityId })).id,
+    isArchived: true,
+  });
 
   expect((await postEntry(buildAssessment())).status).toBe(201);
 });

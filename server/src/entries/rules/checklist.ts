@@ -24,7 +24,10 @@ function checkValue(value: ChecklistValue, item: ChecklistItem): Problem | null 
  * Accepts an archived item, and an enclosure or weekday that the template no longer covers: the
  * entry can have been queued before the template changed.
  */
-export function checkChecklistEntry(entry: ChecklistEntry, definitions: Definitions): Problem | null {
+export function checkChecklistEntry(
+  entry: ChecklistEntry,
+  definitions: Definitions,
+): Problem | null {
   const { enclosureId, templateId, itemId, value } = entry;
   const item = definitions.items.get(itemId);
   if (!definitions.enclosures.has(enclosureId)) return rejectReference("enclosureId", enclosureId);

@@ -17,7 +17,10 @@ function describeSubject(entry: CorrectableEntry): string {
 }
 
 /** An unknown root is accepted: it can still be queued under another user on a shared device. */
-export function checkCorrection(entry: CorrectableEntry, changes: Map<string, Change>): Problem | null {
+export function checkCorrection(
+  entry: CorrectableEntry,
+  changes: Map<string, Change>,
+): Problem | null {
   const { id, kind, rootEntryId, correctionReason, isVoid } = entry;
   if (rootEntryId === null) {
     return isVoid ? rejectField("rootEntryId", "is required when isVoid is true") : null;

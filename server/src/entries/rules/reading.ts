@@ -4,7 +4,12 @@ import type { WaterReading } from "../schemas.js";
 import { rejectField, rejectReference } from "./problems.js";
 
 /** Bounds are inclusive, but `<x` lies below a minimum of x, and `>x` above a maximum of x. */
-export function isReadingOutOfRange({ value, qualifier, rangeMin, rangeMax }: WaterReading): boolean {
+export function isReadingOutOfRange({
+  value,
+  qualifier,
+  rangeMin,
+  rangeMax,
+}: WaterReading): boolean {
   const isAbove = rangeMax !== null && (qualifier === ">" ? value >= rangeMax : value > rangeMax);
   const isBelow = rangeMin !== null && (qualifier === "<" ? value <= rangeMin : value < rangeMin);
   return isAbove || isBelow;

@@ -4,14 +4,20 @@ import type { Definitions } from "../definitions.js";
 import type { WelfareAssessment } from "../schemas.js";
 import { rejectField, rejectReference } from "./problems.js";
 
-function checkAnimals({ animalIds, mode }: WelfareAssessment, { animals }: Definitions): Problem | null {
+function checkAnimals(
+  { animalIds, mode }: WelfareAssessment,
+  { animals }: Definitions,
+): Problem | null {
   const unknownId = animalIds.find((animalId) => !animals.has(animalId));
   if (unknownId) return rejectReference("animalIds", unknownId);
   if (new Set(animalIds).size < animalIds.length) {
     return rejectField("animalIds", "must not repeat an animal");
   }
   if (mode === "single" && animalIds.length > 1) {
-    return rejectField("animalIds", `must have 1 element in single mode, but has ${animalIds.length}`);
+    return rejectField(
+      "animalIds",
+      `must have 1 element in single mode, but has ${animalIds.length}`,
+    );
   }
   return null;
 }
@@ -40,14 +46,20 @@ function checkScores(
       );
     }
     if (score < scaleMin || score > scaleMax) {
-      return rejectField(`scores.${index}.score`, `${score} must be from ${scaleMin} to ${scaleMax}`);
+      return rejectField(
+        `scores.${index}.score`,
+        `${score} must be from ${scaleMin} to ${scaleMax}`,
+      );
     }
   }
   return null;
 }
 
 /** An animal that has moved or was archived since the assessment is still a valid subject. */
-export function checkAssessment(assessment: WelfareAssessment, definitions: Definitions): Problem | null {
+export function checkAssessment(
+  assessment: WelfareAssessment,
+  definitions: Definitions,
+): Problem | null {
   const protocol = definitions.protocols.get(assessment.protocolId);
   if (!protocol) return rejectReference("protocolId", assessment.protocolId);
 

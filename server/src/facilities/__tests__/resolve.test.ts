@@ -10,7 +10,9 @@ test("ignores case, accents and extra spaces", async () => {
   const suffix = randomUUID();
   const facility = await createFacility({ name: `Acuario de Gijón ${suffix}` });
 
-  const { body } = await api.get("/facilities/resolve").query({ name: ` acuario  DE gijon ${suffix} ` });
+  const { body } = await api
+    .get("/facilities/resolve")
+    .query({ name: ` acuario  DE gijon ${suffix} ` });
 
   expect(body).toEqual({
     id: facility.id,

@@ -31,7 +31,8 @@ async function setUpHistory() {
 }
 
 test("has the 30 readings of each parameter that were sampled last", async () => {
-  const { facilityId, buildReading, buildDailyReadings, postBatch, listHistoryIds } = await setUpHistory();
+  const { facilityId, buildReading, buildDailyReadings, postBatch, listHistoryIds } =
+    await setUpHistory();
   const readings = buildDailyReadings(32);
   const rareReading = buildReading({
     parameterId: (await createParameter({ facilityId })).id,
@@ -45,7 +46,12 @@ test("has the 30 readings of each parameter that were sampled last", async () =>
 test("counts a correction chain as one reading, and returns all of it", async () => {
   const { buildReading, buildDailyReadings, postBatch, listHistoryIds } = await setUpHistory();
   const original = buildReading();
-  const entries = [...buildDailyReadings(29), original, buildCorrection(original), buildCorrection(original)];
+  const entries = [
+    ...buildDailyReadings(29),
+    original,
+    buildCorrection(original),
+    buildCorrection(original),
+  ];
   await postBatch(entries);
 
   expect(await listHistoryIds()).toEqual(listIds(entries));
@@ -61,7 +67,8 @@ test("does not count a voided reading", async () => {
 });
 
 test("ranks a reading that is dated in the future by its receipt time", async () => {
-  const { buildReading, buildDailyReadings, storeEntries, postBatch, listHistoryIds } = await setUpHistory();
+  const { buildReading, buildDailyReadings, storeEntries, postBatch, listHistoryIds } =
+    await setUpHistory();
   await storeEntries([buildReading({ sampledAt: "2099-01-01T00:00:00Z" })], getInstantDaysAgo(40));
   const readings = buildDailyReadings(30);
   await postBatch(readings);
@@ -70,12 +77,16 @@ test("ranks a reading that is dated in the future by its receipt time", async ()
 });
 
 test("has the last 5 assessments of each animal", async () => {
-  const { facilityId, enclosure, buildAssessment, postBatch, listHistoryIds } = await setUpHistory();
+  const { facilityId, enclosure, buildAssessment, postBatch, listHistoryIds } =
+    await setUpHistory();
   const assessments = [1, 2, 3, 4, 5, 6].map((dayCount) =>
     buildAssessment({ assessedAt: getInstantDaysAgo(dayCount).toISOString() }),
   );
   const tankMate = await createAnimal({ facilityId, enclosureId: enclosure.id });
-  const oldAssessment = buildAssessment({ animalIds: [tankMate.id], assessedAt: getInstantDaysAgo(400).toISOString() });
+  const oldAssessment = buildAssessment({
+    animalIds: [tankMate.id],
+    assessedAt: getInstantDaysAgo(400).toISOString(),
+  });
   await postBatch([...assessments, oldAssessment]);
 
   expect(await listHistoryIds()).toEqual(listIds([...assessments.slice(0, 5), oldAssessment]));
@@ -103,7 +114,10 @@ test("has 30 days of notes", async () => {
 
 test("has only the requested enclosures", async () => {
   const { facilityId, enclosure, buildReading, postBatch, listHistoryIds } = await setUpHistory();
-  const [second, third] = [await createEnclosure({ facilityId }), await createEnclosure({ facilityId })];
+  const [second, third] = [
+    await createEnclosure({ facilityId }),
+    await createEnclosure({ facilityId }),
+  ];
   const readings = [enclosure, second, third].map(({ id }) => buildReading({ enclosureId: id }));
   await postBatch(readings);
 

@@ -15,7 +15,10 @@ describe("the sign-in page", () => {
 
     const page = await openPage();
 
-    expect(firstResponses.map((response) => response.get("Set-Cookie"))).toEqual([undefined, undefined]);
+    expect(firstResponses.map((response) => response.get("Set-Cookie"))).toEqual([
+      undefined,
+      undefined,
+    ]);
     expect(page.text).toContain('type="password"');
     expect(page.get("Cache-Control")).toBe("no-store");
   });
@@ -57,7 +60,9 @@ describe("the sign-in page", () => {
 
     const page = await openPage({ redirect_uri: PREVIEW_URI }).expect(200);
 
-    expect(page.get("Content-Security-Policy")).toContain("form-action 'self' app.tidefern: http://localhost:8082");
+    expect(page.get("Content-Security-Policy")).toContain(
+      "form-action 'self' app.tidefern: http://localhost:8082",
+    );
   });
 });
 
@@ -116,10 +121,13 @@ describe("the limit on failed sign-ins", () => {
   // The counters are in the shared database, so each test has an address of its own.
   async function setUpLimits() {
     const { rateLimits } = createTestConfig();
-    const client = await setUpOAuthClient({}, {
-      trustedProxies: ["loopback"],
-      rateLimits: { ...rateLimits, signInFailuresPerAccount: 2, signInFailuresPerAddress: 4 },
-    });
+    const client = await setUpOAuthClient(
+      {},
+      {
+        trustedProxies: ["loopback"],
+        rateLimits: { ...rateLimits, signInFailuresPerAccount: 2, signInFailuresPerAddress: 4 },
+      },
+    );
     const address = `2001:db8::${randomInt(9999)}:${randomInt(9999)}`;
 
     async function listStatuses(attempts: object[]) {

@@ -114,7 +114,10 @@ describe("a signed-in user", () => {
     await user.update({ isActive: false });
     await revokeUserTokens(database, user.id);
 
-    expect((await getReference(tokens.access_token)).body).toMatchObject({ status: 401, code: "account_deactivated" });
+    expect((await getReference(tokens.access_token)).body).toMatchObject({
+      status: 401,
+      code: "account_deactivated",
+    });
     expect((await refreshTokens(tokens.refresh_token)).body.error).toBe("account_deactivated");
   });
 
@@ -124,7 +127,10 @@ describe("a signed-in user", () => {
 
     await user.update({ permissions: ["water.write"] });
 
-    expect((await getReference(tokens.access_token)).body).toMatchObject({ status: 403, code: "no_field_access" });
+    expect((await getReference(tokens.access_token)).body).toMatchObject({
+      status: 403,
+      code: "no_field_access",
+    });
     expect((await refreshTokens(tokens.refresh_token)).body.error).toBe("no_field_access");
   });
 });

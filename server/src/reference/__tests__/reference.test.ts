@@ -4,10 +4,16 @@ import { expect, test } from "vitest";
 
 import { database } from "../../../test/database.js";
 import { setUpFacility } from "../../../test/entries.js";
-import { createEnclosure, createEnclosureParameter, createParameter, createUser } from "../../../test/factories.js";
+import {
+  createEnclosure,
+  createEnclosureParameter,
+  createParameter,
+  createUser,
+} from "../../../test/factories.js";
 
 test("has the user and every kind of definition, also archived ones", async () => {
-  const { api, user, facilityId, enclosure, animal, parameter, item, criteria } = await setUpFacility();
+  const { api, user, facilityId, enclosure, animal, parameter, item, criteria } =
+    await setUpFacility();
   await item.update({ isArchived: true, expectedValue: true });
 
   const { body } = await api.get("/reference");
@@ -25,7 +31,11 @@ test("has the user and every kind of definition, also archived ones", async () =
 
 test("has only the id and display name of a colleague", async () => {
   const { api, facilityId } = await setUpFacility();
-  const colleague = await createUser({ facilityId, displayName: "Aquarist", password: "a password" });
+  const colleague = await createUser({
+    facilityId,
+    displayName: "Aquarist",
+    password: "a password",
+  });
 
   const { body } = await api.get("/reference");
 
@@ -61,7 +71,10 @@ test("gives an enclosure's own range, or the default range if it sets no bound",
 async function setUpRevision() {
   const facility = await setUpFacility();
   const since = (await facility.api.get("/reference")).body.revision;
-  return { ...facility, getStatus: async (api = facility.api) => (await api.get("/reference").query({ since })).status };
+  return {
+    ...facility,
+    getStatus: async (api = facility.api) => (await api.get("/reference").query({ since })).status,
+  };
 }
 
 test("answers 204 for the current revision", async () => {
@@ -73,7 +86,10 @@ test("answers 204 for the current revision", async () => {
 test("answers 200 after the configuration changes", async () => {
   const { facilityId, getStatus } = await setUpRevision();
 
-  await database.models.Facility.update({ referenceRevision: randomUUID() }, { where: { id: facilityId } });
+  await database.models.Facility.update(
+    { referenceRevision: randomUUID() },
+    { where: { id: facilityId } },
+  );
 
   expect(await getStatus()).toBe(200);
 });
