@@ -10,17 +10,18 @@ export function PreviewDateTimePicker({
   label,
   value,
   timeZone,
+  mode = "datetime",
   onChange,
 }: DateTimePickerProps): ReactElement {
   const colors = useColorTokens();
   const colorScheme = use(ColorSchemeContext);
   return (
     <input
-      type="datetime-local"
+      type={mode === "date" ? "date" : "datetime-local"}
       aria-label={label}
-      value={formatWallClock(value, timeZone)}
+      value={formatWallClock(value, timeZone, mode)}
       onChange={(event) => {
-        const timestamp = parseWallClock(event.target.value, timeZone);
+        const timestamp = parseWallClock(event.target.value, timeZone, mode);
         if (timestamp !== null) onChange(timestamp);
       }}
       style={{

@@ -23,6 +23,8 @@ export interface DateTimePickerProps {
   value: number;
   /** The IANA zone in which the user reads and picks the time. */
   timeZone: string;
+  /** Defaults to "datetime". With "date", only the facility date of a picked value has meaning. */
+  mode?: "date" | "datetime";
   onChange: (value: number) => void;
 }
 

@@ -6,12 +6,12 @@ import { formatWallClock, parseWallClock } from "@/utils/wall-clock";
 import { PreviewTabNavigator } from "../../dev/stand-ins/preview-tab-navigator";
 
 /** Driven with `fireEvent.changeText(input, "2027-01-10T08:30")`, in the picker's time zone. */
-function TestDateTimePicker({ label, value, timeZone, onChange }: DateTimePickerProps) {
+function TestDateTimePicker({ label, value, timeZone, mode, onChange }: DateTimePickerProps) {
   return (
     <TextInput
       aria-label={label}
-      value={formatWallClock(value, timeZone)}
-      onChangeText={(text) => onChange(parseWallClock(text, timeZone) ?? value)}
+      value={formatWallClock(value, timeZone, mode)}
+      onChangeText={(text) => onChange(parseWallClock(text, timeZone, mode) ?? value)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useIsTablet } from "@/hooks/use-is-tablet";
 import { playLightHaptic } from "@/utils/haptics";
 
 export interface ChoiceOption<Value> {
@@ -25,6 +26,14 @@ interface ChoiceButtonsProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+const MAX_SCORES_PER_LINE = { phone: 5, tablet: 7 };
+
+/** A basis just too wide for one more option, so that a long scale wraps into even lines. */
+function getScoreBasis(optionCount: number, isTablet: boolean): `${number}%` {
+  const lineCount = Math.ceil(optionCount / MAX_SCORES_PER_LINE[isTablet ? "tablet" : "phone"]);
+  return `${100 / (Math.ceil(optionCount / lineCount) + 1)}%`;
+}
+
 export function ChoiceButtons<Value extends string | number | boolean>({
   label,
   options,
@@ -35,11 +44,12 @@ export function ChoiceButtons<Value extends string | number | boolean>({
   style,
 }: ChoiceButtonsProps<Value>): ReactElement {
   const colors = useColorTokens();
+  const scoreBasis = getScoreBasis(options.length, useIsTablet());
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, variant === "fill" && styles.wrapping, style]}
+      style={[styles.group, variant !== "compact" && styles.wrapping, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -57,6 +67,7 @@ export function ChoiceButtons<Value extends string | number | boolean>({
             style={[
               styles.option,
               styles[variant],
+              variant === "score" && { flexBasis: scoreBasis },
               { backgroundColor: isSelected ? colors.accent : colors.input },
               isDisabled && !isSelected && styles.disabled,
             ]}
@@ -86,6 +97,6 @@ const styles = StyleSheet.create({
   },
   compact: { minWidth: 52, paddingHorizontal: spacing.sm },
   fill: { flexGrow: 1, minWidth: 72, maxWidth: "100%", paddingHorizontal: spacing.md },
-  score: { flex: 1 },
+  score: { flexGrow: 1 },
   disabled: { opacity: 0.5 },
 });

@@ -26,13 +26,14 @@ function IosDateTimePicker({
   label,
   value,
   timeZone,
+  mode = "datetime",
   onChange,
 }: DateTimePickerProps): ReactElement {
   const appearance = usePickerAppearance();
   return (
     <View role="group" aria-label={label}>
       <DateTimePicker
-        mode="datetime"
+        mode={mode}
         display="spinner"
         value={new Date(value)}
         timeZoneName={timeZone}
@@ -48,6 +49,7 @@ function AndroidDateTimePicker({
   label,
   value,
   timeZone,
+  mode = "datetime",
   onChange,
 }: DateTimePickerProps): ReactElement {
   const appearance = usePickerAppearance();
@@ -71,13 +73,15 @@ function AndroidDateTimePicker({
         onPress={() => setOpenMode("date")}
         style={styles.button}
       />
-      <Button
-        variant="secondary"
-        icon="clock-outline"
-        label={timeLabel}
-        onPress={() => setOpenMode("time")}
-        style={styles.button}
-      />
+      {mode === "datetime" && (
+        <Button
+          variant="secondary"
+          icon="clock-outline"
+          label={timeLabel}
+          onPress={() => setOpenMode("time")}
+          style={styles.button}
+        />
+      )}
       {openMode && (
         <DateTimePicker
           mode={openMode}

@@ -1,0 +1,162 @@
+import { defineScenes, type SceneContext } from "../support/scenes";
+import {
+  addLargeColony,
+  applyToAll,
+  chooseColumnScore,
+  getScoreButton,
+  getScoringPath,
+  scoreGridCell,
+  startGroupScoring,
+} from "../support/welfare";
+
+async function openTab({ page }: SceneContext, index: number): Promise<void> {
+  await page.getByRole("tab").nth(index).click();
+}
+
+async function scoreColony({ device, page }: SceneContext): Promise<void> {
+  await startGroupScoring(device, 20);
+  await applyToAll(device, ["Nutrition", "Environment", "Physical health", "Behavior"], 4);
+  await scoreGridCell(page, "PEN-002", "Nutrition", 3);
+  await scoreGridCell(page, "PEN-004", "Environment", 1);
+}
+
+defineScenes("welfare", [
+  {
+    name: "protocols",
+    variants: "all",
+    path: (facility) => getScoringPath(facility, { animal: "PEN-014" }),
+    async show({ page, t }) {
+      await getScoreButton(page, "Nutrition", 4).click();
+      await page.getByRole("button", { name: t("common.back") }).click();
+      await page.getByRole("button", { name: t("welfare.title") }).click();
+      await page.getByText(t("common.notSaved")).last().waitFor();
+    },
+  },
+  {
+    name: "due",
+    variants: ["390", "spanish", "320"],
+    path: "/welfare",
+    async show(context) {
+      await openTab(context, 1);
+      await context.page.getByText("PEN-016").waitFor();
+    },
+  },
+  {
+    name: "due-empty",
+    user: "trainee",
+    path: "/welfare",
+    async show(context) {
+      await openTab(context, 1);
+      await context.page.getByText(context.t("welfare.due.empty")).waitFor();
+    },
+  },
+  {
+    name: "review",
+    variants: "all",
+    user: "curator",
+    path: "/welfare",
+    async show(context) {
+      await openTab(context, 2);
+      await context.page.getByRole("tab", { name: context.t("common.allExhibits") }).click();
+      await context.page.getByText("PEN-007").first().waitFor();
+    },
+  },
+  {
+    name: "subjects",
+    variants: ["390", "dark", "320"],
+    path: (facility) =>
+      `/welfare/subjects?protocolId=${facility.getProtocolId("Quarterly review")}`,
+    show: ({ page }) => page.getByText("ANG-001").waitFor(),
+  },
+  {
+    name: "one-animal",
+    variants: "all",
+    path: (facility) => getScoringPath(facility, { animal: "PEN-014" }),
+    async show({ page, t }) {
+      await getScoreButton(page, "Nutrition", 4).click();
+      await getScoreButton(page, "Environment", 5).click();
+      await getScoreButton(page, "Behavior", 4).click();
+      await page.getByRole("button", { name: t("common.save") }).click();
+      await page.getByText(t("welfare.form.chooseScore")).waitFor();
+      await page.getByText("PEN-014").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "ten-point-scale",
+    variants: ["390", "320"],
+    path: (facility) => getScoringPath(facility, { animal: "SEA-003" }, "Five domains"),
+    async show({ page, t }) {
+      await getScoreButton(page, "Nutrition", 2).click();
+      await page
+        .getByRole("button", { name: t("welfare.form.addComment", { criterion: "Nutrition" }) })
+        .click();
+      await page.getByRole("textbox").fill("Took the whole ration.");
+    },
+  },
+  {
+    name: "members",
+    variants: ["390", "320"],
+    path: (facility) => getScoringPath(facility, { enclosure: "Penguin Cove" }),
+    show: ({ page }) => page.getByRole("checkbox", { name: "PEN-003" }).click(),
+  },
+  {
+    name: "members-too-many",
+    hasHistory: false,
+    configure: addLargeColony,
+    path: (facility) => getScoringPath(facility, { enclosure: "Penguin Cove" }),
+    show: ({ page }) => page.getByRole("alert").waitFor(),
+  },
+  {
+    name: "group",
+    variants: "all",
+    path: (facility) => getScoringPath(facility, { enclosure: "Penguin Cove" }),
+    show: scoreColony,
+  },
+  {
+    name: "replace-scores",
+    variants: ["390", "1180"],
+    path: (facility) => getScoringPath(facility, { enclosure: "Penguin Cove" }),
+    async show(context) {
+      await scoreColony(context);
+      await chooseColumnScore(context.device, "Nutrition", 5);
+      await context.page
+        .getByText(context.t("welfare.applyToAll.replaceTitle", { count: 1 }))
+        .waitFor();
+    },
+  },
+  {
+    name: "group-result",
+    variants: "all",
+    path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
+    async show({ page, t }) {
+      await page.getByRole("button", { name: "Quarterly review" }).first().click();
+      await page.getByText(t("welfare.review.worstFirst")).waitFor();
+    },
+  },
+  {
+    name: "animal-result",
+    path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
+    async show({ page, t }) {
+      await page.getByRole("button", { name: "Quick check" }).first().click();
+      await page.getByRole("button", { name: t("corrections.correct.action") }).waitFor();
+    },
+  },
+  {
+    name: "animal",
+    variants: "all",
+    path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
+    show: ({ page, t }) =>
+      page.getByText(t("welfare.animal.assessments"), { exact: true }).waitFor(),
+  },
+  {
+    name: "animal-not-found",
+    path: "/animal/unknown",
+    show: ({ page, t }) => page.getByText(t("common.notFound.title")).waitFor(),
+  },
+  {
+    name: "no-permission",
+    user: "volunteer",
+    path: "/welfare",
+    show: ({ page, t }) => page.getByText(t("common.noPermission.title")).waitFor(),
+  },
+]);

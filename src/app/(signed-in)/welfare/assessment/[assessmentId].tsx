@@ -1,0 +1,1 @@
+export { AssessmentReviewScreen as default } from "@/components/welfare/assessment-review-screen";

@@ -1,0 +1,1 @@
+export { AssessmentCorrectionScreen as default } from "@/components/welfare/correction-screen";

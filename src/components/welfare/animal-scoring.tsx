@@ -1,0 +1,168 @@
+import { useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { SaveFooter } from "@/components/forms/save-footer";
+import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { FormScreen } from "@/components/ui/form-screen";
+import type { ScrollHandle } from "@/components/ui/screen-body";
+import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
+import { CriterionCard } from "@/components/welfare/criterion-card";
+import { ScoringActions } from "@/components/welfare/scoring-actions";
+import type { ScoringProps } from "@/components/welfare/scoring-props";
+import { spacing } from "@/constants/layout";
+import { useReference } from "@/hooks/session/use-reference";
+import { useFormatters } from "@/hooks/use-formatters";
+import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
+import { usePreviousTotals } from "@/hooks/welfare/use-assessment-queries";
+import { useAnimalTotal, useScoreProgress } from "@/hooks/welfare/use-score-cell";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+interface AnimalProps {
+  form: AssessmentForm;
+  animalId: string;
+}
+
+function AnimalSummary({
+  form,
+  animalId,
+  assessedAt,
+}: AnimalProps & { assessedAt?: number }): ReactElement {
+  const { t } = useTranslation();
+  const { describeAnimal, formatTotal, getIdentifier } = useWelfareText();
+  const { formatDay } = useFormatters();
+  const animal = useReference().animalsById.get(animalId);
+  const previous = usePreviousTotals(form.protocol, [animalId], assessedAt).data?.get(animalId);
+  return (
+    <Card style={styles.summary}>
+      <AnimalThumbnail animalId={animalId} size={52} />
+      <View style={styles.names}>
+        <AppText variant="titleSmall">{getIdentifier(animalId)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {animal && describeAnimal(animal)}
+        </AppText>
+      </View>
+      {previous && (
+        <View accessible style={styles.previous}>
+          <AppText variant="label" color="textSecondary">
+            {t("welfare.form.last")}
+          </AppText>
+          <AppText variant="value">{formatTotal(previous.total)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatDay(previous.occurredAt)}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function LiveTotal({ form, animalId }: AnimalProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTotal } = useWelfareText();
+  const total = useAnimalTotal(form, animalId);
+  const progress = useScoreProgress(form);
+  return (
+    <View accessible aria-live="polite">
+      <AppText variant="label" color="textSecondary">
+        {t("welfare.total")}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.totalLine}>
+        <AppText variant="valueDisplay">{formatTotal(total)}</AppText>{" "}
+        {total === null
+          ? t("welfare.form.progress", progress)
+          : t("welfare.ofMax", { max: form.protocol.scaleMax })}
+      </AppText>
+    </View>
+  );
+}
+
+/** The form for one animal. Save stays enabled, and leads to the first unscored criterion. */
+export function AnimalScoring({
+  form,
+  animalId,
+  title,
+  entryId,
+  assessedAt,
+  onSave,
+  children,
+}: ScoringProps & AnimalProps): ReactElement {
+  const { t } = useTranslation();
+  const { describeScale } = useWelfareText();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollHandle>(null);
+  const cardHeights = useRef(new Map<string, number>());
+  const criteriaTop = useRef(0);
+  const { protocol, draft } = form;
+
+  function handleSave(): void {
+    const unscoredCell = form.validate();
+    if (!unscoredCell) return onSave();
+    const index = protocol.criteria.findIndex(({ id }) => id === unscoredCell.criterionId);
+    const y = protocol.criteria
+      .slice(0, index)
+      .reduce(
+        (top, { id }) => top + (cardHeights.current.get(id) ?? 0) + spacing.md,
+        criteriaTop.current,
+      );
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    AccessibilityInfo.announceForAccessibility(
+      t("welfare.form.needsScore", { name: protocol.criteria[index]?.label }),
+    );
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={protocol.name}
+      actions={<ScoringActions form={form} entryId={entryId} />}
+      scrollRef={scrollRef}
+      footer={
+        <SaveFooter
+          label={t("common.save")}
+          isSaving={draft.isSaving}
+          hasSaveFailed={draft.hasSaveFailed}
+          onSave={handleSave}
+        >
+          <LiveTotal form={form} animalId={animalId} />
+        </SaveFooter>
+      }
+    >
+      <View
+        onLayout={({ nativeEvent }) => {
+          criteriaTop.current = nativeEvent.layout.height;
+        }}
+        style={styles.introduction}
+      >
+        <AnimalSummary form={form} animalId={animalId} assessedAt={assessedAt} />
+        <AppText variant="caption" color="textSecondary" style={styles.scale}>
+          {t("welfare.form.scale", { scale: describeScale(protocol) })}
+        </AppText>
+      </View>
+      {protocol.criteria.map((criterion) => (
+        <View
+          key={criterion.id}
+          onLayout={({ nativeEvent }) =>
+            void cardHeights.current.set(criterion.id, nativeEvent.layout.height)
+          }
+        >
+          <CriterionCard form={form} animalId={animalId} criterion={criterion} />
+        </View>
+      ))}
+      {entryId && <AttachmentStrip parentId={entryId} draftKey={draft.draftKey} />}
+      {children}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.md },
+  summary: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.md },
+  names: { flex: 1 },
+  previous: { alignItems: "flex-end" },
+  scale: { paddingHorizontal: spacing.xs },
+  totalLine: { lineHeight: 34 },
+});

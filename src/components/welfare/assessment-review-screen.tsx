@@ -1,0 +1,155 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { RowList } from "@/components/ui/row-list";
+import { SectionLabel } from "@/components/ui/section-label";
+import { Sheet } from "@/components/ui/sheet";
+import { StackScreen } from "@/components/ui/stack-screen";
+import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
+import { AssessmentLoader } from "@/components/welfare/assessment-loader";
+import { AssessmentSummary } from "@/components/welfare/assessment-summary";
+import { ResultDetails } from "@/components/welfare/result-details";
+import { ScoreList } from "@/components/welfare/score-list";
+import { TotalChange } from "@/components/welfare/total-change";
+import type { WelfareProtocol } from "@/domain/reference";
+import { listAnimalResults, type AnimalResult } from "@/domain/welfare/results";
+import { useReference } from "@/hooks/session/use-reference";
+import { usePreviousTotals, type AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+interface ResultRowProps {
+  protocol: WelfareProtocol;
+  result: AnimalResult;
+  previousTotal: number | undefined;
+  hasDetails: boolean;
+  onPress: () => void;
+}
+
+function ResultRow({
+  protocol,
+  result,
+  previousTotal,
+  hasDetails,
+  onPress,
+}: ResultRowProps): ReactElement {
+  const { describeSpecies, formatTotal, getIdentifier } = useWelfareText();
+  const animal = useReference().animalsById.get(result.animalId);
+  return (
+    <ListRow
+      title={getIdentifier(result.animalId)}
+      subtitle={animal && describeSpecies(animal)}
+      leading={<AnimalThumbnail animalId={result.animalId} size={38} />}
+      trailing={
+        <View style={styles.total}>
+          <AppText variant="valueLarge">{formatTotal(result.total)}</AppText>
+          {previousTotal !== undefined && (
+            <TotalChange protocol={protocol} total={result.total} previousTotal={previousTotal} />
+          )}
+        </View>
+      }
+      onPress={onPress}
+    >
+      {hasDetails && <ResultDetails protocol={protocol} result={result} />}
+    </ListRow>
+  );
+}
+
+function AssessmentReview({
+  chain,
+  protocol,
+}: {
+  chain: AssessmentChain;
+  protocol: WelfareProtocol;
+}): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { describeSubject, describeTotal, getIdentifier } = useWelfareText();
+  const { entry, occurredAt } = chain.head;
+  const results = useMemo(() => listAnimalResults(entry, protocol), [entry, protocol]);
+  const previousTotals = usePreviousTotals(protocol, entry.animalIds, occurredAt).data;
+  const [openResult, setOpenResult] = useState<AnimalResult | null>(null);
+  const onlyResult = results.length === 1 ? results[0] : undefined;
+  const headerProps = { title: describeSubject(entry.animalIds), subtitle: protocol.name };
+  const summary = <AssessmentSummary chain={chain} protocol={protocol} />;
+
+  function openHistory(animalId: string): void {
+    setOpenResult(null);
+    router.push(`/animal/${animalId}`);
+  }
+
+  if (onlyResult) {
+    const { animalId } = onlyResult;
+    return (
+      <StackScreen {...headerProps}>
+        <RowGroup>
+          <ResultRow
+            protocol={protocol}
+            result={onlyResult}
+            previousTotal={previousTotals?.get(animalId)?.total}
+            hasDetails={false}
+            onPress={() => openHistory(animalId)}
+          />
+        </RowGroup>
+        <ScoreList protocol={protocol} result={onlyResult} />
+        {summary}
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen isScrollable={false} {...headerProps}>
+      <RowList
+        header={summary}
+        sections={[
+          {
+            key: "results",
+            header: <SectionLabel title={t("welfare.review.worstFirst")} count={results.length} />,
+            items: results,
+          },
+        ]}
+        getItemKey={({ animalId }) => animalId}
+        renderItem={(result) => (
+          <ResultRow
+            hasDetails
+            protocol={protocol}
+            result={result}
+            previousTotal={previousTotals?.get(result.animalId)?.total}
+            onPress={() => setOpenResult(result)}
+          />
+        )}
+      />
+      {openResult && (
+        <Sheet
+          isOpen
+          onClose={() => setOpenResult(null)}
+          title={getIdentifier(openResult.animalId)}
+          message={`${t("welfare.total")} ${describeTotal(protocol, openResult.total)}`}
+        >
+          <ScoreList protocol={protocol} result={openResult} />
+          <Button
+            variant="secondary"
+            icon="history"
+            label={t("welfare.animal.history")}
+            onPress={() => openHistory(openResult.animalId)}
+          />
+        </Sheet>
+      )}
+    </StackScreen>
+  );
+}
+
+export function AssessmentReviewScreen(): ReactElement {
+  const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
+  return (
+    <AssessmentLoader assessmentId={assessmentId}>
+      {(chain, protocol) => <AssessmentReview chain={chain} protocol={protocol} />}
+    </AssessmentLoader>
+  );
+}
+
+const styles = StyleSheet.create({ total: { alignItems: "flex-end" } });

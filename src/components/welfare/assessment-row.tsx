@@ -1,0 +1,96 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SyncStatePill } from "@/components/entries/sync-state-pill";
+import { AppText } from "@/components/ui/app-text";
+import { ListRow } from "@/components/ui/list-row";
+import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
+import { DetailLine, ResultDetails } from "@/components/welfare/result-details";
+import { findAnimalResult, listAnimalResults } from "@/domain/welfare/results";
+import { useReference } from "@/hooks/session/use-reference";
+import { useAuthorName } from "@/hooks/use-author-name";
+import { useFormatters } from "@/hooks/use-formatters";
+import type { AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+interface AssessmentRowProps {
+  chain: AssessmentChain;
+  /** Shows this animal's result instead of the worst one, for its history. */
+  animalId?: string;
+}
+
+export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const getAuthorName = useAuthorName();
+  const { formatTimestamp } = useFormatters();
+  const { describeSubject, formatTotal } = useWelfareText();
+  const { head, versions } = chain;
+  const { entry } = head;
+  // A colleague's assessment can arrive before the reference data that defines its protocol.
+  const protocol = useReference().protocolsById.get(entry.protocolId);
+  const results = protocol && !animalId ? listAnimalResults(entry, protocol) : [];
+  const result = protocol && animalId ? findAnimalResult(entry, protocol, animalId) : results[0];
+  const flaggedCount = results.filter(
+    ({ worstCriterionIds }) => worstCriterionIds.length > 0,
+  ).length;
+  const isGroup = results.length > 1;
+  const protocolName = protocol?.name ?? t("welfare.title");
+  const byline = `${getAuthorName((versions.at(-1) ?? head).entry.userId)} · ${formatTimestamp(head.occurredAt)}`;
+  const details = [protocolName, isGroup && t("welfare.animalCount", { count: results.length })]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <ListRow
+      title={animalId ? protocolName : describeSubject(entry.animalIds)}
+      subtitle={animalId ? byline : `${details}\n${byline}`}
+      leading={!animalId && <AnimalThumbnail animalId={entry.animalIds[0]} />}
+      trailing={
+        protocol && (
+          <View style={styles.total}>
+            <AppText
+              variant="valueLarge"
+              color={entry.isVoid ? "textSecondary" : "text"}
+              style={entry.isVoid && styles.voided}
+            >
+              {formatTotal(result?.total)}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t(isGroup ? "welfare.review.worstOfMax" : "welfare.ofMax", {
+                max: protocol.scaleMax,
+              })}
+            </AppText>
+          </View>
+        )
+      }
+      titleAccessory={<SyncStatePill stored={head} />}
+      onPress={() => router.push(`/welfare/assessment/${chain.id}`)}
+    >
+      {entry.rootEntryId !== null && (
+        <DetailLine
+          icon={entry.isVoid ? "cancel" : "pencil-outline"}
+          color="textSecondary"
+          text={t(entry.isVoid ? "welfare.review.voided" : "welfare.review.corrected")}
+        />
+      )}
+      {!entry.isVoid && isGroup && flaggedCount > 0 && (
+        <DetailLine
+          icon="alert"
+          color="warning"
+          text={t("welfare.review.flaggedCount", { count: flaggedCount })}
+        />
+      )}
+      {!entry.isVoid && !isGroup && protocol && result && (
+        <ResultDetails protocol={protocol} result={result} />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { alignItems: "flex-end" },
+  voided: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { TextField } from "@/components/ui/text-field";
+import { getCellKey, MAX_COMMENT_LENGTH, type ScoreCell } from "@/domain/welfare/score-sheet";
+import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
+
+interface CommentFieldProps {
+  form: AssessmentForm;
+  cell: ScoreCell;
+  criterionLabel: string;
+  autoFocus: boolean;
+}
+
+export function CommentField({
+  form,
+  cell,
+  criterionLabel,
+  autoFocus,
+}: CommentFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const comment = useWatch({
+    control: form.control,
+    compute: ({ comments }) => comments[getCellKey(cell)] ?? "",
+  });
+  return (
+    <TextField
+      multiline
+      isLabelHidden
+      autoFocus={autoFocus}
+      label={t("welfare.form.commentOn", { criterion: criterionLabel })}
+      placeholder={t("welfare.form.commentPlaceholder")}
+      maxLength={MAX_COMMENT_LENGTH}
+      value={comment}
+      onChangeText={(text) => form.setComment(cell, text)}
+    />
+  );
+}

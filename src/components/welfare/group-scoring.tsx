@@ -1,0 +1,127 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SaveFooter } from "@/components/forms/save-footer";
+import { AppText } from "@/components/ui/app-text";
+import { FormScreen } from "@/components/ui/form-screen";
+import { DataGrid } from "@/components/ui/grid/data-grid";
+import { IconButton } from "@/components/ui/icon-button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { ApplyToAllSheet } from "@/components/welfare/apply-to-all-sheet";
+import {
+  AnimalRowHeader,
+  CriterionHeader,
+  ScoreGridCell,
+} from "@/components/welfare/score-grid-cells";
+import { ScorePad } from "@/components/welfare/score-pad";
+import { ScoringActions } from "@/components/welfare/scoring-actions";
+import type { ScoringProps } from "@/components/welfare/scoring-props";
+import { spacing } from "@/constants/layout";
+import type { WelfareCriterion } from "@/domain/reference";
+import { useIsTablet } from "@/hooks/use-is-tablet";
+import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
+import { useScoreProgress } from "@/hooks/welfare/use-score-cell";
+import { useScoreGrid } from "@/hooks/welfare/use-score-grid";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+const GRID_SIZES = {
+  phone: { rowHeaderWidth: 128, minColumnWidth: 82, headerHeight: 64 },
+  tablet: { rowHeaderWidth: 280, minColumnWidth: 116, headerHeight: 68 },
+};
+
+function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
+  const { t } = useTranslation();
+  const progress = useScoreProgress(form);
+  return (
+    <View style={styles.progressRow}>
+      <IconButton
+        isFilled
+        icon="undo"
+        label={t("welfare.group.undo")}
+        isDisabled={!form.canUndo}
+        onPress={form.undo}
+      />
+      <View style={styles.progress}>
+        <AppText aria-live="polite" variant="caption" color="textSecondary">
+          {t("welfare.form.progress", progress)}
+        </AppText>
+        <ProgressBar progress={progress.scoredCount / progress.cellCount} />
+      </View>
+    </View>
+  );
+}
+
+/** Animals × criteria. A column's heading scores every animal, and the footer scores one cell. */
+export function GroupScoring({
+  form,
+  title,
+  entryId,
+  onSave,
+  children,
+}: ScoringProps): ReactElement {
+  const { t } = useTranslation();
+  const text = useWelfareText();
+  const { rows, selection, scoreCell, validate } = useScoreGrid(form);
+  const [appliedCriterion, setAppliedCriterion] = useState<WelfareCriterion | null>(null);
+  const { minColumnWidth, ...sizes } = GRID_SIZES[useIsTablet() ? "tablet" : "phone"];
+  const { protocol, draft } = form;
+  return (
+    <FormScreen
+      isWide
+      isScrollable={false}
+      title={title}
+      subtitle={protocol.name}
+      actions={<ScoringActions form={form} entryId={entryId} />}
+      footer={
+        <>
+          <ScorePad form={form} selection={selection} onScore={scoreCell} />
+          <SaveFooter
+            label={t("common.save")}
+            isSaving={draft.isSaving}
+            hasSaveFailed={draft.hasSaveFailed}
+            onSave={() => validate() && onSave()}
+          >
+            <GroupProgress form={form} />
+          </SaveFooter>
+        </>
+      }
+    >
+      <DataGrid
+        label={protocol.name}
+        cornerLabel={t("welfare.group.corner")}
+        rows={rows}
+        columns={protocol.criteria.map((criterion) => ({ ...criterion, minWidth: minColumnWidth }))}
+        selection={selection}
+        renderColumnHeader={(criterion) => (
+          <CriterionHeader criterion={criterion} onPress={() => setAppliedCriterion(criterion)} />
+        )}
+        renderRowHeader={({ id }) => (
+          <AnimalRowHeader key={id} form={form} animalId={id} text={text} />
+        )}
+        renderCell={(row, column) => (
+          <ScoreGridCell
+            form={form}
+            cell={{ animalId: row.id, criterionId: column.id }}
+            text={text}
+            onScore={scoreCell}
+          />
+        )}
+        {...sizes}
+      />
+      {appliedCriterion && (
+        <ApplyToAllSheet
+          form={form}
+          criterion={appliedCriterion}
+          onClose={() => setAppliedCriterion(null)}
+        />
+      )}
+      {children}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  progress: { flex: 1, gap: spacing.xs, maxWidth: 240 },
+});

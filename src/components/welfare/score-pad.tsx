@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Sheet } from "@/components/ui/sheet";
+import { CommentField } from "@/components/welfare/comment-field";
+import { ScoreButtons } from "@/components/welfare/score-buttons";
+import { spacing } from "@/constants/layout";
+import { getScoreLabel } from "@/domain/welfare/scale";
+import { getCellKey, type ScoreCell } from "@/domain/welfare/score-sheet";
+import { useActiveCell, type GridSelection } from "@/hooks/use-grid-selection";
+import { useIsTablet } from "@/hooks/use-is-tablet";
+import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
+import { useScoreCell } from "@/hooks/welfare/use-score-cell";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+interface PadProps {
+  form: AssessmentForm;
+  onScore: (cell: ScoreCell, score: number) => void;
+}
+
+function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): ReactElement {
+  const { t } = useTranslation();
+  const { describeScale, getIdentifier } = useWelfareText();
+  const isTablet = useIsTablet();
+  const { score, hasComment } = useScoreCell(form, cell);
+  const [isCommentOpen, setIsCommentOpen] = useState(false);
+  const { protocol } = form;
+  const criterionLabel = protocol.criteria.find(({ id }) => id === cell.criterionId)?.label ?? "";
+  const title = `${getIdentifier(cell.animalId)} · ${criterionLabel}`;
+  const isMissing = form.showsUnscored && score === undefined;
+  const scoreLabel = score === undefined ? null : getScoreLabel(protocol, score);
+  return (
+    <View style={isTablet ? styles.tabletPad : styles.phonePad}>
+      <View style={[styles.titleRow, isTablet && styles.fill]}>
+        <View style={styles.fill}>
+          <AppText variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText
+            role={isMissing ? "alert" : undefined}
+            variant={isMissing ? "captionStrong" : "caption"}
+            color={isMissing ? "danger" : "textSecondary"}
+          >
+            {isMissing ? t("welfare.form.chooseScore") : (scoreLabel ?? describeScale(protocol))}
+          </AppText>
+        </View>
+        <IconButton
+          icon={hasComment ? "message-text" : "message-plus-outline"}
+          iconSize={22}
+          color={hasComment ? "accent" : "textSecondary"}
+          label={t(hasComment ? "welfare.form.editComment" : "welfare.form.addComment", {
+            criterion: criterionLabel,
+          })}
+          onPress={() => setIsCommentOpen(true)}
+        />
+      </View>
+      <View style={isTablet && styles.fill}>
+        <ScoreButtons
+          protocol={protocol}
+          label={title}
+          value={score}
+          onChange={(value) => onScore(cell, value)}
+        />
+      </View>
+      <Sheet isOpen={isCommentOpen} onClose={() => setIsCommentOpen(false)} title={title}>
+        <CommentField autoFocus form={form} cell={cell} criterionLabel={criterionLabel} />
+        <Button label={t("common.done")} onPress={() => setIsCommentOpen(false)} />
+      </Sheet>
+    </View>
+  );
+}
+
+/** Scores the grid's active cell from the footer, where the thumb is. */
+export function ScorePad({
+  selection,
+  ...padProps
+}: PadProps & { selection: GridSelection }): ReactElement {
+  const { t } = useTranslation();
+  const activeCell = useActiveCell(selection);
+  if (!activeCell) {
+    return (
+      <AppText variant="caption" color="textSecondary">
+        {t("welfare.group.hint")}
+      </AppText>
+    );
+  }
+  const cell = { animalId: activeCell.rowId, criterionId: activeCell.columnId };
+  return <CellPad key={getCellKey(cell)} cell={cell} {...padProps} />;
+}
+
+const styles = StyleSheet.create({
+  phonePad: { gap: spacing.xs, marginTop: -spacing.xs },
+  tabletPad: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  titleRow: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+});

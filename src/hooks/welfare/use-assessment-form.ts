@@ -1,0 +1,110 @@
+import { useRef, useState } from "react";
+import { useWatch, type Control } from "react-hook-form";
+
+import type { WelfareScore } from "@/domain/entries";
+import type { WelfareProtocol } from "@/domain/reference";
+import {
+  countReplacedScores,
+  createScoreRecords,
+  fillColumn,
+  getCellKey,
+  hasSheetChanged,
+  listUnscoredCells,
+  replaceColumn,
+  setCellScore,
+  type ScoreCell,
+  type Scores,
+  type ScoreSheet,
+} from "@/domain/welfare/score-sheet";
+import { getDraftKey, type AssessmentTarget } from "@/domain/welfare/subjects";
+import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
+import { useAppServices } from "@/hooks/use-app-services";
+import { playWarningHaptic } from "@/utils/haptics";
+
+export interface AssessmentValues extends ScoreSheet {
+  /** Lets the list of drafts open this form again. */
+  target: AssessmentTarget;
+}
+
+export type AssessmentControl = Control<AssessmentValues>;
+
+/** The state that the one-animal form and the group grid share. Cells watch their own values. */
+export interface AssessmentForm {
+  protocol: WelfareProtocol;
+  draft: DraftForm<AssessmentValues>;
+  control: AssessmentControl;
+  /** Empty until a group's members are chosen. */
+  animalIds: string[];
+  setAnimalIds: (animalIds: string[]) => void;
+  setScore: (cell: ScoreCell, score: number) => void;
+  setComment: (cell: ScoreCell, comment: string) => void;
+  /** How many scores that were set one by one differ from `score`. */
+  countExceptions: (criterionId: string, score: number) => number;
+  applyToColumn: (criterionId: string, score: number, exceptions: "keep" | "replace") => void;
+  /** Reverts the last change of scores. */
+  undo: () => void;
+  canUndo: boolean;
+  /** True after a blocked save, so that unscored cells are highlighted. */
+  showsUnscored: boolean;
+  /** Returns the first unscored cell, or null when the assessment can be saved. */
+  validate: () => ScoreCell | null;
+  createScores: () => WelfareScore[];
+}
+
+const MAX_UNDO_COUNT = 50;
+
+export function useAssessmentForm(
+  protocol: WelfareProtocol,
+  target: AssessmentTarget,
+  initialSheet: ScoreSheet,
+): AssessmentForm {
+  const { device } = useAppServices();
+  const draft = useDraftForm<AssessmentValues>({
+    draftKey: getDraftKey(target),
+    defaultValues: { ...initialSheet, target },
+    isEmpty: (values) => !hasSheetChanged(values, initialSheet, protocol.criteria),
+  });
+  const { control, getValues, setValue, setValues } = draft.form;
+  const animalIds = useWatch({ control, compute: (values) => values.animalIds });
+  const undoStack = useRef<Scores[]>([]);
+  const [canUndo, setCanUndo] = useState(false);
+  const [showsUnscored, setShowsUnscored] = useState(false);
+
+  function changeScores(scores: Scores): void {
+    const { columnScores, cellScores } = getValues();
+    undoStack.current = [...undoStack.current, { columnScores, cellScores }].slice(-MAX_UNDO_COUNT);
+    setCanUndo(true);
+    setValues(scores);
+  }
+
+  return {
+    protocol,
+    draft,
+    control,
+    animalIds,
+    setAnimalIds: (ids) => setValues({ animalIds: ids }),
+    setScore: (cell, score) => changeScores(setCellScore(getValues(), cell, score)),
+    setComment: (cell, comment) => setValue(`comments.${getCellKey(cell)}`, comment),
+    countExceptions: (criterionId, score) => countReplacedScores(getValues(), criterionId, score),
+    applyToColumn(criterionId, score, exceptions) {
+      const applyScore = exceptions === "keep" ? fillColumn : replaceColumn;
+      changeScores(applyScore(getValues(), criterionId, score));
+    },
+    undo() {
+      const previousScores = undoStack.current.pop();
+      if (previousScores) setValues(previousScores);
+      setCanUndo(undoStack.current.length > 0);
+    },
+    canUndo,
+    showsUnscored,
+    validate() {
+      const [unscoredCell] = listUnscoredCells(getValues(), protocol.criteria);
+      if (!unscoredCell) return null;
+      setShowsUnscored(true);
+      playWarningHaptic();
+      return unscoredCell;
+    },
+    createScores: () =>
+      createScoreRecords(getValues(), protocol.criteria, () => device.random.createUuid()),
+  };
+}

@@ -1,0 +1,57 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+
+import { getCellScore, type ScoreCell } from "@/domain/welfare/score-sheet";
+import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
+import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+import { findNextCell } from "@/utils/grid-navigation";
+
+interface ScoreGrid {
+  rows: { id: string; label: string }[];
+  selection: GridSelection;
+  /** Filling an empty cell moves on to the next empty one; changing a score stays on its cell. */
+  scoreCell: (cell: ScoreCell, score: number) => void;
+  /** Returns true when every cell is scored, and otherwise moves to the first that is not. */
+  validate: () => boolean;
+}
+
+export function useScoreGrid(form: AssessmentForm): ScoreGrid {
+  const { t } = useTranslation();
+  const { getIdentifier } = useWelfareText();
+  const selection = useGridSelection();
+  const { animalIds, protocol, draft } = form;
+  const rows = useMemo(
+    () => animalIds.map((id) => ({ id, label: getIdentifier(id) })),
+    [animalIds, getIdentifier],
+  );
+
+  function scoreCell(cell: ScoreCell, score: number): void {
+    const wasScored = getCellScore(draft.form.getValues(), cell) !== undefined;
+    form.setScore(cell, score);
+    if (wasScored) return;
+    const values = draft.form.getValues();
+    const nextCell = findNextCell({
+      rows,
+      columns: protocol.criteria,
+      from: { rowId: cell.animalId, columnId: cell.criterionId },
+      direction: "across",
+      isEligible: (row, column) =>
+        getCellScore(values, { animalId: row.id, criterionId: column.id }) === undefined,
+    });
+    if (nextCell) selection.focusCell(nextCell);
+  }
+
+  function validate(): boolean {
+    const cell = form.validate();
+    if (!cell) return true;
+    selection.focusCell({ rowId: cell.animalId, columnId: cell.criterionId });
+    AccessibilityInfo.announceForAccessibility(
+      t("welfare.form.needsScore", { name: getIdentifier(cell.animalId) }),
+    );
+    return false;
+  }
+
+  return { rows, selection, scoreCell, validate };
+}

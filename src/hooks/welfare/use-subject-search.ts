@@ -1,0 +1,65 @@
+import { useDeferredValue, useMemo, useState } from "react";
+
+import type { Animal } from "@/domain/reference";
+import { createSearchMatcher } from "@/domain/search-text";
+import { createAnimalSearchText, groupAnimalsBy, listAnimalsIn } from "@/domain/welfare/subjects";
+import { useReference } from "@/hooks/session/use-reference";
+import type { AnimalScope } from "@/hooks/welfare/use-animal-scope";
+
+export type SubjectKind = "animal" | "enclosure" | "taxon";
+
+/** One animal, or a group that `animal` stands for. */
+export interface Subject {
+  key: string;
+  animal: Animal;
+  memberCount: number;
+}
+
+interface SubjectSearch {
+  kind: SubjectKind;
+  setKind: (kind: SubjectKind) => void;
+  query: string;
+  setQuery: (query: string) => void;
+  subjects: Subject[];
+}
+
+/**
+ * Lists the animals in `scope`. A search covers the whole facility, because staff cover each other's
+ * shifts, unless the screen was opened for one enclosure.
+ */
+export function useSubjectSearch(scope: AnimalScope): SubjectSearch {
+  const reference = useReference();
+  const [kind, setKind] = useState<SubjectKind>("animal");
+  const [query, setQuery] = useState("");
+  const deferredQuery = useDeferredValue(query.trim());
+
+  const searchableAnimals = useMemo(
+    () => listAnimalsIn(scope.enclosure ? [scope.enclosure] : reference.enclosures, reference),
+    [scope.enclosure, reference],
+  );
+  const isSearching = deferredQuery !== "";
+  const searchTexts = useMemo(
+    () =>
+      isSearching
+        ? searchableAnimals.map((animal) => createAnimalSearchText(animal, reference))
+        : [],
+    [isSearching, searchableAnimals, reference],
+  );
+
+  const subjects = useMemo(() => {
+    const matchesQuery = createSearchMatcher(deferredQuery);
+    const animals = isSearching
+      ? searchableAnimals.filter((_, index) => matchesQuery(searchTexts[index] ?? ""))
+      : scope.animals;
+    if (kind === "animal")
+      return animals.map((animal) => ({ key: animal.id, animal, memberCount: 1 }));
+
+    const field = kind === "enclosure" ? "enclosureId" : "taxon";
+    const completeGroups = groupAnimalsBy(searchableAnimals, field);
+    return [...groupAnimalsBy(animals, field)].flatMap(([key, [animal]]) =>
+      animal ? { key, animal, memberCount: completeGroups.get(key)?.length ?? 0 } : [],
+    );
+  }, [deferredQuery, isSearching, kind, scope.animals, searchableAnimals, searchTexts]);
+
+  return { kind, setKind, query, setQuery, subjects };
+}
