@@ -1,0 +1,70 @@
+import { useRouter } from "expo-router";
+import { useMemo } from "react";
+
+import type { Enclosure } from "@/domain/reference";
+import { listTestedParameters, type TestedParameter } from "@/domain/tested-parameters";
+import { getSampledAt, hasValues, isBlank } from "@/domain/water-test";
+import { useReference } from "@/hooks/session/use-reference";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useLatestReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
+import type { WaterTest } from "@/hooks/water/use-water-test";
+
+export interface ExhibitForm {
+  parameters: TestedParameter[];
+  latestReadings: LatestReadings;
+  /** False at the last exhibit in walking order. */
+  hasNextExhibit: boolean;
+  save: () => Promise<void>;
+  /** Saves first, then opens the next exhibit at the same parameter and sample time. */
+  goToNextExhibit: () => Promise<void>;
+}
+
+/** The phone's form for one exhibit. `initialParameterId` is the parameter that it opened at. */
+export function useExhibitForm(
+  test: WaterTest,
+  enclosure: Enclosure,
+  initialParameterId: string | undefined,
+): ExhibitForm {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const reference = useReference();
+  const enclosures = useMemo(() => [enclosure], [enclosure]);
+  const latestReadings = useLatestReadings(enclosures);
+  const parameters = listTestedParameters(enclosure, reference);
+
+  const isAssigned = enclosure.assignedUserIds.includes(reference.user.id);
+  const round = isAssigned ? reference.assignedEnclosures : reference.enclosures;
+  const laterEnclosures = round.slice(round.findIndex(({ id }) => id === enclosure.id) + 1);
+
+  async function save(): Promise<void> {
+    if (await test.save(enclosures)) goBack();
+  }
+
+  async function goToNextExhibit(): Promise<void> {
+    const { getValues } = test.draft.form;
+    const sample = getValues(`samples.${enclosure.id}`);
+    const sampledAt = getSampledAt(sample);
+    const parameterId =
+      parameters.find(({ id }) => !isBlank(sample?.cells?.[id]?.text))?.id ?? initialParameterId;
+    const nextEnclosure =
+      laterEnclosures.find((candidate) =>
+        listTestedParameters(candidate, reference).some(({ id }) => id === parameterId),
+      ) ?? laterEnclosures[0];
+    if (!nextEnclosure) return;
+    if (hasValues(sample) && !(await test.save(enclosures))) return;
+
+    // An exhibit that already has unsaved values keeps the time of its own sample.
+    if (sampledAt !== null && !hasValues(getValues(`samples.${nextEnclosure.id}`))) {
+      test.chooseSampleTime([nextEnclosure.id], sampledAt);
+    }
+    router.setParams({ enclosureId: nextEnclosure.id, parameterId });
+  }
+
+  return {
+    parameters,
+    latestReadings,
+    hasNextExhibit: laterEnclosures.length > 0,
+    save,
+    goToNextExhibit,
+  };
+}

@@ -1,0 +1,64 @@
+import { useEffect, useRef } from "react";
+import { useWatch } from "react-hook-form";
+
+import type { SeriesId, TestedParameter } from "@/domain/tested-parameters";
+import { evaluateCell, isFlagged, type CellEvaluation } from "@/domain/water-test";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useSettledValue } from "@/hooks/use-settled-value";
+import type { WaterTest } from "@/hooks/water/use-water-test";
+import { playWarningHaptic } from "@/utils/haptics";
+
+export interface WaterCell {
+  seriesId: SeriesId;
+  text: string;
+  note: string;
+  setText: (text: string) => void;
+  setNote: (note: string) => void;
+  /** Follows each keystroke. */
+  evaluation: CellEvaluation;
+  /** Waits for a pause in typing, because 25.4 passes through 2. */
+  settledEvaluation: CellEvaluation;
+  /** Out of range, or text that is no number and no start of one. */
+  isMarked: boolean;
+}
+
+export function useWaterCell(
+  test: WaterTest,
+  enclosureId: string,
+  parameter: TestedParameter,
+): WaterCell {
+  const { decimalSeparator } = useFormatters();
+  const { control } = test.draft.form;
+  const cellName = `samples.${enclosureId}.cells.${parameter.id}` as const;
+  const [text = "", note = ""] = useWatch({
+    control,
+    name: [`${cellName}.text`, `${cellName}.note`],
+    exact: true,
+  });
+  const settledText = useSettledValue(text);
+  const evaluation = evaluateCell(text, parameter, decimalSeparator);
+  const isUnfinished =
+    evaluation.status === "invalid" && evaluation.reason === "missingDigits" && text !== settledText;
+  const seriesId = { enclosureId, parameterId: parameter.id };
+
+  return {
+    seriesId,
+    text,
+    note,
+    setText: (nextText) => test.setText(seriesId, nextText),
+    setNote: (nextNote) => test.setNote(seriesId, nextNote),
+    evaluation,
+    settledEvaluation: evaluateCell(settledText, parameter, decimalSeparator),
+    isMarked: isFlagged(evaluation) || (evaluation.status === "invalid" && !isUnfinished),
+  };
+}
+
+/** Plays when the cell goes out of range, and not for a value that was restored or scrolled in. */
+export function useOutOfRangeHaptic({ settledEvaluation }: WaterCell): void {
+  const isOutOfRange = isFlagged(settledEvaluation);
+  const wasOutOfRangeRef = useRef(isOutOfRange);
+  useEffect(() => {
+    if (isOutOfRange && !wasOutOfRangeRef.current) playWarningHaptic();
+    wasOutOfRangeRef.current = isOutOfRange;
+  }, [isOutOfRange]);
+}

@@ -1,0 +1,138 @@
+import { deleteEntryAttachments } from "@/db/repositories/attachment-lifecycle";
+import { listDraftAttachmentParentIds } from "@/db/repositories/draft-attachment-parents";
+import type { AttachmentTarget } from "@/domain/media";
+import type { Enclosure } from "@/domain/reference";
+import { getSeriesKey, type SeriesId } from "@/domain/tested-parameters";
+import {
+  createReading,
+  getSampledAt,
+  isReadyToSave,
+  isSampleEmpty,
+  listEnteredCells,
+  type EnteredCell,
+  type WaterDraft,
+} from "@/domain/water-test";
+import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
+import { useDatabaseQuery } from "@/hooks/session/use-database-query";
+import { useReference } from "@/hooks/session/use-reference";
+import { useSession } from "@/hooks/session/use-session";
+import { useAppServices } from "@/hooks/use-app-services";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useReadingsSavedNotice } from "@/hooks/water/use-readings-saved-notice";
+
+export const WATER_DRAFT_KEY = "water";
+
+type Samples = WaterDraft["samples"];
+
+export interface WaterTest {
+  draft: DraftForm<WaterDraft>;
+  setText(seriesId: SeriesId, text: string): void;
+  setNote(seriesId: SeriesId, note: string): void;
+  chooseSampleTime(enclosureIds: string[], sampledAt: number): void;
+  getAttachmentTarget(seriesId: SeriesId): AttachmentTarget;
+  hasAttachments(seriesId: SeriesId): boolean;
+  listCells(samples: Samples, enclosures: Enclosure[]): EnteredCell[];
+  /** Saves the readings of `enclosures` and keeps the rest of the draft. False if nothing was saved. */
+  save(enclosures: Enclosure[]): Promise<boolean>;
+  discard(enclosures: Enclosure[]): Promise<void>;
+}
+
+function isDraftEmpty({ samples }: WaterDraft): boolean {
+  return Object.values(samples).every(isSampleEmpty);
+}
+
+function omitSamples(samples: Samples, enclosures: Enclosure[]): Samples {
+  const omittedIds = new Set(enclosures.map(({ id }) => id));
+  return Object.fromEntries(Object.entries(samples).filter(([id]) => !omittedIds.has(id)));
+}
+
+/**
+ * The water test of the phone form and the tablet grid. It subscribes to no value, so that a
+ * keystroke re-renders only the components that watch the edited cell.
+ */
+export function useWaterTest(): WaterTest {
+  const { clock, reportError } = useAppServices();
+  const { userId, database } = useSession();
+  const reference = useReference();
+  const { decimalSeparator } = useFormatters();
+  const showSavedNotice = useReadingsSavedNotice();
+  const draft = useDraftForm<WaterDraft>({
+    draftKey: WATER_DRAFT_KEY,
+    defaultValues: { samples: {} },
+    isEmpty: isDraftEmpty,
+  });
+  const { data: attachmentParentIds = [] } = useDatabaseQuery({
+    key: ["draft-attachment-parents", WATER_DRAFT_KEY],
+    topics: ["attachments"],
+    query: (connection) =>
+      listDraftAttachmentParentIds(connection, { userId, key: WATER_DRAFT_KEY }),
+  });
+  const { form } = draft;
+
+  const getReadingId = (seriesId: SeriesId) => draft.getEntryId(getSeriesKey(seriesId));
+  const getCellReadingId = ({ enclosure, parameter }: EnteredCell) =>
+    getReadingId({ enclosureId: enclosure.id, parameterId: parameter.id });
+  const hasAttachments = (seriesId: SeriesId) =>
+    attachmentParentIds.length > 0 && attachmentParentIds.includes(getReadingId(seriesId));
+  const listCells = (samples: Samples, enclosures: Enclosure[]) =>
+    listEnteredCells(samples, enclosures, { reference, decimalSeparator, hasAttachments });
+
+  function setText({ enclosureId, parameterId }: SeriesId, text: string): void {
+    // The first value fixes the time, so that a draft saved hours later keeps its sample time.
+    if (getSampledAt(form.getValues(`samples.${enclosureId}`)) === null) {
+      form.setValue(`samples.${enclosureId}.time`, { sampledAt: clock.now(), isChosen: false });
+    }
+    form.setValue(`samples.${enclosureId}.cells.${parameterId}.text`, text);
+  }
+
+  function chooseSampleTime(enclosureIds: string[], sampledAt: number): void {
+    const samples = { ...form.getValues("samples") };
+    for (const id of enclosureIds) samples[id] = { ...samples[id], time: { sampledAt, isChosen: true } };
+    form.reset({ samples });
+  }
+
+  async function save(enclosures: Enclosure[]): Promise<boolean> {
+    const samples = form.getValues("samples");
+    const cells = listCells(samples, enclosures);
+    if (!cells.every(isReadyToSave)) return false;
+
+    const recordedAt = clock.now();
+    const readings = cells.map((cell) =>
+      createReading(cell, {
+        id: getCellReadingId(cell),
+        userId,
+        recordedAt,
+        sampledAt: getSampledAt(samples[cell.enclosure.id]),
+      }),
+    );
+    const isSaved = await draft.save(readings, { samples: omitSamples(samples, enclosures) });
+    if (isSaved) showSavedNotice(readings);
+    return isSaved;
+  }
+
+  async function discard(enclosures: Enclosure[]): Promise<void> {
+    const samples = form.getValues("samples");
+    const readingIds = listCells(samples, enclosures).map(getCellReadingId);
+    form.reset({ samples: omitSamples(samples, enclosures) });
+    await database
+      .write((transaction) => deleteEntryAttachments(transaction, readingIds))
+      .catch(reportError);
+  }
+
+  return {
+    draft,
+    setText,
+    setNote: ({ enclosureId, parameterId }, note) =>
+      form.setValue(`samples.${enclosureId}.cells.${parameterId}.note`, note),
+    chooseSampleTime,
+    getAttachmentTarget: (seriesId) => ({
+      parentType: "reading",
+      parentId: getReadingId(seriesId),
+      draftKey: WATER_DRAFT_KEY,
+    }),
+    hasAttachments,
+    listCells,
+    save,
+    discard,
+  };
+}
