@@ -20,3 +20,19 @@ export function getRecordedRange({ rangeMin, rangeMax }: WaterReading): ValueRan
 export function getReadingStatus(reading: WaterReading): RangeStatus {
   return getRangeStatus(reading, getRecordedRange(reading));
 }
+
+export interface ReadingStatistics {
+  latest: StoredReading;
+  lowest: StoredReading;
+  highest: StoredReading;
+  outOfRangeCount: number;
+}
+
+/** `readings` must be oldest first. Returns null if there are none. */
+export function calculateReadingStatistics(readings: StoredReading[]): ReadingStatistics | null {
+  const byValue = [...readings].sort((first, second) => first.entry.value - second.entry.value);
+  const [latest, lowest, highest] = [readings.at(-1), byValue[0], byValue.at(-1)];
+  if (!latest || !lowest || !highest) return null;
+  const outOfRangeCount = readings.filter(({ entry }) => entry.outOfRange).length;
+  return { latest, lowest, highest, outOfRangeCount };
+}

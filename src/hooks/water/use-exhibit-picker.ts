@@ -15,7 +15,6 @@ import { WATER_DRAFT_KEY } from "@/hooks/water/use-water-test";
 
 export interface ExhibitStatus {
   dueParameterNames: string[];
-  parameterCount: number;
   lastSampledAt: number | null;
   hasAlert: boolean;
   hasDraft: boolean;
@@ -34,7 +33,7 @@ export function useExhibitPicker(scopedEnclosures: Enclosure[]): ExhibitPicker {
   const { userId } = useSession();
   const [query, setQuery] = useState("");
   const isSearching = query.trim() !== "";
-  const { status, retry, getLatest, isDue } = useLatestReadings(
+  const { status, retry, getLastSampledAt, isDue } = useLatestReadings(
     isSearching ? reference.enclosures : scopedEnclosures,
   );
   const { enclosureIds: alertEnclosureIds } = useOpenAlerts(reference.enclosures);
@@ -56,13 +55,11 @@ export function useExhibitPicker(scopedEnclosures: Enclosure[]): ExhibitPicker {
 
   function getExhibitStatus(enclosure: Enclosure): ExhibitStatus {
     const parameters = listTestedParameters(enclosure, reference);
-    const sampleTimes = parameters.flatMap(({ id }) => getLatest(enclosure.id, id)?.occurredAt ?? []);
     return {
       dueParameterNames: parameters
         .filter((parameter) => isDue(enclosure.id, parameter))
         .map(({ name }) => name),
-      parameterCount: parameters.length,
-      lastSampledAt: sampleTimes.length > 0 ? Math.max(...sampleTimes) : null,
+      lastSampledAt: getLastSampledAt(enclosure),
       hasAlert: alertEnclosureIds.has(enclosure.id),
       hasDraft: !isSampleEmpty(draft?.values.values.samples[enclosure.id]),
     };

@@ -17,6 +17,8 @@ export interface LatestReadings {
   status: "pending" | "error" | "success";
   retry: () => void;
   getLatest: (enclosureId: string, parameterId: string) => LatestReading | undefined;
+  /** The time of the enclosure's latest reading of any parameter. */
+  getLastSampledAt: (enclosure: Enclosure) => number | null;
   /** False while loading. */
   isDue: (enclosureId: string, parameter: TestedParameter) => boolean;
 }
@@ -45,6 +47,10 @@ export function useLatestReadings(enclosures: Enclosure[]): LatestReadings {
       status,
       retry: () => void refetch(),
       getLatest,
+      getLastSampledAt(enclosure) {
+        const times = reference.parameters.flatMap(({ id }) => getLatest(enclosure.id, id)?.occurredAt ?? []);
+        return times.length > 0 ? Math.max(...times) : null;
+      },
       isDue: (enclosureId, { id, intervalDays }) =>
         data !== undefined && checkDue(intervalDays, getLatest(enclosureId, id)?.occurredAt),
     };

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 
 import { listReadingsBetween } from "@/db/repositories/readings";
@@ -9,10 +10,12 @@ import { getSampledAt } from "@/domain/water-test";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
 import { useCurrentMinute } from "@/hooks/use-clock-value";
+import { useLatestReadings } from "@/hooks/water/use-latest-readings";
 import { useWaterSummary } from "@/hooks/water/use-water-summary";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 const MINUTE_MS = 60_000;
+const MAX_SAMPLE_AGE_MS = 24 * 60 * MINUTE_MS;
 
 /** The enclosure's sample time in the draft. Null means now. */
 export function useSampledAt(test: WaterTest, enclosureId: string): number | null {
@@ -21,6 +24,14 @@ export function useSampledAt(test: WaterTest, enclosureId: string): number | nul
     name: `samples.${enclosureId}`,
     compute: getSampledAt,
   });
+}
+
+/** The time of the enclosure's last saved sample, if it is recent enough to add readings to. */
+export function useLastSampleTime(enclosure: Enclosure): number | null {
+  const enclosures = useMemo(() => [enclosure], [enclosure]);
+  const lastSampledAt = useLatestReadings(enclosures).getLastSampledAt(enclosure);
+  const oldestUsableMs = useCurrentMinute() - MAX_SAMPLE_AGE_MS;
+  return lastSampledAt !== null && lastSampledAt > oldestUsableMs ? lastSampledAt : null;
 }
 
 /**

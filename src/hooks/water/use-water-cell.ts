@@ -30,11 +30,8 @@ export function useWaterCell(
   const { decimalSeparator } = useFormatters();
   const { control } = test.draft.form;
   const cellName = `samples.${enclosureId}.cells.${parameter.id}` as const;
-  const [text = "", note = ""] = useWatch({
-    control,
-    name: [`${cellName}.text`, `${cellName}.note`],
-    exact: true,
-  });
+  const text = useWatch({ control, name: `${cellName}.text` }) ?? "";
+  const note = useWatch({ control, name: `${cellName}.note` }) ?? "";
   const settledText = useSettledValue(text);
   const evaluation = evaluateCell(text, parameter, decimalSeparator);
   const isUnfinished =

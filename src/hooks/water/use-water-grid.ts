@@ -1,8 +1,8 @@
-import { useWatch } from "react-hook-form";
 import { useMemo } from "react";
 
 import type { Enclosure } from "@/domain/reference";
 import { listTestedParameters, type TestedParameter } from "@/domain/tested-parameters";
+import { isSampleEmpty } from "@/domain/water-test";
 import { useReference } from "@/hooks/session/use-reference";
 import { useLatestReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -20,7 +20,7 @@ export interface WaterGridColumn {
   caption: string;
 }
 
-export interface WaterGrid {
+export interface WaterGridModel {
   enclosures: Enclosure[];
   rows: WaterGridRow[];
   columns: WaterGridColumn[];
@@ -28,20 +28,16 @@ export interface WaterGrid {
 }
 
 /** An exhibit with unsaved input keeps its row outside the scope, so that Save hides nothing. */
-export function useWaterGrid(test: WaterTest, scopedEnclosures: Enclosure[]): WaterGrid {
+export function useWaterGrid(test: WaterTest, scopedEnclosures: Enclosure[]): WaterGridModel {
   const reference = useReference();
-  const scopedIds = useMemo(() => new Set(scopedEnclosures.map(({ id }) => id)), [scopedEnclosures]);
-  // `compute` re-renders only when its result changes, which typing within the scope never does.
-  const extraIds = useWatch({
-    control: test.draft.form.control,
-    name: "samples",
-    compute: (samples) => Object.keys(samples).filter((id) => !scopedIds.has(id) && samples[id]?.cells),
-  });
-  const extraIdsKey = extraIds.join();
+  const { form, status } = test.draft;
 
+  // The draft is read, not watched: only rows that are already shown can gain input.
   const layout = useMemo(() => {
+    const scopedIds = new Set(scopedEnclosures.map(({ id }) => id));
+    const samples = status === "ready" ? form.getValues("samples") : {};
     const enclosures = reference.enclosures.filter(
-      ({ id }) => scopedIds.has(id) || extraIdsKey.includes(id),
+      ({ id }) => scopedIds.has(id) || !isSampleEmpty(samples[id]),
     );
     const rows = enclosures.map((enclosure) => ({
       id: enclosure.id,
@@ -55,7 +51,7 @@ export function useWaterGrid(test: WaterTest, scopedEnclosures: Enclosure[]): Wa
       .filter(({ id }) => rows.some(({ parametersById }) => parametersById.has(id)))
       .map(({ id, name, unit }) => ({ id, label: name, caption: unit }));
     return { enclosures, rows, columns };
-  }, [reference, scopedIds, extraIdsKey]);
+  }, [reference, scopedEnclosures, form, status]);
 
   return { ...layout, latestReadings: useLatestReadings(layout.enclosures) };
 }

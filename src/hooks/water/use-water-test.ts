@@ -1,5 +1,4 @@
 import { deleteEntryAttachments } from "@/db/repositories/attachment-lifecycle";
-import { listDraftAttachmentParentIds } from "@/db/repositories/draft-attachment-parents";
 import type { AttachmentTarget } from "@/domain/media";
 import type { Enclosure } from "@/domain/reference";
 import { getSeriesKey, type SeriesId } from "@/domain/tested-parameters";
@@ -13,7 +12,7 @@ import {
   type WaterDraft,
 } from "@/domain/water-test";
 import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
-import { useDatabaseQuery } from "@/hooks/session/use-database-query";
+import { useDraftAttachmentCounts } from "@/hooks/media/use-attachments";
 import { useReference } from "@/hooks/session/use-reference";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
@@ -61,19 +60,14 @@ export function useWaterTest(): WaterTest {
     defaultValues: { samples: {} },
     isEmpty: isDraftEmpty,
   });
-  const { data: attachmentParentIds = [] } = useDatabaseQuery({
-    key: ["draft-attachment-parents", WATER_DRAFT_KEY],
-    topics: ["attachments"],
-    query: (connection) =>
-      listDraftAttachmentParentIds(connection, { userId, key: WATER_DRAFT_KEY }),
-  });
+  const attachmentCounts = useDraftAttachmentCounts(WATER_DRAFT_KEY);
   const { form } = draft;
 
   const getReadingId = (seriesId: SeriesId) => draft.getEntryId(getSeriesKey(seriesId));
   const getCellReadingId = ({ enclosure, parameter }: EnteredCell) =>
     getReadingId({ enclosureId: enclosure.id, parameterId: parameter.id });
   const hasAttachments = (seriesId: SeriesId) =>
-    attachmentParentIds.length > 0 && attachmentParentIds.includes(getReadingId(seriesId));
+    attachmentCounts.size > 0 && attachmentCounts.has(getReadingId(seriesId));
   const listCells = (samples: Samples, enclosures: Enclosure[]) =>
     listEnteredCells(samples, enclosures, { reference, decimalSeparator, hasAttachments });
 

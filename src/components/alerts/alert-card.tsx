@@ -1,0 +1,115 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
+import { Icon } from "@/components/ui/icon";
+import { Touchable } from "@/components/ui/touchable";
+import { DeliveryPill } from "@/components/water/delivery-pill";
+import { RangeGauge } from "@/components/water/range-gauge";
+import { rangeStatusIcons } from "@/components/water/range-status-pill";
+import { ReadingValue } from "@/components/water/reading-value";
+import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
+import { getChainId } from "@/domain/entries";
+import { getReadingStatus, getRecordedRange } from "@/domain/readings";
+import type { OpenAlert } from "@/hooks/alerts/use-open-alerts";
+import { usePermission } from "@/hooks/session/use-reference";
+import { useAuthorName } from "@/hooks/use-author-name";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useDeviationText } from "@/hooks/water/use-deviation-text";
+
+export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const colors = useColorTokens();
+  const { formatRange, formatTimestamp } = useFormatters();
+  const describeDeviation = useDeviationText();
+  const getAuthorName = useAuthorName();
+  const canRetest = usePermission("water.write");
+  const { enclosure, parameter, reading, openedAt } = alert;
+  const { entry } = reading;
+  const range = getRecordedRange(entry);
+
+  return (
+    <Card role="group" aria-label={`${enclosure.name}, ${parameter.name}`} style={styles.card}>
+      <Touchable accessibilityHint={t("alerts.openReading")} onPress={() => router.push(`/water/reading/${getChainId(entry)}`)} style={styles.header}>
+        <HabitatThumbnail enclosure={enclosure} />
+        <View style={styles.title}>
+          <AppText variant="titleSmall">{enclosure.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t("alerts.since", { name: parameter.name, time: formatTimestamp(openedAt) })}
+          </AppText>
+        </View>
+        <ReadingValue reading={entry} parameter={parameter} />
+        <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />
+      </Touchable>
+
+      <View style={styles.range}>
+        <RangeGauge range={range} measurement={entry} />
+        <View style={styles.splitLine}>
+          <View style={styles.deviation}>
+            <Icon name={rangeStatusIcons[getReadingStatus(entry)] ?? "alert-circle"} size={16} color="danger" />
+            <AppText variant="captionStrong" color="danger" style={styles.shrink}>
+              {describeDeviation(entry, range, parameter.decimals)}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {t("water.range", { range: formatRange(range) })}
+          </AppText>
+        </View>
+      </View>
+
+      <View style={[styles.note, { backgroundColor: colors.page }]}>
+        <AppText numberOfLines={4}>{entry.note}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {`${getAuthorName(entry.userId)} · ${formatTimestamp(reading.occurredAt)}`}
+        </AppText>
+        <AttachmentStrip parentId={entry.id} relatedIds={[getChainId(entry)]} />
+        {reading.syncState !== "synced" && (
+          <View style={styles.pill}>
+            <DeliveryPill stored={reading} />
+          </View>
+        )}
+      </View>
+
+      <View style={styles.actions}>
+        {canRetest && (
+          <Button
+            icon="flask-outline"
+            label={t("alerts.retest")}
+            onPress={() => router.push(`/water/${enclosure.id}?parameterId=${parameter.id}`)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          variant="secondary"
+          icon="chart-line"
+          label={t("water.tabs.history")}
+          onPress={() => router.push(`/water/${enclosure.id}?tab=history`)}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  chevron: { marginLeft: -10, marginRight: -6 },
+  range: { gap: spacing.xs },
+  splitLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
+  deviation: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.xs },
+  shrink: { flexShrink: 1 },
+  note: { flexGrow: 1, gap: 2, padding: spacing.md, borderRadius: radii.input },
+  pill: { alignItems: "flex-start", paddingTop: spacing.xs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 110, minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SaveFooter } from "@/components/forms/save-footer";
+import { Button } from "@/components/ui/button";
+import type { Enclosure } from "@/domain/reference";
+import type { ExhibitForm } from "@/hooks/water/use-exhibit-form";
+import { useWaterSummary } from "@/hooks/water/use-water-summary";
+import type { WaterTest } from "@/hooks/water/use-water-test";
+
+interface ExhibitFormFooterProps {
+  test: WaterTest;
+  enclosure: Enclosure;
+  form: ExhibitForm;
+}
+
+export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { problemCells, canSave, saveLabel } = useWaterSummary(test, [enclosure]);
+  const [problemCell] = problemCells;
+  const readyHint = form.hasNextExhibit ? t("water.nextExhibitHint") : t("water.partialHint");
+  const hint = problemCell?.problem
+    ? t(`water.problem.${problemCell.problem}`, { name: problemCell.parameter.name })
+    : canSave
+      ? readyHint
+      : t("water.emptyHint");
+
+  return (
+    <SaveFooter
+      label={saveLabel}
+      hint={hint}
+      isDisabled={!canSave}
+      isSaving={test.draft.isSaving}
+      hasSaveFailed={test.draft.hasSaveFailed}
+      onSave={() => void form.save()}
+    >
+      {form.hasNextExhibit && (
+        <Button
+          variant="secondary"
+          label={t("water.nextExhibit")}
+          isDisabled={problemCell !== undefined || test.draft.isSaving}
+          onPress={() => void form.goToNextExhibit()}
+        />
+      )}
+    </SaveFooter>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+
+import { FormScreen } from "@/components/ui/form-screen";
+import { EmptyMessage } from "@/components/ui/status-message";
+import { ExhibitFormFields } from "@/components/water/exhibit-form-fields";
+import { ExhibitFormFooter } from "@/components/water/exhibit-form-footer";
+import { ExhibitHistory } from "@/components/water/exhibit-history";
+import { SampleTimeChip } from "@/components/water/sample-time-chip";
+import { SampleTimeSheet } from "@/components/water/sample-time-sheet";
+import { TestStateGate } from "@/components/water/test-state-gate";
+import { WaterNotFoundScreen } from "@/components/water/water-not-found-screen";
+import { WaterTabs, type WaterTab } from "@/components/water/water-tabs";
+import type { Enclosure } from "@/domain/reference";
+import { usePermission, useReference } from "@/hooks/session/use-reference";
+import { useExhibitForm } from "@/hooks/water/use-exhibit-form";
+import { useWaterTest } from "@/hooks/water/use-water-test";
+
+interface ExhibitWaterScreenProps {
+  enclosureId: string;
+  /** The parameter whose input gets the focus. */
+  parameterId?: string;
+  initialTab?: WaterTab;
+}
+
+const MIN_WIDTH_FOR_LONG_CHIP = 380;
+
+function ExhibitWater({ enclosure, parameterId, initialTab }: ExhibitWaterScreenProps & { enclosure: Enclosure }): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const canWrite = usePermission("water.write");
+  const [tab, setTab] = useState<WaterTab>(initialTab ?? (canWrite ? "test" : "history"));
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const test = useWaterTest();
+  const form = useExhibitForm(test, enclosure, parameterId);
+  const hasParameters = form.parameters.length > 0;
+  const isEditing = tab === "test" && canWrite && hasParameters && test.draft.status === "ready";
+
+  return (
+    <FormScreen
+      // A new key starts the next exhibit at the top, with inputs that hold no state of the last one.
+      key={enclosure.id}
+      title={enclosure.name}
+      subtitle={t("water.title")}
+      actions={
+        isEditing && (
+          <SampleTimeChip
+            test={test}
+            enclosureId={enclosure.id}
+            isShort={width < MIN_WIDTH_FOR_LONG_CHIP}
+            onPress={() => setIsTimeSheetOpen(true)}
+          />
+        )
+      }
+      footer={isEditing && <ExhibitFormFooter test={test} enclosure={enclosure} form={form} />}
+    >
+      <WaterTabs value={tab} onChange={setTab} />
+      {!hasParameters && (
+        <EmptyMessage icon="flask-empty-outline" title={t("water.noParameters.title")} message={t("water.noParameters.message")} />
+      )}
+      {hasParameters && tab === "history" && <ExhibitHistory enclosure={enclosure} />}
+      {hasParameters && tab === "test" && (
+        <TestStateGate test={test}>
+          <ExhibitFormFields test={test} enclosure={enclosure} form={form} focusedParameterId={parameterId} />
+        </TestStateGate>
+      )}
+      {isTimeSheetOpen && <SampleTimeSheet test={test} enclosure={enclosure} onClose={() => setIsTimeSheetOpen(false)} />}
+    </FormScreen>
+  );
+}
+
+/** One exhibit's test form and history. */
+export function ExhibitWaterScreen(props: ExhibitWaterScreenProps): ReactElement {
+  const enclosure = useReference().enclosuresById.get(props.enclosureId);
+  if (!enclosure || enclosure.isArchived) return <WaterNotFoundScreen subject="exhibit" />;
+  return <ExhibitWater enclosure={enclosure} {...props} />;
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CorrectionActions } from "@/components/corrections/correction-actions";
+import { CorrectionSheet } from "@/components/corrections/correction-sheet";
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { NumberField } from "@/components/ui/number-field";
+import { TextField } from "@/components/ui/text-field";
+import { CellMessage } from "@/components/water/cell-message";
+import { SampleTimeField } from "@/components/water/sample-time-field";
+import { spacing } from "@/constants/layout";
+import { MAX_NOTE_LENGTH } from "@/domain/corrections";
+import { getRecordedRange, type StoredReading } from "@/domain/readings";
+import type { Parameter } from "@/domain/reference";
+import { isFlagged } from "@/domain/water-test";
+import { useReadingCorrection } from "@/hooks/water/use-reading-correction";
+import { applyNumberPadKey } from "@/utils/number-pad-keys";
+
+interface ReadingActionsProps {
+  head: StoredReading;
+  parameter: Parameter;
+}
+
+// A sheet has no accessory bar, so it shows the keys that the decimal pad lacks.
+const PAD_KEYS = [
+  { key: "-", icon: "minus", labelKey: "common.numberPad.minus" },
+  { key: "<", icon: "less-than", labelKey: "common.numberPad.lessThan" },
+  { key: ">", icon: "greater-than", labelKey: "common.numberPad.greaterThan" },
+] as const;
+
+export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { controller, fields, changeFields, evaluation, blockedReason, save } = useReadingCorrection(head, parameter);
+
+  return (
+    <>
+      <CorrectionActions
+        controller={controller}
+        voidReasonStarters={[t("water.reasons.wrongTank"), t("water.reasons.duplicate")]}
+      />
+      <CorrectionSheet
+        controller={controller}
+        name="correct"
+        reasonStarters={[t("water.reasons.typo"), t("water.reasons.misread")]}
+        blockedReason={blockedReason}
+        onSave={save}
+      >
+        <View style={styles.field}>
+          <AppText aria-hidden variant="caption" color="textSecondary">
+            {parameter.name}
+          </AppText>
+          <View style={styles.valueRow}>
+            <NumberField
+              label={parameter.name}
+              unit={parameter.unit}
+              value={fields.text}
+              onChangeText={(text) => changeFields({ text })}
+              isInvalid={evaluation.status === "invalid" || isFlagged(evaluation)}
+              style={styles.value}
+            />
+            {PAD_KEYS.map(({ key, icon, labelKey }) => (
+              <IconButton
+                key={key}
+                icon={icon}
+                iconSize={20}
+                color="textSecondary"
+                label={t(labelKey)}
+                onPress={() => changeFields({ text: applyNumberPadKey(fields.text, key) })}
+              />
+            ))}
+          </View>
+          <CellMessage evaluation={evaluation} range={getRecordedRange(head.entry)} decimals={parameter.decimals} note={fields.note} />
+        </View>
+        <View style={styles.field}>
+          <AppText aria-hidden variant="caption" color="textSecondary">
+            {t("water.sampleTime.title")}
+          </AppText>
+          <SampleTimeField value={fields.sampledAt} onChange={(sampledAt) => changeFields({ sampledAt })} />
+        </View>
+        <TextField
+          label={t("water.note.title")}
+          value={fields.note}
+          onChangeText={(note) => changeFields({ note })}
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </CorrectionSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  valueRow: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs / 2 },
+  value: { flex: 1, width: "auto" },
+});

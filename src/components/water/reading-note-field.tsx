@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { TextStarters } from "@/components/corrections/text-starters";
+import { AttachButton } from "@/components/media/attach-button";
+import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { TextField } from "@/components/ui/text-field";
+import { spacing } from "@/constants/layout";
+import { MAX_NOTE_LENGTH } from "@/domain/corrections";
+import { isBlank, isFlagged } from "@/domain/water-test";
+import type { WaterCell } from "@/hooks/water/use-water-cell";
+import type { WaterTest } from "@/hooks/water/use-water-test";
+
+interface ReadingNoteFieldProps {
+  test: WaterTest;
+  cell: WaterCell;
+  /** Names the reading in accessible names, such as "pH". */
+  subject: string;
+  onFocus?: () => void;
+}
+
+/** The note and the attachments of an unsaved reading. */
+export function ReadingNoteField({ test, cell, subject, onFocus }: ReadingNoteFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const target = test.getAttachmentTarget(cell.seriesId);
+  return (
+    <View>
+      <View style={styles.row}>
+        <TextField
+          isLabelHidden
+          label={t("water.note.label", { subject })}
+          placeholder={t("water.note.placeholder")}
+          value={cell.note}
+          onChangeText={cell.setNote}
+          onFocus={onFocus}
+          maxLength={MAX_NOTE_LENGTH}
+          enterKeyHint="done"
+          style={styles.field}
+        />
+        <AttachButton isFilled target={target} subject={subject} />
+      </View>
+      {isFlagged(cell.settledEvaluation) && isBlank(cell.note) && (
+        <TextStarters
+          starters={[t("water.note.retesting"), t("water.note.waterChange")]}
+          onSelect={cell.setNote}
+        />
+      )}
+      <AttachmentStrip parentId={target.parentId} draftKey={target.draftKey} style={styles.strip} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.sm },
+  field: { flex: 1 },
+  strip: { paddingTop: spacing.md },
+});

@@ -1,0 +1,122 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CorrectionHistory } from "@/components/corrections/correction-history";
+import { AttachButton } from "@/components/media/attach-button";
+import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { SectionLabel } from "@/components/ui/section-label";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { StackScreen } from "@/components/ui/stack-screen";
+import { ErrorMessage } from "@/components/ui/status-message";
+import { StatusPill } from "@/components/ui/status-pill";
+import { AmmoniaCard } from "@/components/water/ammonia-card";
+import { DeliveryPill } from "@/components/water/delivery-pill";
+import { RangeGauge } from "@/components/water/range-gauge";
+import { RangeStatusPill } from "@/components/water/range-status-pill";
+import { ReadingActions } from "@/components/water/reading-actions";
+import { ReadingValue } from "@/components/water/reading-value";
+import { WaterNotFoundScreen } from "@/components/water/water-not-found-screen";
+import { spacing } from "@/constants/layout";
+import type { CorrectionChain } from "@/domain/corrections";
+import type { WaterReading } from "@/domain/entries";
+import { getReadingStatus, getRecordedRange } from "@/domain/readings";
+import type { Enclosure, Parameter } from "@/domain/reference";
+import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
+import { usePermission, useReference } from "@/hooks/session/use-reference";
+import { useAuthorName } from "@/hooks/use-author-name";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useSampleAmmonia } from "@/hooks/water/use-sample";
+
+interface ReadingDetailsProps {
+  chain: CorrectionChain<WaterReading>;
+  enclosure: Enclosure;
+  parameter: Parameter;
+}
+
+function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMeasurement, formatRange, formatTimestamp } = useFormatters();
+  const getAuthorName = useAuthorName();
+  const { user } = useReference();
+  const canWrite = usePermission("water.write");
+  const { head, versions } = chain;
+  const { entry } = head;
+  const ammonia = useSampleAmmonia(enclosure, head.occurredAt, { [parameter.id]: entry });
+  const range = getRecordedRange(entry);
+  const rangeText = formatRange(range, parameter.unit);
+  const ownVersion = versions.find((version) => version.entry.userId === user.id && !version.isRejected);
+
+  return (
+    <StackScreen
+      title={parameter.name}
+      subtitle={enclosure.name}
+      actions={
+        canWrite && ownVersion && (
+          <AttachButton icon="paperclip" target={{ parentType: "reading", parentId: ownVersion.entry.id }} subject={parameter.name} />
+        )
+      }
+    >
+      <Card>
+        <View style={styles.valueLine}>
+          <ReadingValue reading={entry} parameter={parameter} variant="valueDisplay" />
+          {entry.isVoid ? (
+            <StatusPill tone="neutral" icon="cancel" label={t("corrections.version.voided")} />
+          ) : (
+            <RangeStatusPill status={getReadingStatus(entry)} />
+          )}
+        </View>
+        <View style={styles.lines}>
+          <RangeGauge range={range} measurement={entry.isVoid ? null : entry} />
+          <AppText variant="caption" color="textSecondary">
+            {rangeText ? t("water.range", { range: rangeText }) : t("water.noRange")}
+          </AppText>
+        </View>
+        {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
+        <AttachmentStrip parentId={entry.id} relatedIds={versions.map((version) => version.entry.id)} />
+        <View style={styles.valueLine}>
+          <AppText variant="caption" color="textSecondary">
+            {`${getAuthorName(entry.userId)} · ${t("water.sampled", { time: formatTimestamp(head.occurredAt) })}`}
+          </AppText>
+          <DeliveryPill stored={head} />
+        </View>
+      </Card>
+      {parameter.measurementType === "totalAmmonia" && head.isCurrent && <AmmoniaCard ammonia={ammonia} />}
+      {canWrite && <ReadingActions head={head} parameter={parameter} />}
+      {versions.length > 1 && (
+        <>
+          <SectionLabel title={t("water.history.corrections")} />
+          <Card>
+            <CorrectionHistory chain={chain} describeEntry={(version) => formatMeasurement(version, parameter.decimals, parameter.unit)} />
+          </Card>
+        </>
+      )}
+    </StackScreen>
+  );
+}
+
+/** `readingId` is the id of a reading or of one of its corrections. */
+export function ReadingScreen({ readingId }: { readingId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { enclosuresById, parametersById } = useReference();
+  const { data: chain, status, refetch } = useCorrectionChain("reading", readingId);
+  if (status !== "success") {
+    return (
+      <StackScreen title={t("water.title")}>
+        {status === "error" ? <ErrorMessage onRetry={() => void refetch()} /> : <SkeletonList rowCount={2} />}
+      </StackScreen>
+    );
+  }
+
+  const enclosure = chain && enclosuresById.get(chain.head.entry.enclosureId);
+  const parameter = chain && parametersById.get(chain.head.entry.parameterId);
+  if (!chain || !enclosure || !parameter) return <WaterNotFoundScreen subject="reading" />;
+  return <ReadingDetails chain={chain} enclosure={enclosure} parameter={parameter} />;
+}
+
+const styles = StyleSheet.create({
+  valueLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  lines: { gap: spacing.xs },
+});
