@@ -1,6 +1,8 @@
 import { defineConfig } from "@playwright/test";
 
-export default defineConfig({
+import type { ContractOptions } from "./e2e/contract/contract-fixtures";
+
+export default defineConfig<ContractOptions>({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -12,7 +14,8 @@ export default defineConfig({
   use: { actionTimeout: 20_000, screenshot: "only-on-failure" },
   projects: [
     { name: "preview", testMatch: "export-preview.setup.ts" },
-    { name: "contract", testDir: "e2e/contract" },
+    { name: "contract-real", testDir: "e2e/contract", use: { serverKind: "real" } },
+    { name: "contract-fake", testDir: "e2e/contract", use: { serverKind: "fake" } },
     { name: "e2e", testIgnore: "**/contract/**", dependencies: ["preview"] },
     {
       name: "screenshots",

@@ -16,6 +16,12 @@ export function findByName<Definition extends { name: string; isArchived?: boole
   throw new Error(`name "${name}" is not one of: ${definitions.map((d) => d.name).join(", ")}`);
 }
 
+export function findAnimal({ animals }: FacilityDefinitions, identifier: string): Schemas["Animal"] {
+  const animal = animals.find((other) => other.identifier === identifier);
+  if (animal) return animal;
+  throw new Error(`identifier "${identifier}" matches no animal`);
+}
+
 export function findUser({ users }: FacilityDefinitions, username: string): Schemas["CurrentUser"] {
   const user = users.find((other) => other.username === username);
   if (user) return user;

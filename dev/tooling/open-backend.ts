@@ -1,9 +1,14 @@
+import { existsSync } from "node:fs";
 import type { RequestListener } from "node:http";
+import path from "node:path";
 import { PassThrough, Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 
 import type { Schemas } from "../api-types";
 import type { FacilityDefinitions } from "../demo/facility-definitions";
+import { SERVER_DIRECTORY } from "./paths";
+import type { ServerEnvironment } from "./server-environment";
+import { SetupError } from "./setup-error";
 
 /** The real server's code and database connection, in this process. */
 export interface Backend {
@@ -24,6 +29,9 @@ export interface Backend {
 
 /** The server is an ES module package, which this CommonJS package can only import dynamically. */
 async function importServer() {
+  if (!existsSync(path.join(SERVER_DIRECTORY, "node_modules/express"))) {
+    throw new SetupError("The server's packages are missing. Run: npm ci --prefix server");
+  }
   return {
     ...(await import("../../server/src/app.js")),
     ...(await import("../../server/src/cli/program.js")),
@@ -36,8 +44,8 @@ async function importServer() {
   };
 }
 
-/** `environment` holds the server's environment variables. */
-export async function openBackend(environment: Record<string, string>): Promise<Backend> {
+/** The database connection opens on first use. */
+export async function openBackend(environment: ServerEnvironment): Promise<Backend> {
   const server = await importServer();
   const config = server.loadConfig(environment);
   const database = server.connectDatabase(config.database);

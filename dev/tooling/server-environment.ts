@@ -6,8 +6,10 @@ export interface ServerSettings {
   mediaDirectory: string;
 }
 
+export type ServerEnvironment = Record<string, string> & { DATABASE_URL: string };
+
 /** The server's environment variables for development and for the browser tests. */
-export function createServerEnvironment(settings: ServerSettings): Record<string, string> {
+export function createServerEnvironment(settings: ServerSettings): ServerEnvironment {
   return {
     NODE_ENV: "development",
     DATABASE_URL: settings.databaseUrl,

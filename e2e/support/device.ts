@@ -58,6 +58,10 @@ export class Device {
       timeout: FIRST_SYNC_TIMEOUT_MS,
     });
     await Promise.all([pull, this.choosePin()]);
+    await this.waitForHistory();
+  }
+
+  private async waitForHistory(): Promise<void> {
     const enclosures = this.facility.definitions.enclosures.filter(({ isArchived }) => !isArchived);
     await expect
       .poll(() => enclosures.filter(({ id }) => !this.downloadedEnclosureIds.has(id)).length, {
@@ -66,6 +70,10 @@ export class Device {
         timeout: FIRST_SYNC_TIMEOUT_MS,
       })
       .toBe(0);
+    // Home shows its progress until the last response is stored.
+    const anyCounts = { completedCount: "\\d+", totalCount: "\\d+" };
+    const progress = this.page.getByText(new RegExp(this.t("home.historyProgress", anyCounts)));
+    await progress.waitFor({ state: "detached" });
   }
 
   /** Types the facility's name, and returns the server's sign-in page. */

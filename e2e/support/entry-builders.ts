@@ -6,8 +6,7 @@ import { isOutOfRange } from "@/domain/range";
 import type { Schemas } from "../../dev/api-types";
 import type { DemoUsername } from "../../dev/demo/accounts";
 import {
-  type FacilityDefinitions,
-  findByName,
+  type FacilityDefinitions, findAnimal, findByName,
   findUser,
 } from "../../dev/demo/facility-definitions";
 import { NO_CORRECTION } from "../../dev/demo/history/history-context";
@@ -24,6 +23,14 @@ export type AnswerInput = EntryInput<
   Schemas["ChecklistEntry"],
   { item: string; value: Schemas["ChecklistValue"] }
 >;
+export type AssessmentInput = Partial<Schemas["WelfareAssessment"]> & {
+  user: DemoUsername;
+  protocol: string;
+  /** Identifiers. */
+  animals: string[];
+  /** Given to every animal on every criterion. */
+  score: number;
+};
 
 function createCommonFields(definitions: FacilityDefinitions, user: string, enclosure: string) {
   return {
@@ -90,4 +97,28 @@ export function buildNote(
 ): Schemas["EnclosureNote"] {
   const common = createCommonFields(definitions, user, enclosure);
   return { kind: "note", ...common, readingId: null, ...NO_CORRECTION, ...fields };
+}
+
+export function buildAssessment(
+  definitions: FacilityDefinitions,
+  { user, protocol, animals, score, ...fields }: AssessmentInput,
+): Schemas["WelfareAssessment"] {
+  const { id: protocolId, criteria } = findByName(definitions.protocols, protocol);
+  const animalIds = animals.map((identifier) => findAnimal(definitions, identifier).id);
+  const recordedAt = new Date().toISOString();
+  return {
+    kind: "welfare",
+    id: randomUUID(),
+    userId: findUser(definitions, user).id,
+    recordedAt,
+    assessedAt: recordedAt,
+    protocolId,
+    mode: animalIds.length === 1 ? "single" : "group",
+    animalIds,
+    scores: animalIds.flatMap((animalId) =>
+      criteria.map(({ id }) => ({ id: randomUUID(), animalId, criterionId: id, score, comment: null })),
+    ),
+    ...NO_CORRECTION,
+    ...fields,
+  };
 }

@@ -58,6 +58,5 @@ export function startPreviewServer(): Promise<RunningServer> {
   const app = new Hono()
     .use(serveStatic({ root: OUTPUT_DIRECTORY }))
     .use(serveStatic({ path: path.join(OUTPUT_DIRECTORY, "index.html") }));
-  const listener = getRequestListener(app.fetch, { overrideGlobalObjects: false });
-  return listenOnFreePort((request, response) => void listener(request, response));
+  return listenOnFreePort(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
 }

@@ -3,15 +3,16 @@ import { DEMO_FACILITY_NAME, type DemoUsername } from "../../dev/demo/accounts";
 import type { FacilityConfiguration } from "../../dev/demo/configuration-types";
 import { createDemoConfiguration } from "../../dev/demo/create-demo-configuration";
 import {
-  type FacilityDefinitions,
-  findByName,
+  type FacilityDefinitions, findAnimal, findByName,
   findUser,
 } from "../../dev/demo/facility-definitions";
 import { loadDemoConfiguration, loadDemoHistory } from "../../dev/demo/load-demo-facility";
 import { type ApiClient, signInToApi } from "./api-client";
 import {
   type AnswerInput,
+  type AssessmentInput,
   buildAnswer,
+  buildAssessment,
   buildNote,
   buildReading,
   type NoteInput,
@@ -76,11 +77,7 @@ export class TestFacility {
   }
 
   getAnimalId(identifier: string): string {
-    const animals = this.definitions.animals.map((animal) => ({
-      ...animal,
-      name: animal.identifier,
-    }));
-    return findByName(animals, identifier).id;
+    return findAnimal(this.definitions, identifier).id;
   }
 
   getUserId(username: DemoUsername): string {
@@ -107,6 +104,10 @@ export class TestFacility {
 
   postAnswer(input: AnswerInput): Promise<Schemas["ChecklistEntry"]> {
     return this.postEntry(buildAnswer(this.definitions, input));
+  }
+
+  postAssessment(input: AssessmentInput): Promise<Schemas["WelfareAssessment"]> {
+    return this.postEntry(buildAssessment(this.definitions, input));
   }
 
   postNote(input: NoteInput): Promise<Schemas["EnclosureNote"]> {

@@ -1,0 +1,6 @@
+// Expo's development server calls Promise.withResolvers, which Node 20 lacks.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return resolvers;
+};
