@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test";
 
 import type { ContractOptions } from "./e2e/contract/contract-fixtures";
 
-export default defineConfig<ContractOptions>({
+export default defineConfig<object, ContractOptions>({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

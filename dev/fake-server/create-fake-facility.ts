@@ -32,7 +32,7 @@ export function createFakeFacility(
       name,
       type: type ?? "exhibit",
       habitat: habitat ?? null,
-      sortOrder: index,
+      sortOrder: index + 1,
       assignedUserIds: assignedUsers?.map((username) => getId("user", username)) ?? [],
       parameters: configuration.ranges
         .filter(({ enclosure }) => enclosure === name)

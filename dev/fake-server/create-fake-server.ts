@@ -23,7 +23,7 @@ export const SLOW_RESPONSE_DELAY_MS = 3000;
 
 export interface FakeServer {
   state: FakeState;
-  /** Serves a request in process, for any origin. Rejects like `fetch` on a network error. */
+  /** Serves a request in process, for any origin. `options` applies only to a URL. */
   fetch(input: string | Request, options?: RequestInit): Promise<Response>;
   /** Starts a login without the sign-in page. */
   issueTokens(userId: string): Schemas["TokenResponse"];
@@ -84,7 +84,7 @@ export function createFakeServer(facility: FakeFacility, now: () => number = Dat
   return {
     state,
     async fetch(input, options) {
-      const request = new Request(input, options);
+      const request = typeof input === "string" ? new Request(input, options) : input;
       request.signal.throwIfAborted();
       if (state.switches.offline) throw new TypeError("Network request failed");
       if (state.switches.slow) {

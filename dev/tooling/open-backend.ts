@@ -78,7 +78,7 @@ export async function openBackend(environment: ServerEnvironment): Promise<Backe
       const users = await server.listUsers(database.models, facilityName);
       const reference = users[0] && (await server.readReferenceData(database, users[0], undefined));
       if (!reference) throw new Error(`Facility "${facilityName}" has no users`);
-      return { ...reference, users: users.map((user) => user.get()) };
+      return { ...reference, users };
     },
 
     submitEntries: (user, entries, receivedAt) =>

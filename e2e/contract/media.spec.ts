@@ -11,7 +11,11 @@ const JPEG_BYTES = Buffer.from("ffd8ffe000104a46494600010100000100010000ffd9", "
 
 const test = base.extend<{ attachment: Schemas["MediaAttachment"]; uploadUrl: string }>({
   attachment: async ({ api, target }, provide) => {
-    const note = buildNote(target.definitions, { user: "aquarist", enclosure: "Coral Reef", text: "Fed" });
+    const note = buildNote(target.definitions, {
+      user: "aquarist",
+      enclosure: "Coral Reef",
+      text: "Fed",
+    });
     await api.POST("/enclosure-notes", { body: note });
     await provide({
       id: randomUUID(),
@@ -54,7 +58,11 @@ test("adds a finished upload to the changes", async ({ api, attachment, uploadUr
   expect(data?.changes.at(-1)).toMatchObject({ kind: "media", ...attachment, sequence: 2 });
 });
 
-test("reports a finished upload when it is registered again", async ({ api, attachment, uploadUrl }) => {
+test("reports a finished upload when it is registered again", async ({
+  api,
+  attachment,
+  uploadUrl,
+}) => {
   await uploadFile(uploadUrl);
 
   const { data } = await api.POST("/media", { body: attachment });
@@ -63,7 +71,10 @@ test("reports a finished upload when it is registered again", async ({ api, atta
 });
 
 test("refuses a file with another checksum", async ({ uploadUrl }) => {
-  const response = await uploadFile(uploadUrl, Buffer.from(JPEG_BYTES).fill(0, -4));
+  const response = await uploadFile(
+    uploadUrl,
+    Buffer.from(JPEG_BYTES).fill(0, JPEG_BYTES.length - 4),
+  );
 
   expect(await response.json()).toMatchObject({ status: 422, code: "checksum_mismatch" });
 });
