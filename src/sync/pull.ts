@@ -1,4 +1,5 @@
 import { ApiError } from "@/api/api-error";
+import { listUnconfirmedUploadIds, requeueUnconfirmedUploads } from "@/db/repositories/attachment-lifecycle";
 import { getFeedState, storeChanges, updateFeedState } from "@/db/repositories/feed";
 import {
   beginRestoreRecovery,
@@ -46,7 +47,9 @@ export async function pullChanges(
   context: SyncContext,
   onChanges: ChangeListener,
 ): Promise<PullResult> {
-  const { database, clock } = context;
+  const { database, clock, userId } = context;
+  // These uploads ended before the pull starts, so it delivers each one that the server still has.
+  const uploadIds = await database.read((connection) => listUnconfirmedUploadIds(connection, userId));
   if (!(await pullAndVerify(context, onChanges))) {
     await database.write(beginRestoreRecovery);
     await pullPages(context, onChanges);
@@ -55,6 +58,7 @@ export async function pullChanges(
   const completedAt = clock.now();
   return database.write(async (transaction) => {
     await updateFeedState(transaction, { lastSyncedAt: completedAt });
+    await requeueUnconfirmedUploads(transaction, uploadIds);
     return { completedAt, requeuedCount: await requeueUnverifiedEntries(transaction, completedAt) };
   });
 }

@@ -1,6 +1,6 @@
-import { and, eq, isNotNull, ne, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
 
-import type { Transaction } from "@/db/database";
+import type { Connection, Transaction } from "@/db/database";
 import { attachments } from "@/db/schema";
 import { isInList } from "@/db/sql-helpers";
 import type { MediaChange } from "@/domain/entries";
@@ -100,5 +100,26 @@ export async function requeueAttachments(
         isNotNull(attachments.localPath),
       ),
     );
+  transaction.markChanged("attachments");
+}
+
+const isUnconfirmedUpload = and(eq(attachments.uploadState, "uploaded"), isNull(attachments.sequence));
+
+/** The user's finished uploads that the feed has not delivered yet. */
+export async function listUnconfirmedUploadIds(connection: Connection, userId: string): Promise<string[]> {
+  const rows = await connection
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(and(eq(attachments.userId, userId), isUnconfirmedUpload));
+  return rows.map(({ id }) => id);
+}
+
+/** Requeues those of `attachmentIds` that the feed has still not delivered. */
+export async function requeueUnconfirmedUploads(transaction: Transaction, attachmentIds: string[]): Promise<void> {
+  if (attachmentIds.length === 0) return;
+  await transaction
+    .update(attachments)
+    .set({ uploadState: "pending", attemptCount: 0 })
+    .where(and(isInList(attachments.id, attachmentIds), isUnconfirmedUpload));
   transaction.markChanged("attachments");
 }

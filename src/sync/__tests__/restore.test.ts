@@ -64,6 +64,30 @@ describe("after the server is restored from a backup", () => {
     expect(getServerIds(facility.server)).toEqual([reading.id]);
   });
 
+  it.each([
+    ["had reached", true],
+    ["had not reached", false],
+  ])("the device uploads again a lost photo that its cursor %s", async (_, isPulled) => {
+    const facility = createTestFacility();
+    const { session, device, buildNote } = await facility.openSession();
+    const note = buildNote();
+    await saveAndSettle(session, note);
+    const uri = device.media.files.writeCacheFile(Uint8Array.of(0xff, 0xd8, 0xff));
+    const photoId = await session.media.addAttachment(
+      { parentType: "note", parentId: note.id },
+      { kind: "photo", mimeType: "image/jpeg", durationMs: null, uri },
+    );
+    await session.waitUntilIdle();
+    await session.media.waitUntilIdle();
+    if (isPulled) await session.syncNow();
+    restoreBackup(facility, 1);
+
+    await session.syncNow();
+    await session.media.waitUntilIdle();
+
+    expect(getServerIds(facility.server)).toEqual([note.id, photoId]);
+  });
+
   it("each entry waits for its own author's login", async () => {
     const { facility, device, readings } = await arrangeTenReadings();
     restoreBackup(facility, 6);
