@@ -61,7 +61,7 @@ export async function initializeDatabase(driver: SqlDriver): Promise<Database> {
       topics.forEach((topic) => changedTopics.add(topic));
     try {
       await driver.execute("BEGIN IMMEDIATE");
-      const result = await update(Object.assign(createConnection(driver), { markChanged }));
+      const result = await update(Object.assign(connection, { markChanged }));
       await driver.execute("COMMIT");
       return result;
     } catch (error) {

@@ -3,8 +3,10 @@ import { listUnconfirmedUploadIds, requeueUnconfirmedUploads } from "@/db/reposi
 import { getFeedState, storeChanges, updateFeedState } from "@/db/repositories/feed";
 import {
   beginRestoreRecovery,
+  endRestoreRecovery,
   hasUndeliveredAcknowledgement,
   requeueUnverifiedEntries,
+  verifyEntriesBefore,
 } from "@/db/repositories/restore-recovery";
 import type { Change } from "@/domain/entries";
 import { createPageReader } from "@/sync/feed-pages";
@@ -19,10 +21,13 @@ export interface PullResult {
 type ChangeListener = (changes: Change[]) => void;
 
 async function pullPages({ database, api }: SyncContext, onChanges: ChangeListener) {
-  const reader = createPageReader(api, (await database.read(getFeedState)).cursor);
-  for (let hasMore = true; hasMore; ) {
+  const { cursor } = await database.read(getFeedState);
+  const reader = createPageReader(api, cursor);
+  for (let pageIndex = 0, hasMore = true; hasMore; pageIndex++) {
     const page = await reader.readNextPage();
+    const firstChange = cursor === null && pageIndex === 0 ? page.changes[0] : undefined;
     await database.write(async (transaction) => {
+      if (firstChange) await verifyEntriesBefore(transaction, firstChange);
       await storeChanges(transaction, page.changes);
       await updateFeedState(transaction, { cursor: page.cursor });
     });
@@ -53,6 +58,7 @@ export async function pullChanges(
   if (!(await pullAndVerify(context, onChanges))) {
     await database.write(beginRestoreRecovery);
     await pullPages(context, onChanges);
+    await database.write(endRestoreRecovery);
   }
 
   const completedAt = clock.now();

@@ -1,5 +1,3 @@
-import { and, eq, isNotNull, lte, or, sql } from "drizzle-orm";
-
 import type { Connection, Transaction } from "@/db/database";
 import { storeMediaChanges } from "@/db/repositories/attachment-lifecycle";
 import {
@@ -8,7 +6,7 @@ import {
   updateChains,
   upsertEntries,
 } from "@/db/repositories/entry-writes";
-import { entries, feedState, historyDownloads, outbox } from "@/db/schema";
+import { feedState, historyDownloads, outbox } from "@/db/schema";
 import { isInList } from "@/db/sql-helpers";
 import type { Change, EntryChange } from "@/domain/entries";
 
@@ -46,19 +44,6 @@ function toEntryWrite(change: EntryChange): EntryWrite {
 }
 
 /**
- * A backup holds a prefix of the feed. An unverified entry that comes back with its old receipt
- * therefore proves that every entry before it survived the restore too.
- */
-async function verifySurvivors(transaction: Transaction, lastSurvivingSequence: number) {
-  await transaction
-    .update(entries)
-    .set({ pendingCheck: null })
-    .where(
-      and(eq(entries.pendingCheck, "unverified"), lte(entries.sequence, lastSurvivingSequence)),
-    );
-}
-
-/**
  * Stores changes from the feed or from history. A change with the id of a queued entry proves that
  * the entry arrived, so it leaves the outbox, unless the server said that the content differs.
  */
@@ -69,33 +54,15 @@ export async function storeChanges(transaction: Transaction, changes: Change[]):
     if (change.kind !== "media") writes.set(change.id, toEntryWrite(change));
   }
 
-  const unsettledRows = await transaction
-    .select({
-      id: entries.id,
-      sequence: entries.sequence,
-      receivedAt: entries.receivedAt,
-      state: outbox.state,
-      lastError: outbox.lastError,
-    })
-    .from(entries)
-    .leftJoin(outbox, eq(outbox.entryId, entries.id))
-    .where(
-      and(
-        isInList(entries.id, [...writes.keys()]),
-        or(isNotNull(outbox.entryId), sql`+${entries.pendingCheck} = 'unverified'`),
-      ),
-    );
-
+  const queuedRows = await transaction
+    .select({ entryId: outbox.entryId, lastError: outbox.lastError })
+    .from(outbox)
+    .where(isInList(outbox.entryId, [...writes.keys()]));
   const deliveredIds: string[] = [];
-  let lastSurvivingSequence = 0;
-  for (const { id, sequence, receivedAt, state, lastError } of unsettledRows) {
-    if (lastError === "id_reused") writes.delete(id);
-    else if (state) deliveredIds.push(id);
-    else if (writes.get(id)?.receipt?.receivedAt === receivedAt) {
-      lastSurvivingSequence = Math.max(lastSurvivingSequence, sequence ?? 0);
-    }
+  for (const { entryId, lastError } of queuedRows) {
+    if (lastError === "id_reused") writes.delete(entryId);
+    else deliveredIds.push(entryId);
   }
-  if (lastSurvivingSequence > 0) await verifySurvivors(transaction, lastSurvivingSequence);
   if (deliveredIds.length > 0) {
     await transaction.delete(outbox).where(isInList(outbox.entryId, deliveredIds));
     transaction.markChanged("outbox");

@@ -3,7 +3,6 @@ import { and, asc, eq, gt, lte, ne, or, sql } from "drizzle-orm";
 import type { ApiError } from "@/api/api-error";
 import type { Connection, Transaction } from "@/db/database";
 import { getEntryKey, indexAssessments, updateChains } from "@/db/repositories/entry-writes";
-import { storeChanges } from "@/db/repositories/feed";
 import { dropSupersededConflicts } from "@/db/repositories/outbox-edits";
 import { entries, outbox } from "@/db/schema";
 import { isInList } from "@/db/sql-helpers";
@@ -133,7 +132,6 @@ async function recordRejection(transaction: Transaction, { entry, error }: Rejec
       conflict,
     })
     .where(eq(outbox.entryId, entry.id));
-  if (conflict) await storeChanges(transaction, [conflict]);
 }
 
 async function recordAcknowledgements(transaction: Transaction, accepted: AcceptedEntry[]) {

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, notExists, sql } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, lt, notExists, sql } from "drizzle-orm";
 
 import type { Connection, Transaction } from "@/db/database";
 import { requeueAttachments } from "@/db/repositories/attachment-lifecycle";
@@ -7,6 +7,7 @@ import { updateFeedState } from "@/db/repositories/feed";
 import { listDeviceUserIds } from "@/db/repositories/reference";
 import { entries, historyDownloads, outbox } from "@/db/schema";
 import { isInList } from "@/db/sql-helpers";
+import type { Change } from "@/domain/entries";
 
 /** Subtracted from an old sequence number, so that resent entries precede the queued ones. */
 const RESEND_POSITION_OFFSET = 2 ** 48;
@@ -16,16 +17,44 @@ export async function hasUndeliveredAcknowledgement(connection: Connection): Pro
   return (await connection.$count(entries, eq(entries.pendingCheck, "acknowledged"))) > 0;
 }
 
-/** Marks every synced entry as unverified, and restarts the feed and the history download. */
+/**
+ * Marks every entry that the old feed delivered as unverified, and restarts the feed and the history
+ * download. An acknowledged entry stays so, because its receipt can be from after the restore.
+ */
 export async function beginRestoreRecovery(transaction: Transaction): Promise<void> {
   const isQueued = transaction.select().from(outbox).where(eq(outbox.entryId, entries.id));
   await transaction
     .update(entries)
     .set({ pendingCheck: "unverified" })
-    .where(and(isNotNull(entries.sequence), notExists(isQueued)));
+    .where(and(isNotNull(entries.sequence), isNull(entries.pendingCheck), notExists(isQueued)));
   await updateFeedState(transaction, { cursor: null });
   await transaction.delete(historyDownloads);
   await requeueAttachments(transaction, await listDeviceUserIds(transaction));
+}
+
+/**
+ * A backup holds a prefix of the feed. If the restarted feed begins with an entry of the old feed,
+ * the entries before it have therefore survived, although the feed does not repeat them.
+ */
+export async function verifyEntriesBefore(transaction: Transaction, firstChange: Change): Promise<void> {
+  const isUnverified = eq(entries.pendingCheck, "unverified");
+  const hasSameReceipt = and(
+    eq(entries.id, firstChange.id),
+    eq(entries.receivedAt, Date.parse(firstChange.receivedAt)),
+  );
+  if ((await transaction.$count(entries, and(hasSameReceipt, isUnverified))) === 0) return;
+  await transaction
+    .update(entries)
+    .set({ pendingCheck: null })
+    .where(and(isUnverified, lt(entries.sequence, firstChange.sequence)));
+}
+
+/** After the restarted feed has been pulled to its end, an acknowledged entry may be lost too. */
+export async function endRestoreRecovery(transaction: Transaction): Promise<void> {
+  await transaction
+    .update(entries)
+    .set({ pendingCheck: "unverified" })
+    .where(eq(entries.pendingCheck, "acknowledged"));
 }
 
 /**

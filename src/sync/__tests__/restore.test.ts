@@ -39,6 +39,30 @@ describe("after the server is restored from a backup", () => {
     expect(await readCurrentIds(session)).toHaveLength(18);
   });
 
+  it("the device resends them although it has pushed newer entries since", async () => {
+    const { facility, session, readings, buildNote } = await arrangeTenReadings();
+    restoreBackup(facility, 6);
+    const notes = [buildNote(), buildNote()];
+
+    await saveAndSettle(session, ...notes);
+
+    const expectedEntries = [...readings.slice(0, 6), ...notes, ...readings.slice(6)];
+    expect(getServerIds(facility.server)).toEqual(getIds(expectedEntries));
+  });
+
+  it("surviving entries from before the start of the feed are not sent again", async () => {
+    const { facility, session, device, buildNote } = await arrangeTenReadings();
+    facility.serverClock.advanceBy(10 * 86_400_000);
+    const lostNote = buildNote();
+    await saveAndSettle(session, buildNote(), lostNote);
+    restoreBackup(facility, 11);
+    interceptRequests(device, /batch|enclosure-notes/, resetConnection);
+
+    await session.syncNow();
+
+    expect(await readQueue(session)).toMatchObject([{ entry: lostNote }]);
+  });
+
   it("only the lost readings are queued again", async () => {
     const { facility, session, device, readings } = await arrangeTenReadings();
     restoreBackup(facility, 6);
