@@ -58,10 +58,11 @@ export async function readHistory(
   enclosureIds: string[],
 ): Promise<string> {
   const since = new Date(Date.now() - NOTE_WINDOW_MS).toISOString();
-  const { payloads } = await selectRow<{ payloads: string | null }>(database, HISTORY_SQL, {
-    facilityId,
-    enclosureIds,
-    since,
+  const bind = { facilityId, enclosureIds, since };
+  const { payloads } = await database.sequelize.transaction(async (transaction) => {
+    // The planner overestimates the cost of the lookups, and compiling takes longer than running.
+    await database.sequelize.query("SET LOCAL jit = off", { transaction });
+    return selectRow<{ payloads: string | null }>(database, HISTORY_SQL, bind, transaction);
   });
   return `{"changes":[${payloads ?? ""}]}`;
 }
