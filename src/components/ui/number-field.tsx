@@ -20,6 +20,8 @@ interface NumberFieldProps extends InputBoxProps {
   onNext?: () => void;
 }
 
+const MAX_SHORT_UNIT_LENGTH = 5;
+
 function focusNextInput(): void {
   KeyboardController.setFocusTo("next");
 }
@@ -35,6 +37,7 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const colors = useColorTokens();
   const [isFocused, setIsFocused] = useState(false);
+  const hasLongUnit = (unit?.length ?? 0) > MAX_SHORT_UNIT_LENGTH;
   useNumberPadTarget(isFocused, {
     hasQualifierKeys,
     onKey: (key) => inputProps.onChangeText(applyNumberPadKey(inputProps.value, key)),
@@ -60,14 +63,14 @@ export function NumberField({
           <AppText
             variant="caption"
             color={inputProps.isInvalid ? "danger" : "textSecondary"}
-            numberOfLines={1}
-            style={styles.unit}
+            numberOfLines={2}
+            style={[styles.unit, hasLongUnit && styles.longUnit]}
           >
             {unit}
           </AppText>
         ) : null
       }
-      style={[styles.box, style]}
+      style={[styles.box, hasLongUnit && styles.wideBox, style]}
       inputStyle={[styles.input, inputProps.isInvalid && { color: colors.danger }]}
       {...inputProps}
     />
@@ -77,5 +80,7 @@ export function NumberField({
 const styles = StyleSheet.create({
   box: { width: 132 },
   input: { fontFamily: fontFamilies.value, fontSize: 20, textAlign: "right" },
+  wideBox: { width: 156 },
   unit: { maxWidth: "45%" },
+  longUnit: { fontSize: 11, lineHeight: 14 },
 });

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,11 +37,30 @@ export interface SheetProps {
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
+// By default the library presents each of its parts as a slider with an English label. The content
+// is a dialog with its own Close button instead.
+const NO_ACCESSIBILITY_ROLE = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  accessibilityHint: null,
+};
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const colors = useColorTokens();
+  return <View style={[style, styles.background, { backgroundColor: colors.card }]} />;
+}
+
+function Handle(): ReactElement {
+  const colors = useColorTokens();
+  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessible={false}
+      {...NO_ACCESSIBILITY_ROLE}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.45}
@@ -62,7 +82,6 @@ function useAndroidBackButton(onPress: () => void): void {
 
 function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -83,14 +102,14 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
+      {...NO_ACCESSIBILITY_ROLE}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       bottomInset={keyboardHeight}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       onDismiss={handleDismiss}
     >
@@ -133,11 +152,17 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   background: {
-    borderRadius: 0,
+    pointerEvents: "none",
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handle: { width: 40, height: 5 },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+  },
   content: { gap: spacing.md, paddingHorizontal: 20 },
   titleRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
   title: { flex: 1 },
