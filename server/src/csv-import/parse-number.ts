@@ -32,7 +32,8 @@ export function parseDecimal(cellText: string, decimalSeparator: DecimalSeparato
   const text = normalizeText(cellText);
   const separator = AMBIGUOUS_PATTERN.exec(text)?.[1];
   if (separator && separator !== decimalSeparator) {
-    const readings = `${text.replace(separator, "")} or ${text}0`;
+    const decimalText = decimalSeparator ? text.replace(separator, decimalSeparator) : `${text}0`;
+    const readings = `${text.replace(separator, "")} or ${decimalText}`;
     throw new CellError(`is ambiguous: "${separator}" could mark thousands. Write ${readings}`);
   }
   // Adding 0 turns -0 into 0, which is how PostgreSQL returns it.

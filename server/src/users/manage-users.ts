@@ -11,7 +11,10 @@ import { toNameKey } from "../name-key.js";
 import { revokeUserTokens } from "../oauth/tokens.js";
 import { hashPassword, verifyPassword } from "./password.js";
 
-export async function listUsers(models: Models, facilityName: string): Promise<User[]> {
+export async function listUsers(
+  models: Models,
+  facilityName: string,
+): Promise<InstanceType<Models["User"]>[]> {
   const facility = await getFacilityByName(models, facilityName);
   return models.User.findAll({ where: { facilityId: facility.id }, order: ["username"] });
 }
