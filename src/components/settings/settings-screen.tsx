@@ -13,11 +13,13 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { useAccountRemoval } from "@/hooks/auth/use-account-removal";
 import { useActiveAccount } from "@/hooks/auth/use-active-account";
+import { usePermission } from "@/hooks/session/use-reference";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const account = useActiveAccount();
   const removal = useAccountRemoval(account);
+  const canExport = usePermission("records.export");
 
   return (
     <TabScreen title={t("settings.title")}>
@@ -37,6 +39,14 @@ export function SettingsScreen(): ReactElement {
       <SectionLabel title={t("settings.dataSection")} />
       <RowGroup>
         <ReferenceDataRow />
+        {canExport && (
+          <SettingsLink
+            href="/export"
+            icon="file-export-outline"
+            title={t("export.title")}
+            subtitle={t("export.summary")}
+          />
+        )}
       </RowGroup>
 
       <SectionLabel title={t("settings.deviceSection")} />
