@@ -38,6 +38,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         executablePath: findChromium(),
         args: [
           `--host-resolver-rules=${createHostResolverRules(server.port, preview.port)}`,
+          "--disable-gpu",
           "--use-fake-device-for-media-stream",
           "--deny-permission-prompts",
         ],
