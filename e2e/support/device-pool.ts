@@ -40,6 +40,18 @@ function installNetworkStatusSwitch(storageKey: string): void {
   });
 }
 
+/** The headless shell cannot prompt, and grants every capture request. This denies by default. */
+function installCapturePermissionCheck(): void {
+  if (!isSecureContext) return;
+  const { mediaDevices, permissions } = navigator;
+  const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async (constraints) => {
+    const { state } = await permissions.query({ name: constraints?.video ? "camera" : "microphone" });
+    if (state !== "granted") throw new DOMException("Permission denied", "NotAllowedError");
+    return getUserMedia(constraints);
+  };
+}
+
 export function createDevicePool(browser: Browser, facility: TestFacility): DevicePool {
   const devices: Device[] = [];
   const errors: string[] = [];
@@ -60,6 +72,7 @@ export function createDevicePool(browser: Browser, facility: TestFacility): Devi
         }
       });
       await context.addInitScript(installNetworkStatusSwitch, OFFLINE_STORAGE_KEY);
+      await context.addInitScript(installCapturePermissionCheck);
 
       const { t } = createI18n(selectLanguage("system", [new Intl.Locale(locale).language]));
       const device = new Device(await context.newPage(), t, facility);

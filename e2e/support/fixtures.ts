@@ -40,7 +40,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
           `--host-resolver-rules=${createHostResolverRules(server.port, preview.port)}`,
           "--disable-gpu",
           "--use-fake-device-for-media-stream",
-          "--deny-permission-prompts",
+          "--use-fake-ui-for-media-stream",
         ],
       });
       await preview.stop();
