@@ -39,6 +39,8 @@ module.exports = {
       ...shared,
       displayName: "components",
       preset: "jest-expo",
+      // React Native's polyfills are read by timers that outlive a test file.
+      testEnvironmentOptions: { globalsCleanup: "off" },
       testMatch: ["**/__tests__/**/*.test.tsx"],
       resolver: "react-native-reanimated/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],

@@ -9,4 +9,14 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// Gesture Handler asks for the UI runtime on import, and Jest has none.
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: () => ({}),
+}));
+
+// These subclass native objects on import. Playback and recording are covered by the browser tests.
+jest.mock("expo-audio", () => ({ RecordingPresets: {} }));
+jest.mock("expo-video", () => ({}));
+
 setUpTests();

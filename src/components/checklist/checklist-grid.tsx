@@ -14,7 +14,7 @@ import { useLiveValues } from "@/hooks/checklist/use-live-values";
 import type { GridSelection } from "@/hooks/use-grid-selection";
 
 const COLUMN_LAYOUTS: Record<ChecklistItem["kind"], Partial<GridColumn>> = {
-  bool: { minWidth: 140, align: "center", isSkippedByNext: true },
+  bool: { minWidth: 148, align: "center", isSkippedByNext: true },
   choice: { minWidth: 124, align: "center", isSkippedByNext: true },
   number: { minWidth: 124, align: "right" },
   text: { minWidth: 220, align: "left" },

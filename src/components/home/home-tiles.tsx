@@ -9,6 +9,7 @@ import type { Home } from "@/hooks/home/use-home";
 import { usePermission } from "@/hooks/session/use-reference";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useDueEnclosures } from "@/hooks/water/use-due-enclosures";
+import { useDueAnimalCount } from "@/hooks/welfare/use-due-assessments";
 
 function ChecklistTile({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +34,15 @@ function WaterTile(): ReactElement {
   return <HomeTile feature="water" title={t("home.tiles.water")} caption={caption} href="/water" />;
 }
 
+function WelfareTile(): ReactElement {
+  const { t } = useTranslation();
+  const count = useDueAnimalCount();
+  const caption = count === undefined ? undefined : t("home.tiles.dueAnimalCount", { count });
+  return (
+    <HomeTile feature="welfare" title={t("home.tiles.welfare")} caption={caption} href="/welfare" />
+  );
+}
+
 function SyncTile(): ReactElement {
   const { t } = useTranslation();
   const { pendingCount, pendingMediaCount } = useSyncStatus();
@@ -46,10 +56,12 @@ function SyncTile(): ReactElement {
 export function HomeTiles({ home }: { home: Home }): ReactElement {
   const canWriteChecklists = usePermission("checklist.write");
   const canWriteReadings = usePermission("water.write");
+  const canWriteAssessments = usePermission("welfare.write");
   return (
     <View style={styles.tiles}>
       {canWriteChecklists && <ChecklistTile home={home} />}
       {canWriteReadings && <WaterTile />}
+      {canWriteAssessments && <WelfareTile />}
       <SyncTile />
     </View>
   );

@@ -30,6 +30,7 @@ export function SyncBadge(): ReactElement {
   const { formatTimestamp } = useFormatters();
   const { user } = useReference();
   const status = useSyncStatus();
+  const { historyProgress, isOnline } = status;
   const syncCaption = useSyncCaption();
   return (
     <View style={styles.row}>
@@ -41,7 +42,7 @@ export function SyncBadge(): ReactElement {
       <View style={styles.captions}>
         <View style={styles.firstLine}>
           <AppText variant="caption" color="textSecondary">
-            {syncCaption}
+            {historyProgress && isOnline ? t("home.historyProgress", historyProgress) : syncCaption}
           </AppText>
           <AppText
             variant="caption"
@@ -52,7 +53,7 @@ export function SyncBadge(): ReactElement {
             {user.displayName}
           </AppText>
         </View>
-        {!status.isOnline && (
+        {!isOnline && (
           <AppText variant="caption" color="textSecondary">
             {t("home.dataAsOf", { time: formatTimestamp(status.referenceFetchedAt) })}
           </AppText>

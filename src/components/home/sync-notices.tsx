@@ -2,10 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/ui/app-text";
-import { Card } from "@/components/ui/card";
 import { NoticeBanner } from "@/components/ui/notice-banner";
-import { ProgressBar } from "@/components/ui/progress-bar";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useCurrentMinute } from "@/hooks/use-clock-value";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -17,7 +14,7 @@ export function SyncNotices(): ReactElement {
   const router = useRouter();
   const { formatTimestamp } = useFormatters();
   const nowMs = useCurrentMinute();
-  const { rejectedCount, oldestPendingAt, clockSkewMs, historyProgress } = useSyncStatus();
+  const { rejectedCount, oldestPendingAt, clockSkewMs } = useSyncStatus();
   const openQueue = (): void => router.push("/sync");
   return (
     <>
@@ -46,14 +43,6 @@ export function SyncNotices(): ReactElement {
           title={t(clockSkewMs > 0 ? "home.clockAhead" : "home.clockBehind")}
           message={t("home.clockMessage")}
         />
-      )}
-      {historyProgress && (
-        <Card>
-          <AppText variant="caption" color="textSecondary">
-            {t("home.historyProgress", historyProgress)}
-          </AppText>
-          <ProgressBar progress={historyProgress.completedCount / historyProgress.totalCount} />
-        </Card>
       )}
     </>
   );

@@ -1,8 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { UploadsSection } from "@/components/media/uploads-section";
 import { ConflictSheet } from "@/components/queue/conflict-sheet";
@@ -10,25 +7,28 @@ import { QueueEntryRow } from "@/components/queue/queue-entry-row";
 import { QueueEntrySheet } from "@/components/queue/queue-entry-sheet";
 import { Chip } from "@/components/ui/chip";
 import { NoticeBanner } from "@/components/ui/notice-banner";
-import { GroupedRow } from "@/components/ui/row-group";
+import { RowList } from "@/components/ui/row-list";
 import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
-import { spacing } from "@/constants/layout";
 import type { Entry } from "@/domain/entries";
 import { useEntryDescription } from "@/hooks/entries/use-entry-description";
 import { useQueueActions } from "@/hooks/queue/use-queue-actions";
 import { useSyncCaption } from "@/hooks/queue/use-sync-caption";
-import { useSyncQueue, type QueueListItem } from "@/hooks/queue/use-sync-queue";
+import { useSyncQueue } from "@/hooks/queue/use-sync-queue";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 
-// A conflict that appears above the visible rows must not be scrolled out of sight.
-const FIXED_CONTENT_POSITION = { disabled: true };
-
-function QueueSummary(): ReactElement | null {
+function QueueHeader(): ReactElement {
   const { t } = useTranslation();
+  const describeEntry = useEntryDescription();
   const { isOnline, pendingCount, pendingMediaCount } = useSyncStatus();
+
+  function describeParent(entry: Entry): string {
+    const { title, subject } = describeEntry(entry);
+    return `${title} · ${subject}`;
+  }
+
   if (pendingCount + pendingMediaCount === 0) {
     return (
       <EmptyMessage
@@ -39,33 +39,23 @@ function QueueSummary(): ReactElement | null {
       />
     );
   }
-  return isOnline ? null : (
-    <NoticeBanner
-      tone="neutral"
-      icon="cloud-off-outline"
-      title={t("queue.offline")}
-      message={t("queue.offlineMessage")}
-    />
-  );
-}
-
-function QueuedUploads(): ReactElement {
-  const describeEntry = useEntryDescription();
-  const { pendingMediaCount } = useSyncStatus();
-  function describeParent(entry: Entry): string {
-    const { title, subject } = describeEntry(entry);
-    return `${title} · ${subject}`;
-  }
   return (
-    <View style={pendingMediaCount > 0 && styles.uploads}>
+    <>
+      {!isOnline && (
+        <NoticeBanner
+          tone="neutral"
+          icon="cloud-off-outline"
+          title={t("queue.offline")}
+          message={t("queue.offlineMessage")}
+        />
+      )}
       <UploadsSection describeParent={describeParent} />
-    </View>
+    </>
   );
 }
 
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const syncCaption = useSyncCaption();
   const { isSyncing } = useSyncStatus();
   const { syncNow } = useQueueActions();
@@ -74,22 +64,6 @@ export function SyncQueueScreen(): ReactElement {
   const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
   const selectedEntry = queue.findEntry(selectedEntryId);
   const closeSheet = (): void => setSelectedEntryId(null);
-
-  function renderItem({ item }: { item: QueueListItem }): ReactElement {
-    if (item.type === "uploads") return <QueuedUploads />;
-    if (item.type === "section") {
-      return (
-        <View style={styles.section}>
-          <SectionLabel title={t(`queue.sections.${item.name}`)} count={item.count} />
-        </View>
-      );
-    }
-    return (
-      <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
-        <QueueEntryRow queueEntry={item.queueEntry} onPress={() => setSelectedEntryId(item.key)} />
-      </GroupedRow>
-    );
-  }
 
   return (
     <StackScreen
@@ -101,14 +75,20 @@ export function SyncQueueScreen(): ReactElement {
       {queue.status === "pending" && <SkeletonList />}
       {queue.status === "error" && <ErrorMessage onRetry={queue.retry} />}
       {queue.status === "success" && (
-        <FlashList
-          data={queue.listItems}
-          keyExtractor={({ key }) => key}
-          getItemType={({ type }) => type}
-          renderItem={renderItem}
-          ListHeaderComponent={QueueSummary}
-          maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+        <RowList
+          header={<QueueHeader />}
+          sections={queue.sections.map(({ name, entries }) => ({
+            key: name,
+            header: <SectionLabel title={t(`queue.sections.${name}`)} count={entries.length} />,
+            items: entries,
+          }))}
+          getItemKey={({ entry }) => entry.id}
+          renderItem={(queueEntry) => (
+            <QueueEntryRow
+              queueEntry={queueEntry}
+              onPress={() => setSelectedEntryId(queueEntry.entry.id)}
+            />
+          )}
         />
       )}
       {selectedEntry?.conflict && selectedEntry.syncState === "conflict" ? (
@@ -123,8 +103,3 @@ export function SyncQueueScreen(): ReactElement {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingVertical: spacing.md },
-  uploads: { paddingTop: spacing.md },
-});

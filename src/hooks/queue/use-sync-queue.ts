@@ -8,20 +8,17 @@ import { useAppServices } from "@/hooks/use-app-services";
 const RECENT_PERIOD_MS = 2 * 24 * 3_600_000;
 const MAX_RECENT_COUNT = 20;
 
-export type QueueSectionName = "conflict" | "failed" | "pending" | "synced";
+const SECTION_NAMES = ["conflict", "failed", "pending", "synced"] as const;
+
+type QueueSectionName = (typeof SECTION_NAMES)[number];
 
 /** A synced entry has none of the outbox's fields. */
 export type QueueEntry = StoredEntry & Partial<QueueItem>;
 
-export type QueueListItem =
-  | { type: "section"; key: string; name: QueueSectionName; count: number }
-  | { type: "entry"; key: string; queueEntry: QueueEntry; isFirst: boolean; isLast: boolean }
-  | { type: "uploads"; key: string };
-
 export interface SyncQueue {
   status: "pending" | "error" | "success";
   retry(): void;
-  listItems: QueueListItem[];
+  sections: { name: QueueSectionName; entries: QueueEntry[] }[];
   findEntry(entryId: string | null): QueueEntry | undefined;
 }
 
@@ -38,22 +35,8 @@ async function readQueue(
   return [...unsynced, ...synced];
 }
 
-function createSection(name: QueueSectionName, queueEntries: QueueEntry[]): QueueListItem[] {
-  const members = queueEntries.filter(
-    ({ syncState }) =>
-      name === (syncState === "local" || syncState === "syncing" ? "pending" : syncState),
-  );
-  if (members.length === 0) return [];
-  return [
-    { type: "section", key: name, name, count: members.length },
-    ...members.map((queueEntry, index) => ({
-      type: "entry" as const,
-      key: queueEntry.entry.id,
-      queueEntry,
-      isFirst: index === 0,
-      isLast: index === members.length - 1,
-    })),
-  ];
+function getSectionName({ syncState }: QueueEntry): QueueSectionName {
+  return syncState === "local" || syncState === "syncing" ? "pending" : syncState;
 }
 
 /** The active user's entries only, also on a shared device. */
@@ -72,13 +55,10 @@ export function useSyncQueue(): SyncQueue {
   return {
     status,
     retry: () => void refetch(),
-    listItems: [
-      ...createSection("conflict", data),
-      ...createSection("failed", data),
-      ...createSection("pending", data),
-      { type: "uploads", key: "uploads" },
-      ...createSection("synced", data),
-    ],
+    sections: SECTION_NAMES.map((name) => ({
+      name,
+      entries: data.filter((queueEntry) => getSectionName(queueEntry) === name),
+    })),
     findEntry: (entryId) => data.find(({ entry }) => entry.id === entryId),
   };
 }

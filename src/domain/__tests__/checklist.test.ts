@@ -1,0 +1,90 @@
+import {
+  calculateProgress,
+  findNextUnfinished,
+  getChecklistSections,
+  getItemsByEnclosureId,
+  getItemStatus,
+} from "@/domain/checklist";
+
+import { buildItem, buildTemplate } from "../../../test/fixtures/checklist-definitions";
+
+const SUNDAY = "2027-01-10";
+
+describe("getItemStatus", () => {
+  test.each([
+    ["No", {}, false, "done"],
+    ["0", {}, 0, "done"],
+    ["no answer", {}, null, "open"],
+    ["blank text", {}, "  ", "open"],
+    ["the expected value", { expectedValue: false }, false, "done"],
+    ["another value than the expected one", { expectedValue: true }, false, "unexpected"],
+    ["the expected text in another case", { expectedValue: "Clear" }, "clear ", "done"],
+    ["a number on its bound", { min: -25, max: -18 }, -18, "done"],
+    ["a number outside its range", { min: -25, max: -18 }, -17.5, "unexpected"],
+  ])("%s", (_, definition, value, expectedStatus) => {
+    expect(getItemStatus(buildItem(definition), value)).toBe(expectedStatus);
+  });
+});
+
+describe("calculateProgress", () => {
+  test("counts required items only", () => {
+    const items = [buildItem(), buildItem({ required: false })];
+
+    expect(calculateProgress(items, () => true)).toMatchObject({ doneCount: 1, requiredCount: 1 });
+  });
+
+  test("counts an unexpected answer as done", () => {
+    const progress = calculateProgress([buildItem({ expectedValue: true })], () => false);
+
+    expect(progress).toEqual({ doneCount: 1, requiredCount: 1, unexpectedCount: 1 });
+  });
+});
+
+describe("getItemsByEnclosureId", () => {
+  test("joins the items of an enclosure's templates", () => {
+    const templates = [buildTemplate(), buildTemplate()];
+
+    expect(getItemsByEnclosureId(templates, SUNDAY).get("reef")).toHaveLength(2);
+  });
+
+  test("applies a weekly template on its weekday only", () => {
+    const templates = [buildTemplate({ weekdays: [7] })];
+
+    expect(getItemsByEnclosureId(templates, SUNDAY).has("reef")).toBe(true);
+    expect(getItemsByEnclosureId(templates, "2027-01-11").has("reef")).toBe(false);
+  });
+});
+
+describe("getChecklistSections", () => {
+  const archivedItem = buildItem({ isArchived: true });
+  const templates = [buildTemplate({ items: [archivedItem] })];
+
+  test("omits an archived item", () => {
+    expect(getChecklistSections(templates, "reef", SUNDAY, [])).toEqual([]);
+  });
+
+  test("keeps an archived item that was answered on the date", () => {
+    const sections = getChecklistSections(templates, "reef", SUNDAY, [archivedItem.id]);
+
+    expect(sections).toMatchObject([{ items: [], retiredItems: [archivedItem] }]);
+  });
+});
+
+describe("findNextUnfinished", () => {
+  const rows = Object.entries({ first: 0, second: 1, third: 0 }).map(([id, doneCount]) => ({
+    enclosure: { id },
+    progress: { doneCount, requiredCount: 1, unexpectedCount: 0 },
+  }));
+
+  test.each([
+    ["starts at the first enclosure", undefined, "first"],
+    ["skips a finished enclosure", "first", "third"],
+    ["wraps around", "third", "first"],
+  ])("%s", (_, enclosureId, expectedId) => {
+    expect(findNextUnfinished(rows, enclosureId)?.enclosure.id).toBe(expectedId);
+  });
+
+  test("never offers the same enclosure again", () => {
+    expect(findNextUnfinished(rows.slice(0, 2), "first")).toBeUndefined();
+  });
+});
