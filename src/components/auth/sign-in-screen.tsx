@@ -19,7 +19,8 @@ import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 const ARTWORK_SUBJECT = { habitat: "jelly" };
-const ARTWORK_HEIGHT_PER_WINDOW_HEIGHT = 0.34;
+/** As fractions of the window's height. */
+const ARTWORK_HEIGHTS = { withAccounts: 0.34, withoutAccounts: 0.48 };
 const MAX_FACILITY_NAME_LENGTH = 200;
 /** Keeps the error and Continue, which follow the input, above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
@@ -45,7 +46,7 @@ export function SignInScreen(): ReactElement {
         enclosure={ARTWORK_SUBJECT}
         title={t("auth.appName")}
         subtitle={t("auth.tagline")}
-        height={height * ARTWORK_HEIGHT_PER_WINDOW_HEIGHT}
+        height={height * ARTWORK_HEIGHTS[hasAccounts ? "withAccounts" : "withoutAccounts"]}
       />
       <View style={[styles.content, contentStyle]}>
         {form.rejection && (

@@ -1,13 +1,16 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { CurrentUserCard } from "@/components/auth/current-user-card";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { ErrorMessage } from "@/components/ui/status-message";
+import { spacing } from "@/constants/layout";
 import type { UserWorkCounts } from "@/db/repositories/queue";
 import { useActiveAccount } from "@/hooks/auth/use-active-account";
 import { useSwitchUser } from "@/hooks/auth/use-switch-user";
@@ -80,6 +83,13 @@ export function SwitchUserScreen(): ReactElement {
           message={t("auth.switch.connectionNeededMessage")}
         />
       )}
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>
+        {t("auth.switch.hint")}
+      </AppText>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+});
