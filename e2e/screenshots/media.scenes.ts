@@ -138,6 +138,51 @@ defineScenes("media", [
     },
   },
   {
+    name: "viewer-offline",
+    ...CHECKLIST,
+    async show(context) {
+      const { device, page, facility, t } = context;
+      await attachPhoto(context);
+      await answerYesAndSave(device, ITEM);
+      await page
+        .getByRole("button", { name: t("home.tiles.waitingCount", { count: 0 }) })
+        .waitFor();
+      await device.goOffline();
+      // The preview's files are in Cache Storage.
+      await page.evaluate(() => caches.delete("tidefern-media"));
+      await device.open(`/checklists/${facility.getEnclosureId("Coral Reef")}`);
+      await getThumbnail(device, "photo", "uploaded").click();
+      await page.getByText(t("media.viewer.offlineTitle")).waitFor();
+    },
+  },
+  {
+    name: "grid-sources",
+    path: "/water",
+    hasHistory: false,
+    variants: ["820"],
+    async show({ device, page, t }) {
+      await page.getByRole("textbox", { name: /Coral Reef.*pH/ }).fill("8.2");
+      await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
+      await chooseLibraryFiles(device, await drawPhoto(page, 2000, 1500));
+      await page.getByRole("dialog").waitFor({ state: "detached" });
+      await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
+      await page.getByText(t("media.sources.libraryHint")).waitFor();
+    },
+  },
+  {
+    name: "grid-camera",
+    path: "/water",
+    hasHistory: false,
+    variants: ["1180"],
+    async show({ device, page, t }) {
+      await device.grantCameraAndMicrophone();
+      await page.getByRole("textbox", { name: /Coral Reef.*pH/ }).fill("8.2");
+      await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
+      await chooseSource(device, "video");
+      await waitForViewfinder(device);
+    },
+  },
+  {
     name: "uploads",
     ...CHECKLIST,
     async show(context) {

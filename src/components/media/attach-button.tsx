@@ -13,12 +13,15 @@ import { useColorTokens } from "@/hooks/use-color-tokens";
 interface AttachButtonProps extends AttachRequest {
   icon?: IconName;
   isFilled?: boolean;
-  /** Called as the sheet opens. A form stores its draft here, so that `parentId` survives a restart. */
-  onOpen?: () => void;
 }
 
 /** Opens the sheet that lists an entry's attachments and adds more. */
-export function AttachButton({ target, subject, icon = "camera-outline", isFilled = false, onOpen }: AttachButtonProps): ReactElement {
+export function AttachButton({
+  target,
+  subject,
+  icon = "camera-outline",
+  isFilled = false,
+}: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const overlay$ = useMediaOverlay();
@@ -30,11 +33,12 @@ export function AttachButton({ target, subject, icon = "camera-outline", isFille
         iconSize={22}
         color={count > 0 ? "accent" : "textSecondary"}
         isFilled={isFilled}
-        label={count > 0 ? t("media.attachWithCount", { subject, count }) : t("media.attach", { subject })}
-        onPress={() => {
-          onOpen?.();
-          overlay$.sources.set({ target, subject });
-        }}
+        label={
+          count > 0
+            ? t("media.attachWithCount", { subject, count })
+            : t("media.attach", { subject })
+        }
+        onPress={() => overlay$.sources.set({ target, subject })}
       />
       {count > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.accent }]}>
@@ -48,5 +52,16 @@ export function AttachButton({ target, subject, icon = "camera-outline", isFille
 }
 
 const styles = StyleSheet.create({
-  badge: { position: "absolute", top: 3, right: 1, alignItems: "center", justifyContent: "center", minWidth: 18, height: 18, paddingHorizontal: spacing.xs, borderRadius: radii.pill, pointerEvents: "none" },
+  badge: {
+    position: "absolute",
+    top: 3,
+    right: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: 18,
+    height: 18,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    pointerEvents: "none",
+  },
 });

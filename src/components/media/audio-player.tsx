@@ -17,19 +17,29 @@ import { useColorTokens } from "@/hooks/use-color-tokens";
 
 const SKIP_MS = 10_000;
 const PLAYER_OPTIONS = { updateInterval: 200 };
-/** The measured duration and the file's own can differ by this much. */
+/** The last reported position can fall short of the end by one update. */
 const END_TOLERANCE_MS = 300;
 
-export function AudioPlayer({ uri, durationMs }: { uri: string; durationMs: number }): ReactElement {
+interface AudioPlayerProps {
+  uri: string;
+  /** Used until the player knows the file's own duration. */
+  recordedDurationMs: number;
+}
+
+export function AudioPlayer({ uri, recordedDurationMs }: AudioPlayerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const { reportError } = useAppServices();
   const player = useAudioPlayer(uri, PLAYER_OPTIONS);
-  const { playing, currentTime, error } = useAudioPlayerStatus(player);
+  const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
+  const durationMs =
+    duration > 0 && Number.isFinite(duration) ? duration * 1000 : recordedDurationMs;
   const positionMs = Math.min(currentTime * 1000, durationMs);
 
   function skip(offsetMs: number): void {
-    player.seekTo(Math.min(Math.max(positionMs + offsetMs, 0), durationMs) / 1000).catch(reportError);
+    player
+      .seekTo(Math.min(Math.max(positionMs + offsetMs, 0), durationMs) / 1000)
+      .catch(reportError);
   }
 
   async function play(): Promise<void> {
@@ -38,12 +48,21 @@ export function AudioPlayer({ uri, durationMs }: { uri: string; durationMs: numb
     player.play();
   }
 
-  if (error) return <ErrorMessage title={t("media.player.failedTitle")} message={t("media.player.failedMessage")} />;
+  if (error)
+    return (
+      <ErrorMessage
+        title={t("media.player.failedTitle")}
+        message={t("media.player.failedMessage")}
+      />
+    );
   return (
     <View style={styles.content}>
       <IconBadge tone="accent" icon="waveform" size={112} />
       <View style={styles.timeline}>
-        <ProgressBar progress={positionMs / Math.max(durationMs, 1)} label={t("media.player.position")} />
+        <ProgressBar
+          progress={positionMs / Math.max(durationMs, 1)}
+          label={t("media.player.position")}
+        />
         <View style={styles.times}>
           <AppText variant="value">{formatClipDuration(positionMs)}</AppText>
           <AppText variant="value" color="textSecondary">
@@ -52,7 +71,12 @@ export function AudioPlayer({ uri, durationMs }: { uri: string; durationMs: numb
         </View>
       </View>
       <View style={styles.controls}>
-        <IconButton icon="rewind-10" iconSize={28} label={t("media.player.rewind")} onPress={() => skip(-SKIP_MS)} />
+        <IconButton
+          icon="rewind-10"
+          iconSize={28}
+          label={t("media.player.rewind")}
+          onPress={() => skip(-SKIP_MS)}
+        />
         <Touchable
           aria-label={t(playing ? "media.player.pause" : "media.player.play")}
           onPress={() => (playing ? player.pause() : void play().catch(reportError))}
@@ -60,16 +84,33 @@ export function AudioPlayer({ uri, durationMs }: { uri: string; durationMs: numb
         >
           <Icon name={playing ? "pause" : "play"} size={38} color="onAccent" />
         </Touchable>
-        <IconButton icon="fast-forward-10" iconSize={28} label={t("media.player.forward")} onPress={() => skip(SKIP_MS)} />
+        <IconButton
+          icon="fast-forward-10"
+          iconSize={28}
+          label={t("media.player.forward")}
+          onPress={() => skip(SKIP_MS)}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.xl, padding: spacing.xl },
+  content: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xl,
+    padding: spacing.xl,
+  },
   timeline: { gap: spacing.sm, width: "100%", maxWidth: 400 },
   times: { flexDirection: "row", justifyContent: "space-between" },
   controls: { flexDirection: "row", alignItems: "center", gap: spacing.xl },
-  playButton: { alignItems: "center", justifyContent: "center", width: 72, height: 72, borderRadius: radii.pill },
+  playButton: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 72,
+    height: 72,
+    borderRadius: radii.pill,
+  },
 });

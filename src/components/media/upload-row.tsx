@@ -10,22 +10,38 @@ import { MIN_TOUCH_TARGET } from "@/constants/layout";
 import type { QueuedUpload } from "@/db/repositories/uploads";
 import { useUploadRow } from "@/hooks/media/use-upload-row";
 
-export function UploadRow({ upload, subject }: { upload: QueuedUpload; subject: string | null }): ReactElement {
+export function UploadRow({
+  upload,
+  subject,
+}: {
+  upload: QueuedUpload;
+  subject: string | null;
+}): ReactElement {
   const { t } = useTranslation();
-  const { title, subtitle, status, percent, openViewer, retry } = useUploadRow(upload, subject);
+  const { title, label, subtitle, needsAttention, status, percent, openViewer, retry } =
+    useUploadRow(upload, subject);
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      subtitleColor={status === "failed" ? "danger" : "textSecondary"}
+      subtitleColor={needsAttention ? "danger" : "textSecondary"}
       leading={
-        <Touchable aria-label={title} onPress={openViewer}>
+        <Touchable aria-label={label} onPress={openViewer}>
           <AttachmentThumbnail attachment={upload.attachment} size={MIN_TOUCH_TARGET} />
         </Touchable>
       }
-      trailing={status === "failed" && <Chip tone="accent" label={t("media.uploads.retry")} aria-label={t("media.uploads.retryLabel", { title })} onPress={retry} />}
+      trailing={
+        status === "failed" && (
+          <Chip
+            tone="accent"
+            label={t("media.uploads.retry")}
+            aria-label={t("media.uploads.retryLabel", { title: label })}
+            onPress={retry}
+          />
+        )
+      }
     >
-      {status === "uploading" && <ProgressBar progress={percent / 100} label={title} />}
+      {status === "uploading" && <ProgressBar progress={percent / 100} label={label} />}
     </ListRow>
   );
 }

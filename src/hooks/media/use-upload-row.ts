@@ -10,14 +10,21 @@ import { useFormatters } from "@/hooks/use-formatters";
 
 export interface UploadRowModel {
   title: string;
+  /** Names the attachment for screen readers. */
+  label: string;
   subtitle: string;
+  /** No automatic retry will follow. */
+  needsAttention: boolean;
   status: UploadStatus;
   percent: number;
   openViewer(): void;
   retry(): void;
 }
 
-export function useUploadRow({ attachment, isParentSynced }: QueuedUpload, subject: string | null): UploadRowModel {
+export function useUploadRow(
+  { attachment, isParentSynced }: QueuedUpload,
+  subject: string | null,
+): UploadRowModel {
   const { t } = useTranslation();
   const { reportError } = useAppServices();
   const { media } = useSession();
@@ -27,18 +34,21 @@ export function useUploadRow({ attachment, isParentSynced }: QueuedUpload, subje
   const { id, parentId, kind, bytes, lastError, nextAttemptAt } = attachment;
 
   function describeStatus(): string {
-    const size = formatFileSize(bytes);
-    if (status === "uploading") return `${t("media.uploads.progress", { percent })} · ${size}`;
-    if (lastError === null) {
-      return `${t(isParentSynced ? "media.state.pending" : "media.uploads.waitingForEntry")} · ${size}`;
-    }
+    if (status === "uploading") return t("media.uploads.progress", { percent });
+    if (lastError === null)
+      return t(isParentSynced ? "media.state.pending" : "media.uploads.waitingForEntry");
     const reason = t(`media.uploads.errors.${lastError}`);
-    return nextAttemptAt === null ? reason : t("media.uploads.nextRetry", { reason, time: formatTime(nextAttemptAt) });
+    return nextAttemptAt === null
+      ? reason
+      : t("media.uploads.nextRetry", { reason, time: formatTime(nextAttemptAt) });
   }
 
+  const kindName = t(`media.kinds.${kind}`);
   return {
-    title: [t(`media.kinds.${kind}`), subject].filter(Boolean).join(" · "),
-    subtitle: describeStatus(),
+    title: subject ?? kindName,
+    label: [kindName, subject].filter(Boolean).join(", "),
+    subtitle: `${kindName} · ${formatFileSize(bytes)}\n${describeStatus()}`,
+    needsAttention: status === "failed" && nextAttemptAt === null,
     status,
     percent,
     openViewer: () => overlay$.viewer.set({ scope: { parentId }, attachmentId: id }),
