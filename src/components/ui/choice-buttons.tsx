@@ -11,6 +11,8 @@ import { playLightHaptic } from "@/utils/haptics";
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
+  /** A second, smaller line. */
+  caption?: string | null;
   "aria-label"?: string;
 }
 
@@ -79,6 +81,16 @@ export function ChoiceButtons<Value extends string | number | boolean>({
             >
               {option.label}
             </AppText>
+            {option.caption ? (
+              <AppText
+                variant="caption"
+                color={isSelected ? "onAccent" : "textSecondary"}
+                align="center"
+                style={styles.caption}
+              >
+                {option.caption}
+              </AppText>
+            ) : null}
           </Touchable>
         );
       })}
@@ -93,10 +105,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.xs,
     borderRadius: radii.input,
   },
   compact: { minWidth: 52, paddingHorizontal: spacing.sm },
   fill: { flexGrow: 1, minWidth: 72, maxWidth: "100%", paddingHorizontal: spacing.md },
   score: { flexGrow: 1 },
+  caption: { paddingHorizontal: spacing.xs, paddingBottom: 2 },
   disabled: { opacity: 0.5 },
 });

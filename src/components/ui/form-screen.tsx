@@ -20,7 +20,7 @@ interface FormScreenProps extends StackHeaderProps, ScreenBodyProps {
 function KeyboardSpacer(): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) + spacing.md }} />;
+  return <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) }} />;
 }
 
 /** A pushed screen with a fixed footer, and the accessory bar for its number inputs. */
@@ -39,7 +39,13 @@ export function FormScreen({
   return (
     <NumberPadProvider>
       <View style={[styles.screen, { backgroundColor: colors.page }]}>
-        <StackHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack} />
+        <StackHeader
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          onBack={onBack}
+          isWide={bodyProps.isWide}
+        />
         <ScreenBody keyboardOffset={footerHeight} {...bodyProps} />
         {bodyProps.isScrollable === false && <KeyboardSpacer />}
         <KeyboardStickyView

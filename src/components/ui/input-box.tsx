@@ -16,6 +16,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { useInputText } from "@/components/ui/use-input-text";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { getMaxFontScale } from "@/constants/text-variants";
 import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
@@ -48,6 +49,7 @@ export function InputBox({
   const colors = useColorTokens();
   const colorScheme = use(ColorSchemeContext);
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useInputText(inputProps);
   return (
     <View
       style={[
@@ -80,6 +82,7 @@ export function InputBox({
           inputStyle,
         ]}
         {...inputProps}
+        {...textProps}
       />
       {trailing}
     </View>

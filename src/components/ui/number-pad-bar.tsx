@@ -4,18 +4,12 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
 import { NumberPadTargetContext } from "@/components/ui/number-pad-context";
+import { NumberPadKeys } from "@/components/ui/number-pad-keys";
 import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
-const SIGN_KEY = { key: "-", icon: "minus", labelKey: "common.numberPad.minus" } as const;
-const QUALIFIER_KEYS = [
-  { key: "<", icon: "less-than", labelKey: "common.numberPad.lessThan" },
-  { key: ">", icon: "greater-than", labelKey: "common.numberPad.greaterThan" },
-] as const;
-
-/** The keys that the decimal pad lacks, shown while it is open for a number input. */
+/** The accessory bar, shown above the keyboard while a number input has the focus. */
 export function NumberPadBar(): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColorTokens();
@@ -23,19 +17,9 @@ export function NumberPadBar(): ReactElement | null {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (!target || !isKeyboardVisible) return null;
 
-  const keys = target.hasQualifierKeys ? [SIGN_KEY, ...QUALIFIER_KEYS] : [SIGN_KEY];
   return (
     <View role="toolbar" style={[styles.bar, { borderColor: colors.border }]}>
-      {keys.map(({ key, icon, labelKey }) => (
-        <IconButton
-          key={key}
-          isFilled
-          icon={icon}
-          iconSize={20}
-          label={t(labelKey)}
-          onPress={() => target.onKey(key)}
-        />
-      ))}
+      <NumberPadKeys hasQualifierKeys={target.hasQualifierKeys} onKey={target.onKey} />
       <View style={styles.spacer} />
       <Button
         variant="secondary"

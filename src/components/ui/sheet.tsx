@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { useSheetRegistration } from "@/components/ui/sheet-host";
+import { IsInSheetContext } from "@/components/ui/use-input-text";
 import { ANIMATION_DURATION_MS, radii, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
@@ -138,7 +139,7 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
             </View>
             {message ? <AppText color="textSecondary">{message}</AppText> : null}
           </View>
-          {children}
+          <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -2,30 +2,76 @@ import { Stack } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
+import { useContentStyle } from "@/components/ui/use-content-style";
 import { spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useIsTablet } from "@/hooks/use-is-tablet";
 
 export interface StackHeaderProps {
   title: string;
   subtitle?: string;
-  /** Rendered by the navigator, so contexts that the screen provides do not reach them. */
+  /** On a phone the navigator renders them, so contexts that the screen provides do not reach them. */
   actions?: ReactNode;
   /** Replaces the default, which goes back. */
   onBack?: () => void;
+  /** Aligns a tablet's header with content that uses the full width. */
+  isWide?: boolean;
 }
 
 // The native header has a fixed height.
 const MAX_FONT_SCALE = 1.15;
 
-/** Configures the native stack header of the screen that renders it. */
-export function StackHeader({ title, subtitle, actions, onBack }: StackHeaderProps): ReactElement {
+function BackButton({ onBack }: Pick<StackHeaderProps, "onBack">): ReactElement {
   const { t } = useTranslation();
-  const colors = useColorTokens();
   const goBack = useGoBack();
+  return (
+    <IconButton
+      icon="chevron-left"
+      iconSize={30}
+      label={t("common.back")}
+      onPress={onBack ?? goBack}
+    />
+  );
+}
+
+/** A tablet has room for a large title and for controls that the native header cannot hold. */
+function TabletHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  isWide,
+}: StackHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle(isWide);
+  return (
+    <View style={[styles.tabletHeader, contentStyle, { paddingTop: insets.top + spacing.lg }]}>
+      <Stack.Screen options={{ title, headerShown: false }} />
+      <View style={styles.tabletTitleRow}>
+        <BackButton onBack={onBack} />
+        <View style={styles.titles}>
+          {subtitle ? (
+            <AppText variant="captionStrong" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+          <AppText role="heading" variant="display" numberOfLines={2}>
+            {title}
+          </AppText>
+        </View>
+      </View>
+      {actions ? <View style={styles.tabletActions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): ReactElement {
+  const colors = useColorTokens();
   return (
     <Stack.Screen
       options={{
@@ -36,14 +82,7 @@ export function StackHeader({ title, subtitle, actions, onBack }: StackHeaderPro
         headerTitleAlign: "left",
         // The system's back button is missing after a deep link, which would leave no way out.
         headerBackVisible: false,
-        headerLeft: () => (
-          <IconButton
-            icon="chevron-left"
-            iconSize={30}
-            label={t("common.back")}
-            onPress={onBack ?? goBack}
-          />
-        ),
+        headerLeft: () => <BackButton onBack={onBack} />,
         headerTitle: () => (
           <View style={styles.titles}>
             <AppText
@@ -72,7 +111,34 @@ export function StackHeader({ title, subtitle, actions, onBack }: StackHeaderPro
   );
 }
 
+/** The header of the pushed screen that renders it. */
+export function StackHeader(props: StackHeaderProps): ReactElement {
+  return useIsTablet() ? <TabletHeader {...props} /> : <NativeHeader {...props} />;
+}
+
 const styles = StyleSheet.create({
+  tabletHeader: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  tabletTitleRow: {
+    flexDirection: "row",
+    flexShrink: 1,
+    alignItems: "center",
+    minHeight: 60,
+    marginLeft: -spacing.md,
+  },
+  tabletActions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   titles: { flexShrink: 1 },
   actions: {
     flexDirection: "row",

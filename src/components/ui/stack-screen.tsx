@@ -18,7 +18,13 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   return (
     <View style={{ flex: 1, backgroundColor: colors.page }}>
-      <StackHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack} />
+      <StackHeader
+        title={title}
+        subtitle={subtitle}
+        actions={actions}
+        onBack={onBack}
+        isWide={bodyProps.isWide}
+      />
       <ScreenBody bottomInset={insets.bottom} {...bodyProps} />
     </View>
   );

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { CorrectionActions } from "@/components/corrections/correction-actions";
 import { CorrectionSheet } from "@/components/corrections/correction-sheet";
 import { AppText } from "@/components/ui/app-text";
-import { IconButton } from "@/components/ui/icon-button";
 import { NumberField } from "@/components/ui/number-field";
+import { NumberPadKeys } from "@/components/ui/number-pad-keys";
 import { TextField } from "@/components/ui/text-field";
 import { CellMessage } from "@/components/water/cell-message";
 import { SampleTimeField } from "@/components/water/sample-time-field";
@@ -23,16 +23,10 @@ interface ReadingActionsProps {
   parameter: Parameter;
 }
 
-// A sheet has no accessory bar, so it shows the keys that the decimal pad lacks.
-const PAD_KEYS = [
-  { key: "-", icon: "minus", labelKey: "common.numberPad.minus" },
-  { key: "<", icon: "less-than", labelKey: "common.numberPad.lessThan" },
-  { key: ">", icon: "greater-than", labelKey: "common.numberPad.greaterThan" },
-] as const;
-
 export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { controller, fields, changeFields, evaluation, blockedReason, save } = useReadingCorrection(head, parameter);
+  const { controller, fields, changeFields, evaluation, blockedReason, save } =
+    useReadingCorrection(head, parameter);
 
   return (
     <>
@@ -60,24 +54,27 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
               isInvalid={evaluation.status === "invalid" || isFlagged(evaluation)}
               style={styles.value}
             />
-            {PAD_KEYS.map(({ key, icon, labelKey }) => (
-              <IconButton
-                key={key}
-                icon={icon}
-                iconSize={20}
-                color="textSecondary"
-                label={t(labelKey)}
-                onPress={() => changeFields({ text: applyNumberPadKey(fields.text, key) })}
-              />
-            ))}
+            {/* A sheet has no accessory bar. */}
+            <NumberPadKeys
+              hasQualifierKeys
+              onKey={(key) => changeFields({ text: applyNumberPadKey(fields.text, key) })}
+            />
           </View>
-          <CellMessage evaluation={evaluation} range={getRecordedRange(head.entry)} decimals={parameter.decimals} note={fields.note} />
+          <CellMessage
+            evaluation={evaluation}
+            range={getRecordedRange(head.entry)}
+            decimals={parameter.decimals}
+            note={fields.note}
+          />
         </View>
         <View style={styles.field}>
           <AppText aria-hidden variant="caption" color="textSecondary">
             {t("water.sampleTime.title")}
           </AppText>
-          <SampleTimeField value={fields.sampledAt} onChange={(sampledAt) => changeFields({ sampledAt })} />
+          <SampleTimeField
+            value={fields.sampledAt}
+            onChange={(sampledAt) => changeFields({ sampledAt })}
+          />
         </View>
         <TextField
           label={t("water.note.title")}

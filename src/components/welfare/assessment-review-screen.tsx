@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AttachButton } from "@/components/media/attach-button";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -19,7 +20,7 @@ import { ScoreList } from "@/components/welfare/score-list";
 import { TotalChange } from "@/components/welfare/total-change";
 import type { WelfareProtocol } from "@/domain/reference";
 import { listAnimalResults, type AnimalResult } from "@/domain/welfare/results";
-import { useReference } from "@/hooks/session/use-reference";
+import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { usePreviousTotals, type AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
@@ -74,8 +75,23 @@ function AssessmentReview({
   const results = useMemo(() => listAnimalResults(entry, protocol), [entry, protocol]);
   const previousTotals = usePreviousTotals(protocol, entry.animalIds, occurredAt).data;
   const [openResult, setOpenResult] = useState<AnimalResult | null>(null);
+  const { user } = useReference();
+  const canAttach = usePermission("welfare.write");
+  const ownVersion = chain.versions.find(
+    (version) => version.entry.userId === user.id && !version.isRejected,
+  );
   const onlyResult = results.length === 1 ? results[0] : undefined;
-  const headerProps = { title: describeSubject(entry.animalIds), subtitle: protocol.name };
+  const headerProps = {
+    title: describeSubject(entry.animalIds),
+    subtitle: protocol.name,
+    actions: canAttach && ownVersion && (
+      <AttachButton
+        icon="paperclip"
+        subject={protocol.name}
+        target={{ parentType: "welfare", parentId: ownVersion.entry.id }}
+      />
+    ),
+  };
   const summary = <AssessmentSummary chain={chain} protocol={protocol} />;
 
   function openHistory(animalId: string): void {

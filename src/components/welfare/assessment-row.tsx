@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SyncStatePill } from "@/components/entries/sync-state-pill";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { DetailLine, ResultDetails } from "@/components/welfare/result-details";
@@ -36,6 +37,7 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
   const flaggedCount = results.filter(
     ({ worstCriterionIds }) => worstCriterionIds.length > 0,
   ).length;
+  const isSynced = head.syncState === "synced";
   const isGroup = results.length > 1;
   const protocolName = protocol?.name ?? t("welfare.title");
   const byline = `${getAuthorName((versions.at(-1) ?? head).entry.userId)} · ${formatTimestamp(head.occurredAt)}`;
@@ -51,6 +53,11 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
       trailing={
         protocol && (
           <View style={styles.total}>
+            {isGroup && (
+              <AppText variant="label" color="textSecondary">
+                {t("welfare.scale.worst")}
+              </AppText>
+            )}
             <AppText
               variant="valueLarge"
               color={entry.isVoid ? "textSecondary" : "text"}
@@ -59,16 +66,27 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
               {formatTotal(result?.total)}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {t(isGroup ? "welfare.review.worstOfMax" : "welfare.ofMax", {
+              {t("welfare.ofMax", {
                 max: protocol.scaleMax,
               })}
             </AppText>
           </View>
         )
       }
-      titleAccessory={<SyncStatePill stored={head} />}
+      titleAccessory={
+        isSynced && (
+          <View accessible role="img" aria-label={t("queue.states.synced")}>
+            <Icon name="cloud-check-outline" size={16} color="success" />
+          </View>
+        )
+      }
       onPress={() => router.push(`/welfare/assessment/${chain.id}`)}
     >
+      {!isSynced && (
+        <View style={styles.pill}>
+          <SyncStatePill stored={head} />
+        </View>
+      )}
       {entry.rootEntryId !== null && (
         <DetailLine
           icon={entry.isVoid ? "cancel" : "pencil-outline"}
@@ -92,5 +110,6 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
 
 const styles = StyleSheet.create({
   total: { alignItems: "flex-end" },
+  pill: { alignItems: "flex-start" },
   voided: { textDecorationLine: "line-through" },
 });

@@ -32,7 +32,6 @@ function FlagRow({ flag }: { flag: WorstScoreFlag }): ReactElement | null {
   if (!animal || !protocol) return null;
   return (
     <ListRow
-      hasChevron
       title={animal.identifier}
       subtitle={`${describeAnimal(animal)}\n${protocol.name} · ${formatDay(flag.occurredAt)}`}
       leading={<IconBadge tone="warning" icon="heart-pulse" size={44} />}

@@ -93,8 +93,13 @@ export function ScorePad({
 }
 
 const styles = StyleSheet.create({
-  phonePad: { gap: spacing.xs, marginTop: -spacing.xs },
-  tabletPad: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  phonePad: { gap: spacing.xs, marginTop: -spacing.xs, marginBottom: spacing.sm },
+  tabletPad: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+  },
   titleRow: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
 });

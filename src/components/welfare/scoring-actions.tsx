@@ -27,6 +27,7 @@ export function ScoringActions({
       <IconButton
         icon="trash-can-outline"
         iconSize={22}
+        color="textSecondary"
         label={t("welfare.discard.action")}
         onPress={() => setIsConfirming(true)}
       />

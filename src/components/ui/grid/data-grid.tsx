@@ -175,6 +175,12 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, borderRadius: radii.card, borderWidth: BORDER_WIDTH, overflow: "hidden" },
+  grid: {
+    flex: 1,
+    marginBottom: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: BORDER_WIDTH,
+    overflow: "hidden",
+  },
   cornerLabel: { paddingHorizontal: spacing.md },
 });

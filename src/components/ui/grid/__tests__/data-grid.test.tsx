@@ -1,5 +1,3 @@
-import "@shopify/flash-list/jestSetup";
-
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useController, useForm, type Control } from "react-hook-form";
 import { I18nextProvider } from "react-i18next";
