@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { database } from "../../test/database.js";
 import { buildCorrection, setUpFacility } from "../../test/entries.js";
 import { setUpOAuthClient } from "../../test/oauth.js";
+import { authenticatedRoutes } from "../../test/routes.js";
 
 // The media and export routes have the same tests beside their routers.
 
@@ -126,4 +127,21 @@ test("credentials do not sign in to another facility", async () => {
   await submitForm({}, { facility_id: facilityId }).expect(400);
 
   expect(await database.models.AuthorizationCode.count({ where: { userId: user.id } })).toBe(0);
+});
+
+// A new route fails this test. Write its isolation test, then add it to the list.
+test("the isolation tests cover every route that takes a token", () => {
+  expect(authenticatedRoutes.map((route) => route.title).sort()).toEqual([
+    "GET /changes",
+    "GET /exports/{kind}",
+    "GET /history",
+    "GET /media/{id}",
+    "GET /reference",
+    "POST /checklist-entries",
+    "POST /enclosure-notes",
+    "POST /entries/batch",
+    "POST /media",
+    "POST /water-readings",
+    "POST /welfare-assessments",
+  ]);
 });
