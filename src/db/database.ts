@@ -23,8 +23,12 @@ export interface Database {
   subscribe(listener: (topics: ReadonlySet<ChangeTopic>) => void): Unsubscribe;
 }
 
-const CONNECTION_SETTINGS =
-  "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON";
+// A negative cache_size is in KiB. A pulled page touches more index pages than the default 2 MB holds.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000`;
 
 function createConnection(driver: SqlDriver): Connection {
   return drizzle(

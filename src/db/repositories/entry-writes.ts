@@ -61,7 +61,8 @@ function toRow({ entry, receipt }: EntryWrite): unknown[] {
 
 /**
  * Writes any number of entries with one statement and one bound parameter, because each statement
- * and parameter crosses the native boundary. The caller must then call `updateChains`.
+ * and parameter crosses the native boundary. `jsonb_each` parses the text once, unlike `json_each`.
+ * The caller must then call `updateChains`.
  */
 export async function upsertEntries(transaction: Transaction, writes: EntryWrite[]): Promise<void> {
   await transaction.run(sql`
@@ -70,7 +71,7 @@ export async function upsertEntries(transaction: Transaction, writes: EntryWrite
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11,
       value ->> 12, value ->> 13, value -> 14
-    from json_each(${JSON.stringify(writes.map(toRow))}) where true
+    from jsonb_each(${JSON.stringify(writes.map(toRow))}) where true
     on conflict (id) do update set
       occurred_at = excluded.occurred_at, is_out_of_range = excluded.is_out_of_range,
       sequence = excluded.sequence, received_at = excluded.received_at,

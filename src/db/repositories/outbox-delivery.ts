@@ -150,7 +150,7 @@ async function recordAcknowledgements(transaction: Transaction, accepted: Accept
     from (
       select value ->> 0 as id, value ->> 1 as sequence, value ->> 2 as received_at,
         value ->> 3 as version
-      from json_each(${JSON.stringify(rows)})
+      from jsonb_each(${JSON.stringify(rows)})
     ) receipt
     where entries.id = receipt.id`);
 
