@@ -15,7 +15,7 @@ for (const entry of createDemoHistory(server.state, new Date())) {
 
 const app = new Hono<{ Bindings: HttpBindings }>()
   .route("/switches", createSwitchRoutes(server.state.switches))
-  .all("*", (context) => {
+  .all("*", async (context) => {
     if (!server.state.switches.offline) return server.fetch(context.req.raw);
     context.env.incoming.socket.destroy();
     return context.body(null);

@@ -6,8 +6,12 @@ import path from "node:path";
 import { ROOT_DIRECTORY } from "../tooling/paths";
 
 const PLATFORMS = ["android", "ios"];
-const DEVELOPMENT_SOURCE = /^\/?(dev|test|e2e|bench|server)\//;
-const ENTRY_SOURCE = /^\/?src\/register-app\.tsx$/;
+const DEVELOPMENT_SOURCE = /^\/(dev|test|e2e|bench|server)\//;
+const ENTRY_SOURCE = /^\/src\/register-app\.tsx$/;
+
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
 
 function exportBundles(outputDirectory: string): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
@@ -25,7 +29,8 @@ function readBundleSources(outputDirectory: string, platform: string): string[] 
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith(".map"))
     .map((fileName) => readFileSync(path.join(bundleDirectory, fileName), "utf8"))
-    .flatMap((sourceMap) => (JSON.parse(sourceMap) as { sources: string[] }).sources);
+    .flatMap((sourceMap) => (JSON.parse(sourceMap) as IndexSourceMap).sections)
+    .flatMap((section) => section.map.sources);
 }
 
 function checkBundleSources(platform: string, sources: string[]): void {

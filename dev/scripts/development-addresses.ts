@@ -26,12 +26,12 @@ function findLanAddress(): string | undefined {
 }
 
 export function getDevelopmentAddresses(): DevelopmentAddresses {
-  const { TIDEFERN_HOST, TIDEFERN_PORT } = process.env;
-  const firstPort = Number(TIDEFERN_PORT || DEFAULT_FIRST_PORT);
+  const portSetting = process.env.TIDEFERN_PORT;
+  const firstPort = Number(portSetting || DEFAULT_FIRST_PORT);
   if (!Number.isInteger(firstPort) || firstPort < 1 || firstPort > MAX_FIRST_PORT) {
-    throw new SetupError(`TIDEFERN_PORT (${TIDEFERN_PORT}) must be from 1 to ${MAX_FIRST_PORT}.`);
+    throw new SetupError(`TIDEFERN_PORT (${portSetting}) must be from 1 to ${MAX_FIRST_PORT}.`);
   }
-  const host = TIDEFERN_HOST || (findLanAddress() ?? "localhost");
+  const host = process.env.TIDEFERN_HOST || (findLanAddress() ?? "localhost");
   const ports = { metro: firstPort, preview: firstPort + 1, api: firstPort + 2 };
   return {
     host,
