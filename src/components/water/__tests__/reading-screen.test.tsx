@@ -1,0 +1,100 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { ReadingScreen } from "@/components/water/reading-screen";
+
+import { interceptRequests, loseResponse, neverAnswer, type RequestHandler } from "../../../../test/fixtures/network-faults";
+import { openScreenSession, renderSignedIn } from "../../../../test/fixtures/render-signed-in";
+import { readAllEntries, readCurrentIds } from "../../../../test/fixtures/sync-queries";
+import { createTestFacility } from "../../../../test/fixtures/test-facility";
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function renderColleaguesReading() {
+  const facility = createTestFacility();
+  const reading = facility.getEntryFactory("keeper").buildReading({ value: 8.1 });
+  facility.server.commitEntry(reading);
+  const signedIn = await openScreenSession(facility);
+  signedIn.setOnline(false);
+  await renderSignedIn(signedIn, <ReadingScreen readingId={reading.id} />);
+  return signedIn;
+}
+
+async function renderSentReading(handler: RequestHandler) {
+  const signedIn = await openScreenSession(createTestFacility());
+  const reading = signedIn.buildReading();
+  await new Promise<void>((resolve) => {
+    interceptRequests(signedIn.device, /water-readings/, (forward, url) => {
+      resolve();
+      return handler(forward, url);
+    });
+    void signedIn.session.saveEntries({ entries: [reading] });
+  });
+  await renderSignedIn(signedIn, <ReadingScreen readingId={reading.id} />);
+  return signedIn;
+}
+
+describe("ReadingScreen", () => {
+  it.each([
+    ["while it is in flight", neverAnswer],
+    ["after its response was lost", loseResponse],
+  ])("failure scenario 9: offers a correction instead of deleting a reading %s", async (_description, handler) => {
+    const { session } = await renderSentReading(handler);
+
+    await pressButton("Delete");
+    await pressButton("Delete entry");
+    await pressButton("Correct it instead");
+
+    expect(await screen.findByText("Correct this entry")).toBeOnTheScreen();
+    expect(await readAllEntries(session)).toHaveLength(1);
+  });
+
+  it("deletes the user's own reading that was never sent", async () => {
+    const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+    const reading = signedIn.buildReading();
+    await signedIn.session.saveEntries({ entries: [reading] });
+    await renderSignedIn(signedIn, <ReadingScreen readingId={reading.id} />);
+
+    await pressButton("Delete");
+    await pressButton("Delete entry");
+    await screen.findByText("Deleted from this device");
+
+    expect(await readAllEntries(signedIn.session)).toEqual([]);
+  });
+
+  it("shows both values and both authors after a correction", async () => {
+    await renderColleaguesReading();
+
+    await pressButton("Correct");
+    await fireEvent.changeText(screen.getByLabelText("pH"), "8.2");
+    await pressButton("Typing mistake");
+    await pressButton("Save correction");
+
+    expect(await screen.findByText("Corrected to 8.20")).toBeVisible();
+    expect(screen.getByText(/^You · .* · Typing mistake$/)).toBeVisible();
+    expect(screen.getByText("Recorded as 8.10")).toBeVisible();
+    expect(screen.getByText(/^Demo Keeper · /)).toBeVisible();
+  });
+
+  it("requires a note when the corrected value is out of range", async () => {
+    await renderColleaguesReading();
+
+    await pressButton("Correct");
+    await fireEvent.changeText(screen.getByLabelText("pH"), "8.7");
+    await pressButton("Typing mistake");
+
+    expect(screen.getByRole("button", { name: "Save correction" })).toBeDisabled();
+  });
+
+  it("leaves no current reading after a void", async () => {
+    const { session } = await renderColleaguesReading();
+
+    await pressButton("Void");
+    await pressButton("Wrong tank");
+    await pressButton("Void entry");
+    await screen.findByText("Saved on this device");
+
+    expect(await readCurrentIds(session)).toEqual([]);
+  });
+});
