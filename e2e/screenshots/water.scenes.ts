@@ -16,7 +16,8 @@ async function fillForm({ page, t }: SceneContext): Promise<void> {
   await page.getByRole("tablist").scrollIntoViewIfNeeded();
 }
 
-async function fillGrid({ page }: SceneContext): Promise<void> {
+async function fillGrid({ page, t }: SceneContext): Promise<void> {
+ await page.getByRole("tab", { name: t("common.allExhibits") }).click();
   await fillReadings(page, {
     "Coral Reef, Temperature": "25.4",
     "Coral Reef, pH": "8.70",
@@ -160,9 +161,9 @@ defineScenes("alerts", [
     path: "/alerts",
     variants: "all",
     show: ({ page }) => page.getByRole("group", { name: "Coral Reef, pH" }).waitFor(),
-  },
-  {
-    name: "offline",
+},
+{
+ name: "offline",
     path: "/alerts",
     async show({ page, device }) {
       await page.getByRole("group", { name: "Coral Reef, pH" }).waitFor();

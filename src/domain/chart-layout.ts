@@ -32,7 +32,10 @@ const MIN_LABEL_GAP = 0.16;
 /** `samples` must be in time order. */
 export function calculateChartLayout(samples: ChartSample[], range: ValueRange): ChartLayout {
   const values = samples.map(({ value }) => value);
-  const bounds = [range.max, range.min].filter((bound) => bound !== null);
+  // A concentration with only a maximum is read against zero.
+  const startsAtZero = range.max !== null && range.max > 0 && values.every((value) => value >= 0);
+  const lowerBound = range.min ?? (startsAtZero ? 0 : null);
+  const bounds = [range.max, lowerBound].filter((bound) => bound !== null);
   const { low, high } = calculateAxis(values, bounds);
   const getY = (value: number) => Math.min(1, Math.max(0, (high - value) / (high - low)));
 
@@ -49,7 +52,7 @@ export function calculateChartLayout(samples: ChartSample[], range: ValueRange):
   const labelValues = [
     ...bounds,
     ...(range.max === null && visibleValues.length > 0 ? [Math.max(...visibleValues)] : []),
-    ...(range.min === null && visibleValues.length > 0 ? [Math.min(...visibleValues)] : []),
+    ...(lowerBound === null && visibleValues.length > 0 ? [Math.min(...visibleValues)] : []),
   ];
   const axisLabels: ChartLayout["axisLabels"] = [];
   for (const value of labelValues) {

@@ -38,7 +38,11 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
 
   return (
     <Card role="group" aria-label={`${enclosure.name}, ${parameter.name}`} style={styles.card}>
-      <Touchable accessibilityHint={t("alerts.openReading")} onPress={() => router.push(`/water/reading/${getChainId(entry)}`)} style={styles.header}>
+      <Touchable
+        accessibilityHint={t("alerts.openReading")}
+        onPress={() => router.push(`/water/reading/${getChainId(entry)}`)}
+        style={styles.header}
+      >
         <HabitatThumbnail enclosure={enclosure} />
         <View style={styles.title}>
           <AppText variant="titleSmall">{enclosure.name}</AppText>
@@ -54,7 +58,11 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
         <RangeGauge range={range} measurement={entry} />
         <View style={styles.splitLine}>
           <View style={styles.deviation}>
-            <Icon name={rangeStatusIcons[getReadingStatus(entry)] ?? "alert-circle"} size={16} color="danger" />
+            <Icon
+              name={rangeStatusIcons[getReadingStatus(entry)] ?? "alert-circle"}
+              size={16}
+              color="danger"
+            />
             <AppText variant="captionStrong" color="danger" style={styles.shrink}>
               {describeDeviation(entry, range, parameter.decimals)}
             </AppText>
@@ -105,11 +113,21 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   chevron: { marginLeft: -10, marginRight: -6 },
   range: { gap: spacing.xs },
-  splitLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
+  splitLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
   deviation: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.xs },
   shrink: { flexShrink: 1 },
   note: { flexGrow: 1, gap: 2, padding: spacing.md, borderRadius: radii.input },
   pill: { alignItems: "flex-start", paddingTop: spacing.xs },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 110, minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.md },
+  action: {
+    flexGrow: 1,
+    flexBasis: 110,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+  },
 });

@@ -34,7 +34,9 @@ export function AlertsScreen(): ReactElement {
     <TabScreen
       isScrollable={false}
       title={t("alerts.title")}
-      overline={alerts.length > 0 ? t("alerts.openCount", { count: alerts.length }) : t("water.title")}
+      overline={
+        alerts.length > 0 ? t("alerts.openCount", { count: alerts.length }) : t("water.title")
+      }
       actions={isTablet && <ExhibitScopeControl isCompact state={scope} />}
     >
       {!isTablet && <ExhibitScopeControl state={scope} />}

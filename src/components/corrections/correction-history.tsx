@@ -46,7 +46,11 @@ export function CorrectionHistory<Payload extends CorrectableEntry>({
         const type = getVersionType(version);
         return (
           <View key={entry.id} style={styles.version}>
-            <Icon name={VERSION_ICONS[type]} size={18} color={isCurrent ? "accent" : "textSecondary"} />
+            <Icon
+              name={VERSION_ICONS[type]}
+              size={18}
+              color={isCurrent ? "accent" : "textSecondary"}
+            />
             <View style={styles.text}>
               <AppText variant="captionStrong" color={isCurrent ? "text" : "textSecondary"}>
                 {t(`corrections.version.${type}`)}
@@ -64,7 +68,11 @@ export function CorrectionHistory<Payload extends CorrectableEntry>({
                 )}
               </AppText>
               <AppText variant="caption" color="textSecondary">
-                {[getAuthorName(entry.userId), formatTimestamp(entry.recordedAt), entry.correctionReason]
+                {[
+                  getAuthorName(entry.userId),
+                  formatTimestamp(entry.recordedAt),
+                  entry.correctionReason,
+                ]
                   .filter(Boolean)
                   .join(" · ")}
               </AppText>

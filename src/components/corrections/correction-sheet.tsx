@@ -48,7 +48,9 @@ export function CorrectionSheet({
           onChangeText={controller.setReason}
           maxLength={MAX_NOTE_LENGTH}
         />
-        {isReasonMissing && <TextStarters starters={reasonStarters} onSelect={controller.setReason} />}
+        {isReasonMissing && (
+          <TextStarters starters={reasonStarters} onSelect={controller.setReason} />
+        )}
       </View>
       {controller.hasFailed && <NoticeBanner tone="danger" title={t("corrections.failed")} />}
       {hint && (

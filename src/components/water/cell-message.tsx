@@ -16,7 +16,12 @@ interface CellMessageProps {
 }
 
 /** Says why a typed value is red. */
-export function CellMessage({ evaluation, range, decimals, note }: CellMessageProps): ReactElement | null {
+export function CellMessage({
+  evaluation,
+  range,
+  decimals,
+  note,
+}: CellMessageProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumberError } = useFormatters();
   const describeDeviation = useDeviationText();
@@ -28,7 +33,9 @@ export function CellMessage({ evaluation, range, decimals, note }: CellMessagePr
   return (
     <FieldError
       icon={rangeStatusIcons[evaluation.status]}
-      message={t(isBlank(note) ? "water.deviationNeedsNote" : "water.deviationNoted", { deviation })}
+      message={t(isBlank(note) ? "water.deviationNeedsNote" : "water.deviationNoted", {
+        deviation,
+      })}
     />
   );
 }

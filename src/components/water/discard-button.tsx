@@ -15,7 +15,11 @@ interface DiscardButtonProps {
 }
 
 /** Renders nothing while there is no unsaved input. */
-export function DiscardButton({ test, enclosures, isCompact }: DiscardButtonProps): ReactElement | null {
+export function DiscardButton({
+  test,
+  enclosures,
+  isCompact,
+}: DiscardButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { cells } = useWaterSummary(test, enclosures);
   const [isConfirming, setIsConfirming] = useState(false);

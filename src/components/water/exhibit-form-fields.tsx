@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 
 import type { TextInputHandle } from "@/components/ui/input-box";
 import { RowGroup } from "@/components/ui/row-group";
-import { AmmoniaCard } from "@/components/water/ammonia-card";
+import { AmmoniaResult } from "@/components/water/ammonia-result";
 import { DiscardButton } from "@/components/water/discard-button";
 import { ParameterRow } from "@/components/water/parameter-row";
 import type { Enclosure } from "@/domain/reference";
@@ -21,11 +21,16 @@ interface ExhibitFormFieldsProps extends SampleProps {
   focusedParameterId: string | undefined;
 }
 
-function DraftAmmoniaCard({ test, enclosure }: SampleProps): ReactElement {
-  return <AmmoniaCard ammonia={useDraftAmmonia(test, enclosure)} />;
+function DraftAmmoniaResult({ test, enclosure }: SampleProps): ReactElement {
+  return <AmmoniaResult ammonia={useDraftAmmonia(test, enclosure)} />;
 }
 
-export function ExhibitFormFields({ test, enclosure, form, focusedParameterId }: ExhibitFormFieldsProps): ReactElement {
+export function ExhibitFormFields({
+  test,
+  enclosure,
+  form,
+  focusedParameterId,
+}: ExhibitFormFieldsProps): ReactElement {
   const inputsRef = useRef<(TextInputHandle | null)[]>([]);
 
   // Next skips the note fields, which would swap the number pad for the full keyboard.
@@ -49,11 +54,12 @@ export function ExhibitFormFields({ test, enclosure, form, focusedParameterId }:
               inputsRef.current[index] = input;
             }}
             autoFocus={parameter.id === focusedParameterId}
-            onNext={() => focusInput(index + 1)}
-          />
+            onNext={() => focusInput(index + 1)}>
+{parameter.measurementType === "totalAmmonia" && <DraftAmmoniaResult test={test} enclosure={enclosure} />}
+</ParameterRow>
         ))}
       </RowGroup>
-      <DraftAmmoniaCard test={test} enclosure={enclosure} />
+      
       <DiscardButton test={test} enclosures={[enclosure]} />
     </>
   );

@@ -34,10 +34,17 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
     );
   }
 
-  const cardWidth = width >= MIN_WIDTH_FOR_TWO_COLUMNS ? Math.floor((width - spacing.md) / 2) : "100%";
+  const cardWidth =
+    width >= MIN_WIDTH_FOR_TWO_COLUMNS ? Math.floor((width - spacing.md) / 2) : "100%";
   return (
     <>
-      {isDownloading && <NoticeBanner tone="neutral" icon="cloud-download-outline" title={t("water.history.downloading")} />}
+      {isDownloading && (
+        <NoticeBanner
+          tone="neutral"
+          icon="cloud-download-outline"
+          title={t("water.history.downloading")}
+        />
+      )}
       <SectionLabel title={t("water.history.title", { count: HISTORY_READING_COUNT })} />
       <View style={styles.cards} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {histories
@@ -46,7 +53,9 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
                 <ParameterChartCard enclosureId={enclosure.id} history={history} />
               </View>
             ))
-          : [0, 1, 2].map((index) => <Skeleton key={index} width={cardWidth} height={CARD_HEIGHT} />)}
+          : [0, 1, 2].map((index) => (
+              <Skeleton key={index} width={cardWidth} height={CARD_HEIGHT} />
+            ))}
       </View>
     </>
   );

@@ -21,7 +21,12 @@ interface ExhibitPickerRowProps {
 
 const MAX_LISTED_DUE_COUNT = 2;
 
-export function ExhibitPickerRow({ enclosure, status, isSelected, onPress }: ExhibitPickerRowProps): ReactElement {
+export function ExhibitPickerRow({
+  enclosure,
+  status,
+  isSelected,
+  onPress,
+}: ExhibitPickerRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const { formatTimestamp } = useFormatters();
@@ -32,7 +37,8 @@ export function ExhibitPickerRow({ enclosure, status, isSelected, onPress }: Exh
     if (dueParameterNames.length > MAX_LISTED_DUE_COUNT) {
       return t("water.picker.dueCount", { count: dueParameterNames.length });
     }
-    if (dueParameterNames.length > 0) return t("water.picker.dueNames", { names: dueParameterNames.join(", ") });
+    if (dueParameterNames.length > 0)
+      return t("water.picker.dueNames", { names: dueParameterNames.join(", ") });
     if (lastSampledAt === null) return t("water.history.noReadings");
     return t("water.picker.tested", { time: formatTimestamp(lastSampledAt) });
   }
@@ -56,7 +62,9 @@ export function ExhibitPickerRow({ enclosure, status, isSelected, onPress }: Exh
         subtitle={subtitle}
         subtitleColor={dueParameterNames.length > 0 ? "warning" : "textSecondary"}
         leading={<HabitatThumbnail enclosure={enclosure} />}
-        trailing={hasDraft && !isChoice && <StatusPill tone="warning" label={t("common.notSaved")} />}
+        trailing={
+          hasDraft && !isChoice && <StatusPill tone="warning" label={t("common.notSaved")} />
+        }
         hasChevron={!isChoice}
         onPress={onPress}
       />

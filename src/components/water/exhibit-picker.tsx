@@ -21,7 +21,11 @@ interface ExhibitPickerProps {
 
 const FIXED_CONTENT_POSITION = { disabled: true };
 
-export function ExhibitPicker({ enclosures, selectedId, onSelect }: ExhibitPickerProps): ReactElement {
+export function ExhibitPicker({
+  enclosures,
+  selectedId,
+  onSelect,
+}: ExhibitPickerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const picker = useExhibitPicker(enclosures);
@@ -29,14 +33,26 @@ export function ExhibitPicker({ enclosures, selectedId, onSelect }: ExhibitPicke
 
   return (
     <>
-      <SearchField label={t("water.picker.search")} value={picker.query} onChangeText={picker.setQuery} />
+      <SearchField
+        label={t("water.picker.search")}
+        value={picker.query}
+        onChangeText={picker.setQuery}
+      />
       {picker.status === "pending" && <SkeletonList />}
       {picker.status === "error" && <ErrorMessage onRetry={picker.retry} />}
       {picker.status === "success" && !hasRows && picker.query.trim() === "" && (
-        <EmptyMessage title={t("water.picker.noExhibits")} message={t("water.picker.noExhibitsMessage")} />
+        <EmptyMessage
+          title={t("water.picker.noExhibits")}
+          message={t("water.picker.noExhibitsMessage")}
+        />
       )}
       {picker.status === "success" && !hasRows && picker.query.trim() !== "" && (
-        <EmptyMessage habitat="ocean" icon="magnify" title={t("water.picker.noMatch")} message={t("water.picker.noMatchMessage")} />
+        <EmptyMessage
+          habitat="ocean"
+          icon="magnify"
+          title={t("water.picker.noMatch")}
+          message={t("water.picker.noMatchMessage")}
+        />
       )}
       {picker.status === "success" && hasRows && (
         <FlashList

@@ -26,7 +26,11 @@ interface ExhibitWaterScreenProps {
 
 const MIN_WIDTH_FOR_LONG_CHIP = 380;
 
-function ExhibitWater({ enclosure, parameterId, initialTab }: ExhibitWaterScreenProps & { enclosure: Enclosure }): ReactElement {
+function ExhibitWater({
+  enclosure,
+  parameterId,
+  initialTab,
+}: ExhibitWaterScreenProps & { enclosure: Enclosure }): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const canWrite = usePermission("water.write");
@@ -57,15 +61,30 @@ function ExhibitWater({ enclosure, parameterId, initialTab }: ExhibitWaterScreen
     >
       <WaterTabs value={tab} onChange={setTab} />
       {!hasParameters && (
-        <EmptyMessage icon="flask-empty-outline" title={t("water.noParameters.title")} message={t("water.noParameters.message")} />
+        <EmptyMessage
+          icon="flask-empty-outline"
+          title={t("water.noParameters.title")}
+          message={t("water.noParameters.message")}
+        />
       )}
       {hasParameters && tab === "history" && <ExhibitHistory enclosure={enclosure} />}
       {hasParameters && tab === "test" && (
         <TestStateGate test={test}>
-          <ExhibitFormFields test={test} enclosure={enclosure} form={form} focusedParameterId={parameterId} />
+          <ExhibitFormFields
+            test={test}
+            enclosure={enclosure}
+            form={form}
+            focusedParameterId={parameterId}
+          />
         </TestStateGate>
       )}
-      {isTimeSheetOpen && <SampleTimeSheet test={test} enclosure={enclosure} onClose={() => setIsTimeSheetOpen(false)} />}
+      {isTimeSheetOpen && (
+        <SampleTimeSheet
+          test={test}
+          enclosure={enclosure}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
     </FormScreen>
   );
 }

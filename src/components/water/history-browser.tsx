@@ -16,10 +16,18 @@ export function HistoryBrowser({ enclosures }: { enclosures: Enclosure[] }): Rea
   return (
     <View style={styles.panes}>
       <View style={[styles.list, !enclosure && styles.fullList]}>
-        <ExhibitPicker enclosures={enclosures} selectedId={enclosure?.id ?? null} onSelect={({ id }) => setChosenId(id)} />
+        <ExhibitPicker
+          enclosures={enclosures}
+          selectedId={enclosure?.id ?? null}
+          onSelect={({ id }) => setChosenId(id)}
+        />
       </View>
       {enclosure && (
-        <ScrollView key={enclosure.id} style={styles.detail} contentContainerStyle={styles.detailContent}>
+        <ScrollView
+          key={enclosure.id}
+          style={styles.detail}
+          contentContainerStyle={styles.detailContent}
+        >
           <AppText role="heading" variant="title" style={styles.title}>
             {enclosure.name}
           </AppText>
@@ -36,5 +44,5 @@ const styles = StyleSheet.create({
   fullList: { width: "100%", maxWidth: "100%" },
   detail: { flex: 1 },
   detailContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
-  title: { paddingHorizontal: spacing.xs, marginBottom: -spacing.md },
+  title: { paddingHorizontal: spacing.xs, paddingTop: spacing.md },
 });

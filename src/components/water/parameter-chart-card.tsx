@@ -22,7 +22,10 @@ interface ParameterChartCardProps {
   history: ParameterHistory;
 }
 
-export function ParameterChartCard({ enclosureId, history }: ParameterChartCardProps): ReactElement {
+export function ParameterChartCard({
+  enclosureId,
+  history,
+}: ParameterChartCardProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const colors = useColorTokens();
@@ -50,7 +53,9 @@ export function ParameterChartCard({ enclosureId, history }: ParameterChartCardP
         <ReadingChart history={history} selectedId={selectedId} onSelect={setSelectedId} />
       ) : (
         <AppText variant="caption" color="textSecondary">
-          {[t("water.history.noReadings"), formatRange(parameter, parameter.unit)].filter(Boolean).join(" · ")}
+          {[t("water.history.noReadings"), formatRange(parameter, parameter.unit)]
+            .filter(Boolean)
+            .join(" · ")}
         </AppText>
       )}
       {selected && (
@@ -64,7 +69,12 @@ export function ParameterChartCard({ enclosureId, history }: ParameterChartCardP
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center", alignContent: "center", columnGap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET,
+  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
   chevron: { marginHorizontal: -6 },
   selection: { marginTop: spacing.sm, marginHorizontal: -spacing.xs, borderRadius: radii.input },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,6 @@ import { ReadingNoteField } from "@/components/water/reading-note-field";
 import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import type { TestedParameter } from "@/domain/tested-parameters";
 import { isFlagged } from "@/domain/water-test";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { LatestReadings } from "@/hooks/water/use-latest-readings";
 import { useOutOfRangeHaptic, useWaterCell } from "@/hooks/water/use-water-cell";
@@ -28,6 +27,7 @@ interface ParameterRowProps {
   inputRef: Ref<TextInputHandle>;
   autoFocus: boolean;
   onNext: () => void;
+  children?: ReactNode;
 }
 
 export function ParameterRow({
@@ -35,11 +35,10 @@ export function ParameterRow({
   enclosureId,
   parameter,
   latestReadings,
-  inputRef,
-  ...inputProps
+  inputRef, children, ...inputProps
 }: ParameterRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatMeasurement, formatRange } = useFormatters();
+  const { formatDay, formatMeasurement, formatRange } = test.formatters;
   const isLargeText = useIsLargeText();
   const cell = useWaterCell(test, enclosureId, parameter);
   useOutOfRangeHaptic(cell);
@@ -51,7 +50,8 @@ export function ParameterRow({
   const isDue = evaluation.status === "empty" && latestReadings.isDue(enclosureId, parameter);
   const caption = [
     formatRange(parameter),
-    latest && `${capitalize(formatDay(latest.occurredAt))}\u00a0${formatMeasurement(latest, parameter.decimals)}`,
+    latest &&
+      `${capitalize(formatDay(latest.occurredAt))}\u00a0${formatMeasurement(latest, parameter.decimals)}`,
   ]
     .filter(Boolean)
     .join(" · ");
@@ -113,11 +113,9 @@ export function ParameterRow({
           subject={parameter.name}
           // The field must not close under the user's finger when its text is erased.
           onFocus={() => setIsNoteRequested(true)}
-        />
-      )}
-    </View>
-  );
-}
+        />)}
+{children}
+</View>);}
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 11 },

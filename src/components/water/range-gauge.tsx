@@ -21,14 +21,19 @@ export function RangeGauge({ range, measurement }: RangeGaugeProps): ReactElemen
   if (!hasBound(range)) return null;
 
   const { bandStart, bandEnd, marker } = calculateGaugeLayout(range, measurement?.value ?? null);
-  const markerColor = measurement && isOutOfRange(measurement, range) ? colors.danger : colors.success;
+  const markerColor =
+    measurement && isOutOfRange(measurement, range) ? colors.danger : colors.success;
   return (
     <View aria-hidden style={styles.gauge}>
       <View style={[styles.track, { backgroundColor: colors.input }]}>
         <View
           style={[
             styles.band,
-            { left: `${bandStart * 100}%`, right: `${(1 - bandEnd) * 100}%`, backgroundColor: colors.success },
+            {
+              left: `${bandStart * 100}%`,
+              right: `${(1 - bandEnd) * 100}%`,
+              backgroundColor: colors.success,
+            },
           ]}
         />
       </View>

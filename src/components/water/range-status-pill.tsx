@@ -14,5 +14,7 @@ export const rangeStatusIcons: Partial<Record<string, IconName>> = {
 export function RangeStatusPill({ status }: { status: RangeStatus }): ReactElement | null {
   const { t } = useTranslation();
   if (status === "inRange") return null;
-  return <StatusPill tone="danger" icon={rangeStatusIcons[status]} label={t(`water.status.${status}`)} />;
+  return (
+    <StatusPill tone="danger" icon={rangeStatusIcons[status]} label={t(`water.status.${status}`)} />
+  );
 }

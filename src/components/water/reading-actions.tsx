@@ -77,7 +77,7 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
           />
         </View>
         <TextField
-          label={t("water.note.title")}
+          multiline label={t("water.note.title")}
           value={fields.note}
           onChangeText={(note) => changeFields({ note })}
           maxLength={MAX_NOTE_LENGTH}

@@ -26,7 +26,9 @@ export function ReadingListScreen({ enclosureId, parameterId }: SeriesId): React
   const parameter = enclosure && definition && findTestedParameter(enclosure, definition);
   if (!enclosure || !parameter) return <WaterNotFoundScreen subject="exhibit" />;
 
-  const currentReadings = (chains ?? []).map(({ head }) => head).filter(({ isCurrent }) => isCurrent);
+  const currentReadings = (chains ?? [])
+    .map(({ head }) => head)
+    .filter(({ isCurrent }) => isCurrent);
   return (
     <StackScreen title={parameter.name} subtitle={enclosure.name}>
       {status === "pending" && <SkeletonList rowCount={6} />}
@@ -46,7 +48,10 @@ export function ReadingListScreen({ enclosureId, parameterId }: SeriesId): React
           <RowGroup>
             {chains.map((chain) => (
               <ReadingRow key={chain.id} stored={chain.head} parameter={parameter}>
-                <CorrectionHistory chain={chain} describeEntry={(entry) => formatMeasurement(entry, parameter.decimals)} />
+                <CorrectionHistory
+                  chain={chain}
+                  describeEntry={(entry) => formatMeasurement(entry, parameter.decimals)}
+                />
               </ReadingRow>
             ))}
           </RowGroup>

@@ -21,7 +21,12 @@ interface ReadingNoteFieldProps {
 }
 
 /** The note and the attachments of an unsaved reading. */
-export function ReadingNoteField({ test, cell, subject, onFocus }: ReadingNoteFieldProps): ReactElement {
+export function ReadingNoteField({
+  test,
+  cell,
+  subject,
+  onFocus,
+}: ReadingNoteFieldProps): ReactElement {
   const { t } = useTranslation();
   const target = test.getAttachmentTarget(cell.seriesId);
   return (

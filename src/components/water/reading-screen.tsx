@@ -12,7 +12,7 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage } from "@/components/ui/status-message";
 import { StatusPill } from "@/components/ui/status-pill";
-import { AmmoniaCard } from "@/components/water/ammonia-card";
+import { AmmoniaResult } from "@/components/water/ammonia-result";
 import { DeliveryPill } from "@/components/water/delivery-pill";
 import { RangeGauge } from "@/components/water/range-gauge";
 import { RangeStatusPill } from "@/components/water/range-status-pill";
@@ -47,15 +47,22 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
   const ammonia = useSampleAmmonia(enclosure, head.occurredAt, { [parameter.id]: entry });
   const range = getRecordedRange(entry);
   const rangeText = formatRange(range, parameter.unit);
-  const ownVersion = versions.find((version) => version.entry.userId === user.id && !version.isRejected);
+  const ownVersion = versions.find(
+    (version) => version.entry.userId === user.id && !version.isRejected,
+  );
 
   return (
     <StackScreen
       title={parameter.name}
       subtitle={enclosure.name}
       actions={
-        canWrite && ownVersion && (
-          <AttachButton icon="paperclip" target={{ parentType: "reading", parentId: ownVersion.entry.id }} subject={parameter.name} />
+        canWrite &&
+        ownVersion && (
+          <AttachButton
+            icon="paperclip"
+            target={{ parentType: "reading", parentId: ownVersion.entry.id }}
+            subject={parameter.name}
+          />
         )
       }
     >
@@ -75,7 +82,10 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
           </AppText>
         </View>
         {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
-        <AttachmentStrip parentId={entry.id} relatedIds={versions.map((version) => version.entry.id)} />
+        <AttachmentStrip
+          parentId={entry.id}
+          relatedIds={versions.map((version) => version.entry.id)}
+        />
         <View style={styles.valueLine}>
           <AppText variant="caption" color="textSecondary">
             {`${getAuthorName(entry.userId)} · ${t("water.sampled", { time: formatTimestamp(head.occurredAt) })}`}
@@ -83,13 +93,20 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
           <DeliveryPill stored={head} />
         </View>
       </Card>
-      {parameter.measurementType === "totalAmmonia" && head.isCurrent && <AmmoniaCard ammonia={ammonia} />}
+      {parameter.measurementType === "totalAmmonia" && head.isCurrent && (
+        <AmmoniaResult ammonia={ammonia} />
+      )}
       {canWrite && <ReadingActions head={head} parameter={parameter} />}
       {versions.length > 1 && (
         <>
           <SectionLabel title={t("water.history.corrections")} />
           <Card>
-            <CorrectionHistory chain={chain} describeEntry={(version) => formatMeasurement(version, parameter.decimals, parameter.unit)} />
+            <CorrectionHistory
+              chain={chain}
+              describeEntry={(version) =>
+                formatMeasurement(version, parameter.decimals, parameter.unit)
+              }
+            />
           </Card>
         </>
       )}
@@ -105,7 +122,11 @@ export function ReadingScreen({ readingId }: { readingId: string }): ReactElemen
   if (status !== "success") {
     return (
       <StackScreen title={t("water.title")}>
-        {status === "error" ? <ErrorMessage onRetry={() => void refetch()} /> : <SkeletonList rowCount={2} />}
+        {status === "error" ? (
+          <ErrorMessage onRetry={() => void refetch()} />
+        ) : (
+          <SkeletonList rowCount={2} />
+        )}
       </StackScreen>
     );
   }
@@ -117,6 +138,12 @@ export function ReadingScreen({ readingId }: { readingId: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  valueLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  valueLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
   lines: { gap: spacing.xs },
 });

@@ -5,16 +5,19 @@ import { StyleSheet, View } from "react-native";
 import { MetricTile } from "@/components/ui/metric-tile";
 import { spacing } from "@/constants/layout";
 import { hasBound } from "@/domain/range";
-import { calculateReadingStatistics } from "@/domain/readings";
+import { calculateReadingStatistics, getReadingStatus } from "@/domain/readings";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { ParameterHistory } from "@/hooks/water/use-water-history";
 import { capitalize } from "@/utils/formatters";
 
 const READING_TILES = ["latest", "lowest", "highest"] as const;
 
-export function ReadingStatisticsTiles({ parameter, readings }: ParameterHistory): ReactElement | null {
+export function ReadingStatisticsTiles({
+  parameter,
+  readings,
+}: ParameterHistory): ReactElement | null {
   const { t } = useTranslation();
-  const { formatMeasurement, formatRange, formatTimestamp } = useFormatters();
+  const { formatMeasurement, formatRange, formatDay } = useFormatters();
   const statistics = calculateReadingStatistics(readings);
   if (!statistics) return null;
 
@@ -22,14 +25,14 @@ export function ReadingStatisticsTiles({ parameter, readings }: ParameterHistory
     <View style={styles.tiles}>
       {READING_TILES.map((name) => {
         const { entry, occurredAt } = statistics[name];
-        const time = capitalize(formatTimestamp(occurredAt));
+        const captionParts = [entry.outOfRange && t(`water.status.${getReadingStatus(entry)}`), capitalize(formatDay(occurredAt))];
         return (
           <MetricTile
             key={name}
             label={t(`water.history.${name}`)}
             value={formatMeasurement(entry, parameter.decimals)}
             unit={parameter.unit}
-            caption={time}
+            caption={captionParts.filter(Boolean).join(" · ")}
             color={entry.outOfRange ? "danger" : undefined}
           />
         );

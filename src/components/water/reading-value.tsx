@@ -14,7 +14,11 @@ interface ReadingValueProps {
 }
 
 /** A saved value with its unit: red when out of range, and crossed out when void. */
-export function ReadingValue({ reading, parameter, variant = "valueLarge" }: ReadingValueProps): ReactElement {
+export function ReadingValue({
+  reading,
+  parameter,
+  variant = "valueLarge",
+}: ReadingValueProps): ReactElement {
   const { formatMeasurement } = useFormatters();
   const valueColor = reading.outOfRange ? "danger" : "text";
   return (

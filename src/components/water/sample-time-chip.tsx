@@ -13,7 +13,12 @@ interface SampleTimeChipProps {
   onPress: () => void;
 }
 
-export function SampleTimeChip({ test, enclosureId, isShort, onPress }: SampleTimeChipProps): ReactElement {
+export function SampleTimeChip({
+  test,
+  enclosureId,
+  isShort,
+  onPress,
+}: SampleTimeChipProps): ReactElement {
   const { t } = useTranslation();
   const { time, label, isEarlierDay } = useSampleTimeText(test, enclosureId);
   return (

@@ -10,7 +10,6 @@ import { spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import { useAppServices } from "@/hooks/use-app-services";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useLastSampleTime, useSampledAt } from "@/hooks/water/use-sample";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
@@ -23,17 +22,25 @@ interface SampleTimeSheetProps {
 }
 
 /** Open while it is mounted. */
-export function SampleTimeSheet({ test, enclosure, allEnclosures = [], onClose }: SampleTimeSheetProps): ReactElement {
+export function SampleTimeSheet({
+  test,
+  enclosure,
+  allEnclosures = [],
+  onClose,
+}: SampleTimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useAppServices();
   const { facility } = useReference();
-  const { formatTimestamp } = useFormatters();
+  const { formatTimestamp } = test.formatters;
   const [openedAt] = useState(() => clock.now());
   const sampledAt = useSampledAt(test, enclosure.id) ?? openedAt;
   const lastSampleTime = useLastSampleTime(enclosure);
 
   function chooseAndClose(enclosures: Enclosure[], time: number): void {
-    test.chooseSampleTime(enclosures.map(({ id }) => id), time);
+    test.chooseSampleTime(
+      enclosures.map(({ id }) => id),
+      time,
+    );
     onClose();
   }
 
@@ -42,11 +49,21 @@ export function SampleTimeSheet({ test, enclosure, allEnclosures = [], onClose }
       isOpen
       onClose={onClose}
       title={t("water.sampleTime.title")}
-      message={t("water.sampleTime.message", { enclosure: enclosure.name, facility: facility.name })}
+      message={t("water.sampleTime.message", {
+        enclosure: enclosure.name,
+        facility: facility.name,
+      })}
     >
-      <SampleTimeField value={sampledAt} onChange={(time) => test.chooseSampleTime([enclosure.id], time)} />
+      <SampleTimeField
+        value={sampledAt}
+        onChange={(time) => test.chooseSampleTime([enclosure.id], time)}
+      />
       <View style={styles.shortcuts}>
-        <Chip icon="clock-outline" label={t("water.sampleTime.now")} onPress={() => chooseAndClose([enclosure], clock.now())} />
+        <Chip
+          icon="clock-outline"
+          label={t("water.sampleTime.now")}
+          onPress={() => chooseAndClose([enclosure], clock.now())}
+        />
         {lastSampleTime !== null && (
           <Chip
             icon="test-tube"
@@ -57,7 +74,11 @@ export function SampleTimeSheet({ test, enclosure, allEnclosures = [], onClose }
       </View>
       <Button label={t("common.done")} onPress={onClose} />
       {allEnclosures.length > 1 && (
-        <Button variant="secondary" label={t("water.sampleTime.useForAll")} onPress={() => chooseAndClose(allEnclosures, sampledAt)} />
+        <Button
+          variant="secondary"
+          label={t("water.sampleTime.useForAll")}
+          onPress={() => chooseAndClose(allEnclosures, sampledAt)}
+        />
       )}
     </Sheet>
   );

@@ -30,7 +30,8 @@ export function TabletWaterScreen({ scope }: { scope: ExhibitScopeState }): Reac
   const test = useWaterTest();
   const grid = useWaterGrid(test, scope.enclosures);
   const selection = useGridSelection();
-  const isEditing = tab === "test" && canWrite && test.draft.status === "ready" && grid.columns.length > 0;
+  const isEditing =
+    tab === "test" && canWrite && test.draft.status === "ready" && grid.columns.length > 0;
 
   return (
     <FormScreen

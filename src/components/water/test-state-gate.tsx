@@ -7,7 +7,13 @@ import { usePermission } from "@/hooks/session/use-reference";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 /** Renders the inputs of a water test only once the user may type into them. */
-export function TestStateGate({ test, children }: { test: WaterTest; children: ReactNode }): ReactElement {
+export function TestStateGate({
+  test,
+  children,
+}: {
+  test: WaterTest;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const canWrite = usePermission("water.write");
   if (!canWrite) return <NoPermissionMessage title={t("water.noPermission")} />;

@@ -17,9 +17,16 @@ export function WaterScreen(): ReactElement {
   if (useIsTablet()) return <TabletWaterScreen scope={scope} />;
 
   return (
-    <StackScreen title={t("water.title")} subtitle={t("water.picker.subtitle")} isScrollable={false}>
+    <StackScreen
+      title={t("water.title")}
+      subtitle={t("water.picker.subtitle")}
+      isScrollable={false}
+    >
       <ExhibitScopeControl state={scope} />
-      <ExhibitPicker enclosures={scope.enclosures} onSelect={({ id }) => router.push(`/water/${id}`)} />
+      <ExhibitPicker
+        enclosures={scope.enclosures}
+        onSelect={({ id }) => router.push(`/water/${id}`)}
+      />
     </StackScreen>
   );
 }

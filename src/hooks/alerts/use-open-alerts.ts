@@ -31,7 +31,9 @@ function selectAlerts(
     const enclosure = enclosuresById.get(alertReading.reading.entry.enclosureId);
     const parameter = parametersById.get(alertReading.reading.entry.parameterId);
     if (!enclosure || !parameter || parameter.isArchived) return [];
-    return findTestedParameter(enclosure, parameter) ? { ...alertReading, enclosure, parameter } : [];
+    return findTestedParameter(enclosure, parameter)
+      ? { ...alertReading, enclosure, parameter }
+      : [];
   });
 }
 

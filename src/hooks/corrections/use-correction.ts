@@ -21,6 +21,7 @@ export interface CorrectionController<Payload extends CorrectableEntry = Correct
   isSaving: boolean;
   hasFailed: boolean;
   isVoid: boolean;
+  isCorrection: boolean;
   /** The entry is the user's own and not known to be on the server. */
   canRequestDeletion: boolean;
   saveCorrection(changes: Partial<Payload>): void;
@@ -97,6 +98,7 @@ export function useCorrection<Payload extends CorrectableEntry>(
     isSaving: saving.isPending || deletion.isPending,
     hasFailed: saving.isError || deletion.isError,
     isVoid: head.entry.isVoid,
+ isCorrection: head.entry.rootEntryId !== null,
     canRequestDeletion: head.entry.userId === session.userId && head.syncState !== "synced",
     saveCorrection: (changes) => save(changes, false),
     saveVoid: () => save({}, true),

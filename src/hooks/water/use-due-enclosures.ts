@@ -12,7 +12,9 @@ export function useDueEnclosures(): Enclosure[] | undefined {
   return useMemo(() => {
     if (status !== "success") return undefined;
     return reference.assignedEnclosures.filter((enclosure) =>
-      listTestedParameters(enclosure, reference).some((parameter) => isDue(enclosure.id, parameter)),
+      listTestedParameters(enclosure, reference).some((parameter) =>
+        isDue(enclosure.id, parameter),
+      ),
     );
   }, [reference, status, isDue]);
 }

@@ -44,7 +44,11 @@ export function useExhibitPicker(scopedEnclosures: Enclosure[]): ExhibitPicker {
       findDraft<StoredDraft<WaterDraft>>(connection, { userId, key: WATER_DRAFT_KEY }),
   });
   const searchIndex = useMemo(
-    () => reference.enclosures.map((enclosure) => ({ enclosure, text: createSearchText(enclosure.name) })),
+    () =>
+      reference.enclosures.map((enclosure) => ({
+        enclosure,
+        text: createSearchText(enclosure.name),
+      })),
     [reference],
   );
 

@@ -48,7 +48,9 @@ export function useLatestReadings(enclosures: Enclosure[]): LatestReadings {
       retry: () => void refetch(),
       getLatest,
       getLastSampledAt(enclosure) {
-        const times = reference.parameters.flatMap(({ id }) => getLatest(enclosure.id, id)?.occurredAt ?? []);
+        const times = reference.parameters.flatMap(
+          ({ id }) => getLatest(enclosure.id, id)?.occurredAt ?? [],
+        );
         return times.length > 0 ? Math.max(...times) : null;
       },
       isDue: (enclosureId, { id, intervalDays }) =>

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { useFormatters } from "@/hooks/use-formatters";
 import { useSampledAt } from "@/hooks/water/use-sample";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 import { capitalize } from "@/utils/formatters";
@@ -16,10 +15,15 @@ export interface SampleTimeText {
 
 export function useSampleTimeText(test: WaterTest, enclosureId: string): SampleTimeText {
   const { t } = useTranslation();
-  const { formatTime, formatTimestamp } = useFormatters();
+  const { formatTime, formatTimestamp } = test.formatters;
   const sampledAt = useSampledAt(test, enclosureId);
   if (sampledAt === null) {
-    return { time: t("water.sampleTime.now"), label: t("water.sampledNow"), isSet: false, isEarlierDay: false };
+    return {
+      time: t("water.sampleTime.now"),
+      label: t("water.sampledNow"),
+      isSet: false,
+      isEarlierDay: false,
+    };
   }
   const time = formatTimestamp(sampledAt);
   return {

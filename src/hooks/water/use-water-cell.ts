@@ -3,7 +3,6 @@ import { useWatch } from "react-hook-form";
 
 import type { SeriesId, TestedParameter } from "@/domain/tested-parameters";
 import { evaluateCell, isFlagged, type CellEvaluation } from "@/domain/water-test";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useSettledValue } from "@/hooks/use-settled-value";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 import { playWarningHaptic } from "@/utils/haptics";
@@ -27,7 +26,7 @@ export function useWaterCell(
   enclosureId: string,
   parameter: TestedParameter,
 ): WaterCell {
-  const { decimalSeparator } = useFormatters();
+  const { decimalSeparator } = test.formatters;
   const { control } = test.draft.form;
   const cellName = `samples.${enclosureId}.cells.${parameter.id}` as const;
   const text = useWatch({ control, name: `${cellName}.text` }) ?? "";
@@ -35,7 +34,9 @@ export function useWaterCell(
   const settledText = useSettledValue(text);
   const evaluation = evaluateCell(text, parameter, decimalSeparator);
   const isUnfinished =
-    evaluation.status === "invalid" && evaluation.reason === "missingDigits" && text !== settledText;
+    evaluation.status === "invalid" &&
+    evaluation.reason === "missingDigits" &&
+    text !== settledText;
   const seriesId = { enclosureId, parameterId: parameter.id };
 
   return {

@@ -37,7 +37,9 @@ export function useWaterHistory(enclosure: Enclosure): UseQueryResult<ParameterH
 }
 
 /** The readings of a series with their corrections, newest first. Voided ones are included. */
-export function useReadingChains(seriesId: SeriesId): UseQueryResult<CorrectionChain<WaterReading>[]> {
+export function useReadingChains(
+  seriesId: SeriesId,
+): UseQueryResult<CorrectionChain<WaterReading>[]> {
   return useDatabaseQuery({
     key: ["reading-chains", seriesId],
     topics: ["reading"],

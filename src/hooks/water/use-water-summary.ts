@@ -24,6 +24,7 @@ export function useWaterSummary(test: WaterTest, enclosures: Enclosure[]): Water
     cells,
     problemCells,
     canSave: cells.length > 0 && problemCells.length === 0,
-    saveLabel: readingCount === 0 ? t("common.save") : t("water.saveReadings", { count: readingCount }),
+    saveLabel:
+      readingCount === 0 ? t("common.save") : t("water.saveReadings", { count: readingCount }),
   };
 }

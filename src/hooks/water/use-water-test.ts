@@ -18,6 +18,7 @@ import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useReadingsSavedNotice } from "@/hooks/water/use-readings-saved-notice";
+import type { Formatters } from "@/utils/formatters";
 
 export const WATER_DRAFT_KEY = "water";
 
@@ -25,6 +26,8 @@ type Samples = WaterDraft["samples"];
 
 export interface WaterTest {
   draft: DraftForm<WaterDraft>;
+  /** Shared, because a grid mounts too many cells for each to subscribe to locale and clock. */
+  formatters: Formatters;
   setText(seriesId: SeriesId, text: string): void;
   setNote(seriesId: SeriesId, note: string): void;
   chooseSampleTime(enclosureIds: string[], sampledAt: number): void;
@@ -53,7 +56,8 @@ export function useWaterTest(): WaterTest {
   const { clock, reportError } = useAppServices();
   const { userId, database } = useSession();
   const reference = useReference();
-  const { decimalSeparator } = useFormatters();
+  const formatters = useFormatters();
+ const { decimalSeparator } = formatters;
   const showSavedNotice = useReadingsSavedNotice();
   const draft = useDraftForm<WaterDraft>({
     draftKey: WATER_DRAFT_KEY,
@@ -81,7 +85,8 @@ export function useWaterTest(): WaterTest {
 
   function chooseSampleTime(enclosureIds: string[], sampledAt: number): void {
     const samples = { ...form.getValues("samples") };
-    for (const id of enclosureIds) samples[id] = { ...samples[id], time: { sampledAt, isChosen: true } };
+    for (const id of enclosureIds)
+      samples[id] = { ...samples[id], time: { sampledAt, isChosen: true } };
     form.reset({ samples });
   }
 
@@ -114,7 +119,7 @@ export function useWaterTest(): WaterTest {
   }
 
   return {
-    draft,
+ draft, formatters,
     setText,
     setNote: ({ enclosureId, parameterId }, note) =>
       form.setValue(`samples.${enclosureId}.cells.${parameterId}.note`, note),

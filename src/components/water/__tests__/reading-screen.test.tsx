@@ -2,7 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ReadingScreen } from "@/components/water/reading-screen";
 
-import { interceptRequests, loseResponse, neverAnswer, type RequestHandler } from "../../../../test/fixtures/network-faults";
+import {
+  interceptRequests,
+  loseResponse,
+  neverAnswer,
+  type RequestHandler,
+} from "../../../../test/fixtures/network-faults";
 import { openScreenSession, renderSignedIn } from "../../../../test/fixtures/render-signed-in";
 import { readAllEntries, readCurrentIds } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
@@ -39,16 +44,19 @@ describe("ReadingScreen", () => {
   it.each([
     ["while it is in flight", neverAnswer],
     ["after its response was lost", loseResponse],
-  ])("failure scenario 9: offers a correction instead of deleting a reading %s", async (_description, handler) => {
-    const { session } = await renderSentReading(handler);
+  ])(
+    "failure scenario 9: offers a correction instead of deleting a reading %s",
+    async (_description, handler) => {
+      const { session } = await renderSentReading(handler);
 
-    await pressButton("Delete");
-    await pressButton("Delete entry");
-    await pressButton("Correct it instead");
+      await pressButton("Delete");
+      await pressButton("Delete entry");
+      await pressButton("Correct it instead");
 
-    expect(await screen.findByText("Correct this entry")).toBeOnTheScreen();
-    expect(await readAllEntries(session)).toHaveLength(1);
-  });
+      expect(await screen.findByText("Correct this entry")).toBeOnTheScreen();
+      expect(await readAllEntries(session)).toHaveLength(1);
+    },
+  );
 
   it("deletes the user's own reading that was never sent", async () => {
     const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });

@@ -9,7 +9,6 @@ import { spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import type { TestedParameter } from "@/domain/tested-parameters";
 import { isBlank, isFlagged } from "@/domain/water-test";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useAmmoniaText } from "@/hooks/water/use-ammonia-text";
 import type { LatestReadings } from "@/hooks/water/use-latest-readings";
 import { useDraftAmmonia } from "@/hooks/water/use-sample";
@@ -25,16 +24,26 @@ interface ActiveCellDetailsProps {
 }
 
 /** What a cell is too small to show: its range, its last value, its error and its sample's NH₃. */
-export function ActiveCellDetails({ test, enclosure, parameter, latestReadings, onOpenNote }: ActiveCellDetailsProps): ReactElement {
+export function ActiveCellDetails({
+  test,
+  enclosure,
+  parameter,
+  latestReadings,
+  onOpenNote,
+}: ActiveCellDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatMeasurement, formatRange } = useFormatters();
+  const { formatDay, formatMeasurement, formatRange } = test.formatters;
   const cell = useWaterCell(test, enclosure.id, parameter);
   const ammoniaText = useAmmoniaText(useDraftAmmonia(test, enclosure));
   const latest = latestReadings.getLatest(enclosure.id, parameter.id);
   const range = formatRange(parameter, parameter.unit);
   const captionParts = [
     range ? t("water.range", { range }) : t("water.noRange"),
-    latest && t("water.grid.lastOn", { value: formatMeasurement(latest, parameter.decimals), day: formatDay(latest.occurredAt) }),
+    latest &&
+      t("water.grid.lastOn", {
+        value: formatMeasurement(latest, parameter.decimals),
+        day: formatDay(latest.occurredAt),
+      }),
     ammoniaText && t("water.ammonia.inline", ammoniaText),
   ];
   const hasDetails = !isBlank(cell.note) || test.hasAttachments(cell.seriesId);
@@ -55,7 +64,12 @@ export function ActiveCellDetails({ test, enclosure, parameter, latestReadings, 
           {`${enclosure.name} · ${parameter.name}`}
         </AppText>
         {cell.settledEvaluation.status === "invalid" ? (
-          <CellMessage evaluation={cell.settledEvaluation} range={parameter} decimals={parameter.decimals} note={cell.note} />
+          <CellMessage
+            evaluation={cell.settledEvaluation}
+            range={parameter}
+            decimals={parameter.decimals}
+            note={cell.note}
+          />
         ) : (
           <AppText variant="caption" color="textSecondary">
             {captionParts.filter(Boolean).join(" · ")}

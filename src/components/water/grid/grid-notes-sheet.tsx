@@ -33,7 +33,12 @@ function CellNote({ test, enclosure, parameter }: NoteSubject & { test: WaterTes
           {cell.text}
         </AppText>
       </View>
-      <CellMessage evaluation={cell.evaluation} range={parameter} decimals={parameter.decimals} note={cell.note} />
+      <CellMessage
+        evaluation={cell.evaluation}
+        range={parameter}
+        decimals={parameter.decimals}
+        note={cell.note}
+      />
       <ReadingNoteField test={test} cell={cell} subject={`${enclosure.name}, ${parameter.name}`} />
     </View>
   );
@@ -42,9 +47,18 @@ function CellNote({ test, enclosure, parameter }: NoteSubject & { test: WaterTes
 export function GridNotesSheet({ test, subjects, onClose }: GridNotesSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={subjects.length > 0} onClose={onClose} title={t("water.grid.notesTitle", { count: subjects.length })}>
+    <Sheet
+      isOpen={subjects.length > 0}
+      onClose={onClose}
+      title={t("water.grid.notesTitle", { count: subjects.length })}
+    >
       {subjects.map(({ enclosure, parameter }) => (
-        <CellNote key={`${enclosure.id}/${parameter.id}`} test={test} enclosure={enclosure} parameter={parameter} />
+        <CellNote
+          key={`${enclosure.id}/${parameter.id}`}
+          test={test}
+          enclosure={enclosure}
+          parameter={parameter}
+        />
       ))}
       <Button label={t("common.done")} onPress={onClose} />
     </Sheet>

@@ -5,7 +5,6 @@ import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
 import { rangeStatusIcons } from "@/components/water/range-status-pill";
 import type { TestedParameter } from "@/domain/tested-parameters";
 import { isBlank } from "@/domain/water-test";
-import { useFormatters } from "@/hooks/use-formatters";
 import type { LatestReadings } from "@/hooks/water/use-latest-readings";
 import { useOutOfRangeHaptic, useWaterCell } from "@/hooks/water/use-water-cell";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -17,9 +16,14 @@ interface WaterGridCellProps {
   latestReadings: LatestReadings;
 }
 
-export function WaterGridCell({ test, enclosureId, parameter, latestReadings }: WaterGridCellProps): ReactElement {
+export function WaterGridCell({
+  test,
+  enclosureId,
+  parameter,
+  latestReadings,
+}: WaterGridCellProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMeasurement } = useFormatters();
+  const { formatMeasurement } = test.formatters;
   const cell = useWaterCell(test, enclosureId, parameter);
   useOutOfRangeHaptic(cell);
 
@@ -40,7 +44,9 @@ export function WaterGridCell({ test, enclosureId, parameter, latestReadings }: 
       hint={hintLines.filter(Boolean).join("\n")}
       tone={cell.isMarked ? "danger" : undefined}
       icon={cell.isMarked ? (rangeStatusIcons[status] ?? "alert-circle") : noteIcon}
-      accessibilityHint={status === "above" || status === "below" ? t(`water.status.${status}`) : undefined}
+      accessibilityHint={
+        status === "above" || status === "below" ? t(`water.status.${status}`) : undefined
+      }
     />
   );
 }

@@ -55,7 +55,9 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
               enclosure={activeRow.enclosure}
               parameter={activeParameter}
               latestReadings={grid.latestReadings}
-              onOpenNote={() => setNoteSubjects([{ enclosure: activeRow.enclosure, parameter: activeParameter }])}
+              onOpenNote={() =>
+                setNoteSubjects([{ enclosure: activeRow.enclosure, parameter: activeParameter }])
+              }
             />
           ) : (
             <AppText variant="caption" color="textSecondary">
@@ -71,7 +73,12 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
               tone="danger"
               icon="alert-circle"
               label={t("water.grid.valuesToCheck", { count: valueProblemCells.length })}
-              onPress={() => selection.focusCell({ rowId: valueProblemCell.enclosure.id, columnId: valueProblemCell.parameter.id })}
+              onPress={() =>
+                selection.focusCell({
+                  rowId: valueProblemCell.enclosure.id,
+                  columnId: valueProblemCell.parameter.id,
+                })
+              }
             />
           )}
           {!valueProblemCell && problemCells.length > 0 && (
@@ -92,5 +99,11 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
   details: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
-  controls: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", columnGap: spacing.sm },
+  controls: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
 });

@@ -15,7 +15,11 @@ interface WaterGridRowHeaderProps {
 }
 
 /** Names the exhibit, and opens its sample time. */
-export function WaterGridRowHeader({ test, enclosure, onPress }: WaterGridRowHeaderProps): ReactElement {
+export function WaterGridRowHeader({
+  test,
+  enclosure,
+  onPress,
+}: WaterGridRowHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { time, label, isEarlierDay, isSet } = useSampleTimeText(test, enclosure.id);
   return (

@@ -29,10 +29,21 @@ export function WaterGrid({ test, grid, selection }: WaterGridProps): ReactEleme
   const [timeSheetEnclosure, setTimeSheetEnclosure] = useState<Enclosure | null>(null);
 
   if (grid.rows.length === 0) {
-    return <EmptyMessage title={t("water.picker.noExhibits")} message={t("water.grid.noExhibitsMessage")} />;
+    return (
+      <EmptyMessage
+        title={t("water.picker.noExhibits")}
+        message={t("water.grid.noExhibitsMessage")}
+      />
+    );
   }
   if (grid.columns.length === 0) {
-    return <EmptyMessage icon="flask-empty-outline" title={t("water.noParameters.title")} message={t("water.noParameters.message")} />;
+    return (
+      <EmptyMessage
+        icon="flask-empty-outline"
+        title={t("water.noParameters.title")}
+        message={t("water.noParameters.message")}
+      />
+    );
   }
   return (
     <>
@@ -45,15 +56,34 @@ export function WaterGrid({ test, grid, selection }: WaterGridProps): ReactEleme
         direction={direction}
         isCellEnabled={isTested}
         renderRowHeader={({ enclosure }) => (
-          <WaterGridRowHeader key={enclosure.id} test={test} enclosure={enclosure} onPress={() => setTimeSheetEnclosure(enclosure)} />
+          <WaterGridRowHeader
+            key={enclosure.id}
+            test={test}
+            enclosure={enclosure}
+            onPress={() => setTimeSheetEnclosure(enclosure)}
+          />
         )}
         renderCell={(row, column) => {
           const parameter = row.parametersById.get(column.id);
-          return parameter && <WaterGridCell test={test} enclosureId={row.id} parameter={parameter} latestReadings={grid.latestReadings} />;
+          return (
+            parameter && (
+              <WaterGridCell
+                test={test}
+                enclosureId={row.id}
+                parameter={parameter}
+                latestReadings={grid.latestReadings}
+              />
+            )
+          );
         }}
       />
       {timeSheetEnclosure && (
-        <SampleTimeSheet test={test} enclosure={timeSheetEnclosure} allEnclosures={grid.enclosures} onClose={() => setTimeSheetEnclosure(null)} />
+        <SampleTimeSheet
+          test={test}
+          enclosure={timeSheetEnclosure}
+          allEnclosures={grid.enclosures}
+          onClose={() => setTimeSheetEnclosure(null)}
+        />
       )}
     </>
   );
