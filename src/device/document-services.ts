@@ -16,6 +16,10 @@ export interface DocumentServices {
     content: ReadableStream<Uint8Array>,
     signal: AbortSignal,
   ): Promise<string>;
+  /** Renders `html` to a temporary PDF and resolves with its URI. `pageSize` is in points. */
+  createPdf(html: string, pageSize: { width: number; height: number }): Promise<string>;
+  /** Opens the system's print dialog. It also resolves if the user cancels. */
+  printPdf(uri: string): Promise<void>;
   /** Opens the system's share sheet. */
   shareFile(uri: string, options: ShareOptions): Promise<void>;
 }

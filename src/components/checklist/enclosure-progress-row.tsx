@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import type { EnclosureProgress } from "@/hooks/checklist/use-checklist-round";
+import { useProgressText } from "@/hooks/checklist/use-progress-text";
 
 interface EnclosureProgressRowProps {
   row: EnclosureProgress;
@@ -25,7 +26,7 @@ export function EnclosureProgressRow({
   onPress,
 }: EnclosureProgressRowProps): ReactElement {
   const { t } = useTranslation();
-  const { enclosure, hasChecklist, progress } = row;
+  const { enclosure, progress } = row;
   const { doneCount, requiredCount, unexpectedCount } = progress;
   const hasRequiredItems = requiredCount > 0;
 
@@ -33,10 +34,10 @@ export function EnclosureProgressRow({
     hasDraft && t("common.notSaved"),
     unexpectedCount > 0 && t("checklist.unexpectedCount", { count: unexpectedCount }),
   ].filter(Boolean);
-  const noProgressText = t(hasChecklist ? "checklist.noRequiredItems" : "checklist.noChecklist");
+  const progressText = useProgressText(row);
   const accessibleName = [
     enclosure.name,
-    hasRequiredItems ? t("checklist.progressLabel", { doneCount, requiredCount }) : noProgressText,
+    progressText,
     hasAlert && t("home.enclosureHasAlert"),
     ...notices,
   ]
@@ -57,7 +58,7 @@ export function EnclosureProgressRow({
           {unexpectedCount > 0 && <Icon name="alert" size={17} color="warning" />}
         </>
       }
-      subtitle={notices.join(" · ") || (hasRequiredItems ? undefined : noProgressText)}
+      subtitle={notices.join(" · ") || (hasRequiredItems ? undefined : progressText)}
       subtitleColor={notices.length > 0 ? "warning" : "textSecondary"}
       leading={<HabitatThumbnail enclosure={enclosure} />}
       trailing={

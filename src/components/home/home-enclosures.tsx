@@ -8,10 +8,12 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import type { Home } from "@/hooks/home/use-home";
+import { usePermission } from "@/hooks/session/use-reference";
 
 function EnclosureRows({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const canWriteChecklists = usePermission("checklist.write");
   const { round, draftEnclosureIds, openAlerts } = home;
 
   if (round.status === "pending") return <SkeletonList />;
@@ -35,7 +37,11 @@ function EnclosureRows({ home }: { home: Home }): ReactElement {
             hasDraft={draftEnclosureIds.has(enclosureId)}
             hasAlert={openAlerts.enclosureIds.has(enclosureId)}
             onPress={() =>
-              router.push({ pathname: "/checklists/[enclosureId]", params: { enclosureId } })
+              router.push(
+                row.hasChecklist && canWriteChecklists
+                  ? `/checklists/${enclosureId}`
+                  : `/enclosure/${enclosureId}`,
+              )
             }
           />
         );

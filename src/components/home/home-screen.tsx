@@ -7,6 +7,7 @@ import { HomeEnclosures } from "@/components/home/home-enclosures";
 import { HomeNotices } from "@/components/home/home-notices";
 import { HomeTiles } from "@/components/home/home-tiles";
 import { SyncBadge } from "@/components/home/sync-badge";
+import { UnreadNotes } from "@/components/notes/unread-notes";
 import { Avatar } from "@/components/ui/avatar";
 import { TabScreen } from "@/components/ui/tab-screen";
 import { Touchable } from "@/components/ui/touchable";
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactElement {
         <View style={columnStyle}>
           <HomeNotices home={home} />
           <HomeTiles home={home} />
+          <UnreadNotes />
         </View>
         <View style={columnStyle}>
           <HomeEnclosures home={home} />

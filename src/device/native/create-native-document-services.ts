@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 import type { DocumentServices } from "@/device/document-services";
@@ -21,6 +22,14 @@ export function createNativeDocumentServices(): DocumentServices {
       }
       return file.uri;
     },
+
+    createPdf: async (html, pageSize) => (await printToFileAsync({ html, ...pageSize })).uri,
+
+    printPdf: (uri) =>
+      printAsync({ uri }).catch((error: { code?: string }) => {
+        // iOS rejects when the user closes the dialog.
+        if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
+      }),
 
     shareFile: (uri, { mimeType, uniformTypeIdentifier, title }) =>
       shareAsync(uri, { mimeType, UTI: uniformTypeIdentifier, dialogTitle: title }),

@@ -1,0 +1,1 @@
+export { EnclosuresScreen as default } from "@/components/enclosures/enclosures-screen";

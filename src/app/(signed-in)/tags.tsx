@@ -1,0 +1,1 @@
+export { PrintTagsScreen as default } from "@/components/tags/print-tags-screen";

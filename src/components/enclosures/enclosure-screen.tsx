@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { EnclosureSections } from "@/components/enclosures/enclosure-sections";
+import { NewEntryButton } from "@/components/enclosures/new-entry-button";
+import { HabitatHeader } from "@/components/ui/habitat-header";
+import { StackScreen } from "@/components/ui/stack-screen";
+import { NotFoundMessage } from "@/components/ui/status-message";
+import { useContentStyle } from "@/components/ui/use-content-style";
+import { getHabitatArtwork } from "@/constants/habitat-artwork";
+import { spacing } from "@/constants/layout";
+import type { Enclosure } from "@/domain/reference";
+import { useEnclosureSummary } from "@/hooks/enclosures/use-enclosure-summary";
+import { useReference } from "@/hooks/session/use-reference";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useGoBack } from "@/hooks/use-go-back";
+
+const HEADER_HEIGHT = 220;
+
+function EnclosureOverview({ enclosure }: { enclosure: Enclosure }): ReactElement {
+  const colors = useColorTokens();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const contentStyle = useContentStyle();
+  const summary = useEnclosureSummary(enclosure);
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}>
+      <ScrollView contentInsetAdjustmentBehavior="never">
+        <HabitatHeader
+          enclosure={enclosure}
+          title={enclosure.name}
+          subtitle={summary}
+          height={HEADER_HEIGHT}
+          onBack={goBack}
+        />
+        <View style={[styles.content, contentStyle]}>
+          <EnclosureSections enclosure={enclosure} />
+        </View>
+      </ScrollView>
+      <View style={contentStyle}>
+        <NewEntryButton enclosure={enclosure} />
+      </View>
+      {/* Keeps the light status bar readable once the artwork has scrolled away. */}
+      <View
+        style={[
+          styles.statusBar,
+          { height: insets.top, backgroundColor: getHabitatArtwork(enclosure.habitat).topColor },
+        ]}
+      />
+    </View>
+  );
+}
+
+export function EnclosureScreen({ enclosureId }: { enclosureId: string }): ReactElement {
+  const { t } = useTranslation();
+  const enclosure = useReference().enclosuresById.get(enclosureId);
+  if (enclosure) return <EnclosureOverview key={enclosure.id} enclosure={enclosure} />;
+  return (
+    <StackScreen title={t("home.tabs.enclosures")}>
+      <NotFoundMessage />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: spacing.md, paddingVertical: spacing.lg },
+  statusBar: { position: "absolute", top: 0, left: 0, right: 0 },
+});

@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SaveFooter } from "@/components/forms/save-footer";
+import { AttachButton } from "@/components/media/attach-button";
+import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { FormScreen } from "@/components/ui/form-screen";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { StackScreen } from "@/components/ui/stack-screen";
+import { ErrorMessage, NoPermissionMessage, NotFoundMessage } from "@/components/ui/status-message";
+import { TextField } from "@/components/ui/text-field";
+import { spacing } from "@/constants/layout";
+import { MAX_NOTE_LENGTH } from "@/domain/corrections";
+import type { Enclosure } from "@/domain/reference";
+import { useNoteForm } from "@/hooks/notes/use-note-form";
+import { usePermission, useReference } from "@/hooks/session/use-reference";
+
+function NoteFormScreen({ enclosure }: { enclosure: Enclosure }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, text, setText, isBlank, attachmentTarget, save } = useNoteForm(enclosure.id);
+  // A maxLength on the input would cut pasted text without saying so.
+  const excessCount = text.trim().length - MAX_NOTE_LENGTH;
+  return (
+    <FormScreen
+      title={enclosure.name}
+      subtitle={t("notes.title")}
+      footer={
+        <SaveFooter
+          label={t("notes.save")}
+          hint={isBlank ? t("notes.textRequired") : null}
+          isDisabled={isBlank || excessCount > 0}
+          isSaving={draft.isSaving}
+          hasSaveFailed={draft.hasSaveFailed}
+          onSave={() => void save()}
+        />
+      }
+    >
+      {draft.status === "loading" && <SkeletonList rowCount={2} />}
+      {draft.status === "error" && <ErrorMessage onRetry={draft.reload} />}
+      {draft.status === "ready" && (
+        <>
+          <Card>
+            <TextField
+              autoFocus
+              multiline
+              label={t("notes.label")}
+              placeholder={t("notes.placeholder")}
+              value={text}
+              error={excessCount > 0 ? t("notes.tooLong", { count: excessCount }) : null}
+              onChangeText={setText}
+              inputStyle={styles.input}
+            />
+            <View style={styles.tools}>
+              <AttachButton isFilled target={attachmentTarget} subject={t("notes.title")} />
+              <AppText
+                variant="valueSmall"
+                color="textSecondary"
+              >{`${text.length}/${MAX_NOTE_LENGTH}`}</AppText>
+            </View>
+            <AttachmentStrip
+              parentId={attachmentTarget.parentId}
+              draftKey={attachmentTarget.draftKey}
+            />
+          </Card>
+          <AppText variant="caption" color="textSecondary" style={styles.audience}>
+            {t("notes.audience")}
+          </AppText>
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+export function NewNoteScreen({ enclosureId }: { enclosureId: string }): ReactElement {
+  const { t } = useTranslation();
+  const enclosure = useReference().enclosuresById.get(enclosureId);
+  const canWrite = usePermission("note.write");
+  if (canWrite && enclosure) return <NoteFormScreen enclosure={enclosure} />;
+  return (
+    <StackScreen title={t("notes.title")}>
+      {canWrite ? <NotFoundMessage /> : <NoPermissionMessage />}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 150 },
+  tools: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  audience: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,148 @@
+import { useRouter } from "expo-router";
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CorrectionHistory } from "@/components/corrections/correction-history";
+import { SyncStatePill } from "@/components/entries/sync-state-pill";
+import { AttachButton } from "@/components/media/attach-button";
+import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { NoteActions } from "@/components/notes/note-actions";
+import { AppText } from "@/components/ui/app-text";
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
+import { IconBadge } from "@/components/ui/icon-badge";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { SectionLabel } from "@/components/ui/section-label";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { StackScreen } from "@/components/ui/stack-screen";
+import { ErrorMessage, NotFoundMessage } from "@/components/ui/status-message";
+import { spacing } from "@/constants/layout";
+import type { CorrectionChain } from "@/domain/corrections";
+import type { EnclosureNote } from "@/domain/entries";
+import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
+import { useUnreadNotes } from "@/hooks/notes/use-unread-notes";
+import { usePermission, useReference } from "@/hooks/session/use-reference";
+import { useAuthorName } from "@/hooks/use-author-name";
+import { useFormatters } from "@/hooks/use-formatters";
+
+function NoteCard({
+  chain: { head, versions },
+}: {
+  chain: CorrectionChain<EnclosureNote>;
+}): ReactElement {
+  const { formatTimestamp } = useFormatters();
+  const { colleaguesById } = useReference();
+  const getAuthorName = useAuthorName();
+  const { id, userId, text, isVoid } = head.entry;
+  return (
+    <Card>
+      <View style={styles.author}>
+        <Avatar name={colleaguesById.get(userId)?.displayName ?? ""} size={40} />
+        <View style={styles.authorText}>
+          <AppText variant="heading">{getAuthorName(userId)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatTimestamp(head.occurredAt)}
+          </AppText>
+        </View>
+        <SyncStatePill stored={head} />
+      </View>
+      <AppText
+        selectable
+        color={isVoid ? "textSecondary" : "text"}
+        style={[styles.text, isVoid && styles.voidText]}
+      >
+        {text}
+      </AppText>
+      <AttachmentStrip parentId={id} relatedIds={versions.map(({ entry }) => entry.id)} />
+    </Card>
+  );
+}
+
+function NoteDetails({ chain }: { chain: CorrectionChain<EnclosureNote> }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { user, enclosuresById } = useReference();
+  const canWrite = usePermission("note.write");
+  const { notes: unreadNotes, markAsRead } = useUnreadNotes();
+  const { head, versions } = chain;
+  const { id, enclosureId, readingId } = head.entry;
+  const enclosure = enclosuresById.get(enclosureId);
+  const ownVersion = versions.find(
+    ({ entry, isRejected }) => entry.userId === user.id && !isRejected,
+  );
+
+  const isUnread = unreadNotes.some(({ entry }) => entry.id === id);
+  useEffect(() => {
+    if (isUnread) markAsRead(id);
+  }, [isUnread, markAsRead, id]);
+
+  return (
+    <StackScreen
+      title={t("notes.title")}
+      subtitle={enclosure?.name}
+      actions={
+        canWrite &&
+        ownVersion && (
+          <AttachButton
+            icon="paperclip"
+            target={{ parentType: "note", parentId: ownVersion.entry.id }}
+            subject={t("notes.title")}
+          />
+        )
+      }
+    >
+      <NoteCard chain={chain} />
+      <RowGroup>
+        {enclosure && (
+          <ListRow
+            hasChevron
+            title={enclosure.name}
+            leading={<HabitatThumbnail enclosure={enclosure} size={38} />}
+            onPress={() => router.navigate(`/enclosure/${enclosureId}`)}
+          />
+        )}
+        {readingId !== null && (
+          <ListRow
+            hasChevron
+            title={t("notes.followUp.openReading")}
+            leading={<IconBadge feature="water" />}
+            onPress={() => router.push(`/water/reading/${readingId}`)}
+          />
+        )}
+      </RowGroup>
+      {canWrite && <NoteActions head={head} />}
+      {versions.length > 1 && (
+        <>
+          <SectionLabel title={t("water.history.corrections")} />
+          <Card>
+            <CorrectionHistory chain={chain} describeEntry={({ text }) => `“${text}”`} />
+          </Card>
+        </>
+      )}
+    </StackScreen>
+  );
+}
+
+/** `noteId` is the id of a note or of one of its corrections. */
+export function NoteScreen({ noteId }: { noteId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data: chain, status, refetch } = useCorrectionChain("note", noteId);
+  if (chain) return <NoteDetails chain={chain} />;
+  return (
+    <StackScreen title={t("notes.title")}>
+      {status === "pending" && <SkeletonList rowCount={2} />}
+      {status === "error" && <ErrorMessage onRetry={() => void refetch()} />}
+      {status === "success" && <NotFoundMessage />}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  author: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
+  authorText: { flexGrow: 1, flexBasis: 100 },
+  text: { fontSize: 17, lineHeight: 25 },
+  voidText: { textDecorationLine: "line-through" },
+});

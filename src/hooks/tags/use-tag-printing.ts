@@ -1,0 +1,80 @@
+import { useMutation } from "@tanstack/react-query";
+import { useLocales } from "expo-localization";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Enclosure } from "@/domain/reference";
+import { useReference } from "@/hooks/session/use-reference";
+import { useAppServices } from "@/hooks/use-app-services";
+import { useExhibitScope, type ExhibitScopeState } from "@/hooks/use-exhibit-scope";
+import { createTagSheetHtml, PAPER_SIZES, TAGS_PER_PAGE, type PaperName } from "@/utils/tag-sheet";
+
+type TagAction = "print" | "share";
+
+export interface TagPrinting {
+  scope: ExhibitScopeState;
+  selectedEnclosures: Enclosure[];
+  isSelected(enclosureId: string): boolean;
+  toggleEnclosure(enclosureId: string): void;
+  areAllSelected: boolean;
+  toggleAll(): void;
+  pageCount: number;
+  paperName: PaperName;
+  setPaperName(paperName: PaperName): void;
+  runAction(action: TagAction): void;
+  runningAction: TagAction | null;
+  hasFailed: boolean;
+}
+
+const LETTER_REGION_CODES = ["US", "CA", "MX", "CL", "CO", "CR", "PH", "PR"];
+
+export function useTagPrinting(): TagPrinting {
+  const { t } = useTranslation();
+  const { device, reportError } = useAppServices();
+  const { facility } = useReference();
+  const [{ regionCode }] = useLocales();
+  const scope = useExhibitScope();
+  const [paperName, setPaperName] = useState<PaperName>(
+    LETTER_REGION_CODES.includes(regionCode ?? "") ? "letter" : "a4",
+  );
+  const [selectedIds, setSelectedIds] = useState(() => scope.enclosures.map(({ id }) => id));
+  const isSelected = (enclosureId: string): boolean => selectedIds.includes(enclosureId);
+  const enclosures = scope.enclosures.filter(({ id }) => isSelected(id));
+  const areAllSelected = enclosures.length === scope.enclosures.length;
+
+  const output = useMutation({
+    async mutationFn(action: TagAction) {
+      const labels = {
+        instruction: t("enclosures.tags.instruction"),
+        holding: t("common.holding"),
+      };
+      const html = createTagSheetHtml({ facility, enclosures, paperName, labels });
+      const uri = await device.documents.createPdf(html, PAPER_SIZES[paperName]);
+      if (action === "print") return device.documents.printPdf(uri);
+      return device.documents.shareFile(uri, {
+        mimeType: "application/pdf",
+        uniformTypeIdentifier: "com.adobe.pdf",
+        title: t("enclosures.tags.title"),
+      });
+    },
+    onError: (error) => reportError(error),
+  });
+
+  return {
+    scope,
+    selectedEnclosures: enclosures,
+    isSelected,
+    toggleEnclosure: (id) =>
+      setSelectedIds(
+        isSelected(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
+      ),
+    areAllSelected,
+    toggleAll: () => setSelectedIds(areAllSelected ? [] : scope.enclosures.map(({ id }) => id)),
+    pageCount: Math.ceil(enclosures.length / TAGS_PER_PAGE),
+    paperName,
+    setPaperName,
+    runAction: (action) => output.mutate(action),
+    runningAction: output.isPending ? output.variables : null,
+    hasFailed: output.isError,
+  };
+}
