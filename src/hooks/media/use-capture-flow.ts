@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import type { AttachmentTarget, CapturedMedia } from "@/domain/media";
 import { useSession } from "@/hooks/session/use-session";
@@ -30,6 +30,8 @@ export function useCaptureFlow(target: AttachmentTarget, onClose: () => void): C
   const [isRecording, setIsRecording] = useState(false);
   const [saveStatus, setSaveStatus] = useState<CaptureFlow["saveStatus"]>("idle");
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  // A second tap can arrive before the render that disables the button.
+  const isSavingRef = useRef(false);
 
   function discardCapture(): void {
     if (capture) device.media.files.deleteTemporaryFile(capture.uri).catch(reportError);
@@ -44,7 +46,8 @@ export function useCaptureFlow(target: AttachmentTarget, onClose: () => void): C
     saveStatus,
     isConfirmingClose,
     attach() {
-      if (!capture) return;
+      if (!capture || isSavingRef.current) return;
+ isSavingRef.current = true;
       setSaveStatus("saving");
       media.addAttachment(target, capture).then(
         () => {
@@ -53,7 +56,8 @@ export function useCaptureFlow(target: AttachmentTarget, onClose: () => void): C
         },
         (error: unknown) => {
           reportError(error);
-          setSaveStatus("failed");
+          isSavingRef.current = false;
+setSaveStatus("failed");
         },
       );
     },
