@@ -15,7 +15,10 @@ export function completeUpload(database: Database, attachment: MediaAttachment):
     if (existing) throw new ProblemError("id_reused", `id (${id}) is the id of an entry.`);
 
     const uploadedAt = new Date();
-    await database.models.MediaAttachment.update({ uploadedAt }, { where: { id, facilityId }, transaction });
+    await database.models.MediaAttachment.update(
+      { uploadedAt },
+      { where: { id, facilityId }, transaction },
+    );
     const change: Change = {
       kind: "media",
       ...convertToInput(attachment),

@@ -9,8 +9,13 @@ const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
  * Deletes partial files, and registrations whose file never arrived. A device that comes back later
  * registers its attachment again, so nothing is lost.
  */
-export async function deleteAbandonedUploads({ models }: Database, mediaDirectory: string): Promise<void> {
+export async function deleteAbandonedUploads(
+  { models }: Database,
+  mediaDirectory: string,
+): Promise<void> {
   const cutoff = new Date(Date.now() - ABANDONED_AFTER_MS);
-  await models.MediaAttachment.destroy({ where: { uploadedAt: null, registeredAt: { [Op.lt]: cutoff } } });
+  await models.MediaAttachment.destroy({
+    where: { uploadedAt: null, registeredAt: { [Op.lt]: cutoff } },
+  });
   await deleteTemporaryFiles(mediaDirectory, cutoff);
 }

@@ -29,7 +29,10 @@ export function checkByteCount(byteCount: number, expected: ExpectedFile): void 
   if (byteCount === expected.bytes) return;
   throw byteCount > expected.bytes
     ? new ProblemError("payload_too_large", `The body is longer than bytes (${expected.bytes}).`)
-    : new ProblemError("upload_incomplete", `The body has ${byteCount} of ${expected.bytes} bytes.`);
+    : new ProblemError(
+        "upload_incomplete",
+        `The body has ${byteCount} of ${expected.bytes} bytes.`,
+      );
 }
 
 async function writeVerifiedFile(

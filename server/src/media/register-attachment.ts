@@ -18,17 +18,31 @@ function checkLimits({ mediaKind, mimeType, bytes, durationMs }: MediaAttachment
   const mimeTypes = listMimeTypes(mediaKind);
   const { maxBytes, maxSeconds } = MEDIA_LIMITS[mediaKind];
   if (!mimeTypes.includes(mimeType)) {
-    throw new ProblemError("unsupported_media_type", `mimeType of ${mediaKind} must be one of ${mimeTypes.join(", ")}.`);
+    throw new ProblemError(
+      "unsupported_media_type",
+      `mimeType of ${mediaKind} must be one of ${mimeTypes.join(", ")}.`,
+    );
   }
   if (bytes > maxBytes) {
-    throw new ProblemError("payload_too_large", `bytes (${bytes}) of ${mediaKind} must be at most ${maxBytes}.`);
+    throw new ProblemError(
+      "payload_too_large",
+      `bytes (${bytes}) of ${mediaKind} must be at most ${maxBytes}.`,
+    );
   }
   if (Math.round((durationMs ?? 0) / 1000) > maxSeconds) {
-    throw new ProblemError("validation_failed", `durationMs (${durationMs}) of ${mediaKind} must be at most ${maxSeconds} seconds.`);
+    throw new ProblemError(
+      "validation_failed",
+      `durationMs (${durationMs}) of ${mediaKind} must be at most ${maxSeconds} seconds.`,
+    );
   }
 }
 
-async function checkParent(database: Database, user: AuthenticatedUser, { id, parentType, parentId }: MediaAttachmentInput, transaction: Transaction): Promise<void> {
+async function checkParent(
+  database: Database,
+  user: AuthenticatedUser,
+  { id, parentType, parentId }: MediaAttachmentInput,
+  transaction: Transaction,
+): Promise<void> {
   const permission = WRITE_PERMISSION_BY_KIND[parentType];
   if (!user.permissions.includes(permission)) {
     throw new ProblemError("forbidden", `The user lacks the permission ${permission}.`);
@@ -37,7 +51,10 @@ async function checkParent(database: Database, user: AuthenticatedUser, { id, pa
   const parent = changes.get(parentId);
   if (changes.has(id)) throw new ProblemError("id_reused", `id (${id}) is the id of an entry.`);
   if (parent?.kind !== parentType) {
-    throw new ProblemError("unknown_reference", `parentId (${parentId}) is not a synced entry of kind ${parentType}.`);
+    throw new ProblemError(
+      "unknown_reference",
+      `parentId (${parentId}) is not a synced entry of kind ${parentType}.`,
+    );
   }
   if (parent.userId !== user.id) {
     throw new ProblemError("forbidden", `parentId (${parentId}) is an entry of another user.`);
@@ -45,7 +62,11 @@ async function checkParent(database: Database, user: AuthenticatedUser, { id, pa
 }
 
 /** Idempotent by `input.id`. A finished upload is confirmed even if the user has since lost the permission. */
-export function registerAttachment(database: Database, user: AuthenticatedUser, input: MediaAttachmentInput): Promise<MediaAttachment> {
+export function registerAttachment(
+  database: Database,
+  user: AuthenticatedUser,
+  input: MediaAttachmentInput,
+): Promise<MediaAttachment> {
   if (input.userId !== user.id) {
     throw new ProblemError("forbidden", `userId (${input.userId}) is not the token's user.`);
   }

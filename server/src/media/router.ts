@@ -8,7 +8,12 @@ import { parseInput } from "../validation/parse-input.js";
 import { completeUpload } from "./complete-upload.js";
 import { checkByteCount, hasStoredFile, storeFile } from "./media-storage.js";
 import { registerAttachment } from "./register-attachment.js";
-import { mediaAttachmentSchema, mediaParamsSchema, uploadQuerySchema, type UploadTarget } from "./schemas.js";
+import {
+  mediaAttachmentSchema,
+  mediaParamsSchema,
+  uploadQuerySchema,
+  type UploadTarget,
+} from "./schemas.js";
 import { findAttachment } from "./stored-attachments.js";
 import { createUploadUrl, verifyUploadUrl } from "./upload-url.js";
 
@@ -32,7 +37,11 @@ export function createMediaUploadRouter({ config, database }: Dependencies): Rou
     // The request must outlive a refused body, so that the client receives the problem document.
     const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
     await storeFile(config.mediaDirectory, body, attachment).catch((error: unknown) => {
-      if (request.readableAborted) throw new ProblemError("upload_incomplete", "The connection closed before the end of the body.");
+      if (request.readableAborted)
+        throw new ProblemError(
+          "upload_incomplete",
+          "The connection closed before the end of the body.",
+        );
       if (!request.complete) response.set("Connection", "close");
       throw error;
     });
@@ -47,7 +56,9 @@ export function createMediaRouter({ config, database }: Dependencies): Router {
       const input = parseInput(mediaAttachmentSchema, request.body);
       const attachment = await registerAttachment(database, getUser(request), input);
       // After a restore, the database can know of a file that the media directory lacks.
-      const isUploaded = attachment.uploadedAt !== null && hasStoredFile(config.mediaDirectory, attachment.remoteKey);
+      const isUploaded =
+        attachment.uploadedAt !== null &&
+        hasStoredFile(config.mediaDirectory, attachment.remoteKey);
       response.status(201).json({
         id: attachment.id,
         remoteKey: attachment.remoteKey,
@@ -57,8 +68,12 @@ export function createMediaRouter({ config, database }: Dependencies): Router {
     })
     .get("/media/:id", async (request, response) => {
       const { id } = parseInput(mediaParamsSchema, request.params);
-      const attachment = await findAttachment(database, { id, facilityId: getUser(request).facilityId });
-      if (!attachment?.uploadedAt) throw new ProblemError("not_found", `id (${id}) is not an uploaded attachment.`);
+      const attachment = await findAttachment(database, {
+        id,
+        facilityId: getUser(request).facilityId,
+      });
+      if (!attachment?.uploadedAt)
+        throw new ProblemError("not_found", `id (${id}) is not an uploaded attachment.`);
       response.sendFile(attachment.remoteKey, {
         root: config.mediaDirectory,
         headers: { ...DOWNLOAD_HEADERS, "Content-Type": attachment.mimeType },

@@ -29,7 +29,11 @@ export const uploadTargetSchema = z
 
 export const mediaParamsSchema = z.object({ id: uuidSchema });
 
-export const uploadQuerySchema = z.object({ facilityId: uuidSchema, expires: z.string(), signature: z.string() });
+export const uploadQuerySchema = z.object({
+  facilityId: uuidSchema,
+  expires: z.string(),
+  signature: z.string(),
+});
 
 export type MediaAttachmentInput = z.infer<typeof mediaAttachmentSchema>;
 export type UploadTarget = z.infer<typeof uploadTargetSchema>;

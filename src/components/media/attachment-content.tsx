@@ -18,22 +18,44 @@ export function AttachmentContent({ attachment }: { attachment: Attachment }): R
   const file = useAttachmentFile(attachment);
   switch (file.status) {
     case "ready":
-      return <MediaContent kind={attachment.kind} durationMs={attachment.durationMs} uri={file.uri} />;
+      return (
+        <MediaContent kind={attachment.kind} durationMs={attachment.durationMs} uri={file.uri} />
+      );
     case "loading":
       return (
         <View style={styles.loading}>
           <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.accent} />
           {attachment.localPath === null && (
-            <AppText color="textSecondary">{t("media.viewer.downloading", { size: formatFileSize(attachment.bytes) })}</AppText>
+            <AppText color="textSecondary">
+              {t("media.viewer.downloading", { size: formatFileSize(attachment.bytes) })}
+            </AppText>
           )}
         </View>
       );
     case "offline":
-      return <EmptyMessage habitat="ocean" icon="cloud-off-outline" title={t("media.viewer.offlineTitle")} message={t("media.viewer.offlineMessage")} />;
+      return (
+        <EmptyMessage
+          habitat="ocean"
+          icon="cloud-off-outline"
+          title={t("media.viewer.offlineTitle")}
+          message={t("media.viewer.offlineMessage")}
+        />
+      );
     case "failed":
-      return <ErrorMessage title={t("media.viewer.downloadFailedTitle")} message={t("media.viewer.downloadFailedMessage")} onRetry={file.retry} />;
+      return (
+        <ErrorMessage
+          title={t("media.viewer.downloadFailedTitle")}
+          message={t("media.viewer.downloadFailedMessage")}
+          onRetry={file.retry}
+        />
+      );
     case "missing":
-      return <ErrorMessage title={t("media.viewer.missingTitle")} message={t("media.viewer.missingMessage")} />;
+      return (
+        <ErrorMessage
+          title={t("media.viewer.missingTitle")}
+          message={t("media.viewer.missingMessage")}
+        />
+      );
   }
 }
 

@@ -13,7 +13,13 @@ import { useUploadStatus } from "@/hooks/media/use-upload-status";
 
 const THUMBNAIL_SIZE = 64;
 
-function StripItem({ attachment, scope }: { attachment: Attachment; scope: AttachmentScope }): ReactElement {
+function StripItem({
+  attachment,
+  scope,
+}: {
+  attachment: Attachment;
+  scope: AttachmentScope;
+}): ReactElement {
   const { t } = useTranslation();
   const overlay$ = useMediaOverlay();
   const { status } = useUploadStatus(attachment);
@@ -23,14 +29,20 @@ function StripItem({ attachment, scope }: { attachment: Attachment; scope: Attac
     t(`media.state.${status}`),
   ];
   return (
-    <Touchable aria-label={labelParts.filter(Boolean).join(", ")} onPress={() => overlay$.viewer.set({ scope, attachmentId: attachment.id })}>
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={() => overlay$.viewer.set({ scope, attachmentId: attachment.id })}
+    >
       <AttachmentThumbnail attachment={attachment} size={THUMBNAIL_SIZE} uploadStatus={status} />
     </Touchable>
   );
 }
 
 /** Thumbnails that open the viewer. Renders nothing for an entry without attachments. */
-export function AttachmentStrip({ style, ...scope }: AttachmentScope & { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function AttachmentStrip({
+  style,
+  ...scope
+}: AttachmentScope & { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const attachments = useAttachments(scope);
   if (attachments.length === 0) return null;
   return (

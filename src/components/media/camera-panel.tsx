@@ -32,12 +32,22 @@ function TorchButton({ isOn, onPress }: { isOn: boolean; onPress: () => void }):
       onPress={onPress}
       style={[styles.torch, { backgroundColor: isOn ? colors.warning : colors.input }]}
     >
-      <Icon name={isOn ? "flashlight" : "flashlight-off"} size={24} color={isOn ? "page" : "text"} />
+      <Icon
+        name={isOn ? "flashlight" : "flashlight-off"}
+        size={24}
+        color={isOn ? "page" : "text"}
+      />
     </Touchable>
   );
 }
 
-function Countdown({ remainingMs, isRecording }: { remainingMs: number; isRecording: boolean }): ReactElement {
+function Countdown({
+  remainingMs,
+  isRecording,
+}: {
+  remainingMs: number;
+  isRecording: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
   return (
@@ -50,7 +60,13 @@ function Countdown({ remainingMs, isRecording }: { remainingMs: number; isRecord
   );
 }
 
-export function CameraPanel({ kind, callbacks }: { kind: CameraKind; callbacks: CaptureCallbacks }): ReactElement {
+export function CameraPanel({
+  kind,
+  callbacks,
+}: {
+  kind: CameraKind;
+  callbacks: CaptureCallbacks;
+}): ReactElement {
   const { t } = useTranslation();
   const cameraRef = useRef<CameraView>(null);
   const camera = useCameraCapture(cameraRef, kind, callbacks);
@@ -58,11 +74,25 @@ export function CameraPanel({ kind, callbacks }: { kind: CameraKind; callbacks: 
   const videoAction = isRecording ? "stopRecording" : "startRecording";
 
   if (camera.status === "unavailable") {
-    return <ErrorMessage title={t("media.capture.unavailableTitle")} message={t("media.capture.unavailableMessage")} onRetry={camera.restart} />;
+    return (
+      <ErrorMessage
+        title={t("media.capture.unavailableTitle")}
+        message={t("media.capture.unavailableMessage")}
+        onRetry={camera.restart}
+      />
+    );
   }
   return (
     <MediaStage
-      notice={camera.hasFailed && <NoticeBanner tone="danger" title={t("media.capture.failedTitle")} message={t("media.capture.failedMessage")} />}
+      notice={
+        camera.hasFailed && (
+          <NoticeBanner
+            tone="danger"
+            title={t("media.capture.failedTitle")}
+            message={t("media.capture.failedMessage")}
+          />
+        )
+      }
       controls={
         <>
           <TorchButton isOn={camera.isTorchOn} onPress={camera.toggleTorch} />
@@ -100,6 +130,21 @@ export function CameraPanel({ kind, callbacks }: { kind: CameraKind; callbacks: 
 }
 
 const styles = StyleSheet.create({
-  torch: { alignItems: "center", justifyContent: "center", width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, borderRadius: radii.input },
-  countdown: { flexDirection: "row", alignItems: "center", alignSelf: "center", gap: spacing.sm, marginTop: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.pill },
+  torch: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    borderRadius: radii.input,
+  },
+  countdown: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: spacing.sm,
+    marginTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
 });

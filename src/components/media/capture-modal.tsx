@@ -21,7 +21,13 @@ interface CaptureModalProps {
   onClose: () => void;
 }
 
-function CapturePanel({ kind, callbacks }: { kind: MediaKind; callbacks: CaptureCallbacks }): ReactElement {
+function CapturePanel({
+  kind,
+  callbacks,
+}: {
+  kind: MediaKind;
+  callbacks: CaptureCallbacks;
+}): ReactElement {
   switch (kind) {
     case "photo":
       return (
@@ -54,11 +60,30 @@ export function CaptureModal({ kind, target, subject, onClose }: CaptureModalPro
     <MediaModal title={t(`media.kinds.${kind}`)} subtitle={subject} onClose={flow.requestClose}>
       {flow.capture ? (
         <MediaStage
-          notice={flow.saveStatus === "failed" && <NoticeBanner tone="danger" title={t("media.saveFailed.title")} message={t("media.saveFailed.message")} />}
+          notice={
+            flow.saveStatus === "failed" && (
+              <NoticeBanner
+                tone="danger"
+                title={t("media.saveFailed.title")}
+                message={t("media.saveFailed.message")}
+              />
+            )
+          }
           controls={
             <>
-              <Button variant="secondary" label={t("media.capture.retake")} isDisabled={isSaving} onPress={flow.retake} style={styles.action} />
-              <Button label={t(`media.capture.use.${kind}`)} isLoading={isSaving} onPress={flow.attach} style={styles.action} />
+              <Button
+                variant="secondary"
+                label={t("media.capture.retake")}
+                isDisabled={isSaving}
+                onPress={flow.retake}
+                style={styles.action}
+              />
+              <Button
+                label={t(`media.capture.use.${kind}`)}
+                isLoading={isSaving}
+                onPress={flow.attach}
+                style={styles.action}
+              />
             </>
           }
         >

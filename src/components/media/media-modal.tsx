@@ -25,7 +25,13 @@ interface MediaModalProps {
  * A modal, not a route, so that it also covers a sheet that holds an attach button. It is dark in
  * both themes, so that a bright screen neither tints the picture nor reflects in tank glass.
  */
-export function MediaModal({ title, subtitle, actions, onClose, children }: MediaModalProps): ReactElement {
+export function MediaModal({
+  title,
+  subtitle,
+  actions,
+  onClose,
+  children,
+}: MediaModalProps): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
@@ -69,6 +75,12 @@ export function MediaModal({ title, subtitle, actions, onClose, children }: Medi
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colorTokens.dark.page },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.md },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   titles: { flex: 1 },
 });

@@ -6,7 +6,11 @@ import { CaptureModal } from "@/components/media/capture-modal";
 import { SourceSheet } from "@/components/media/source-sheet";
 import { ViewerModal } from "@/components/media/viewer-modal";
 import { SheetHost } from "@/components/ui/sheet-host";
-import { MediaOverlayContext, type MediaOverlayState, useMediaOverlay } from "@/hooks/media/use-media-overlay";
+import {
+  MediaOverlayContext,
+  type MediaOverlayState,
+  useMediaOverlay,
+} from "@/hooks/media/use-media-overlay";
 
 function MediaOverlays(): ReactElement {
   const overlay$ = useMediaOverlay();
@@ -30,7 +34,9 @@ function MediaOverlays(): ReactElement {
 
 /** A SheetHost whose screens and sheets can also open the source sheet, the camera and the viewer. */
 export function MediaSheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [overlay$] = useState(() => observable<MediaOverlayState>({ sources: null, capture: null, viewer: null }));
+  const [overlay$] = useState(() =>
+    observable<MediaOverlayState>({ sources: null, capture: null, viewer: null }),
+  );
   return (
     <MediaOverlayContext value={overlay$}>
       <SheetHost>

@@ -30,6 +30,18 @@ export function MediaStage({ children, controls, notice }: MediaStageProps): Rea
 
 const styles = StyleSheet.create({
   stage: { flex: 1, marginHorizontal: spacing.sm, borderRadius: radii.sheet, overflow: "hidden" },
-  footer: { alignSelf: "center", gap: spacing.md, width: "100%", maxWidth: MAX_CONTROLS_WIDTH, padding: spacing.lg },
-  controls: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly", gap: spacing.md, minHeight: 80 },
+  footer: {
+    alignSelf: "center",
+    gap: spacing.md,
+    width: "100%",
+    maxWidth: MAX_CONTROLS_WIDTH,
+    padding: spacing.lg,
+  },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-evenly",
+    gap: spacing.md,
+    minHeight: 80,
+  },
 });

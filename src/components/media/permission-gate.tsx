@@ -15,7 +15,11 @@ interface PermissionGateProps {
 const PERMISSION_ICONS = { camera: "camera-off", microphone: "microphone-off" } as const;
 
 /** Renders its children once the permission is granted, and an explanation while it is denied. */
-export function PermissionGate({ permission, message, children }: PermissionGateProps): ReactElement | null {
+export function PermissionGate({
+  permission,
+  message,
+  children,
+}: PermissionGateProps): ReactElement | null {
   const { t } = useTranslation();
   const { status, openSettings } = useDevicePermission(permission);
   if (status === "checking") return null;

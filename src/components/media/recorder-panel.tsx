@@ -24,8 +24,22 @@ export function RecorderPanel({ callbacks }: { callbacks: CaptureCallbacks }): R
   const barColor = isRecording ? colors.accent : colors.border;
   return (
     <MediaStage
-      notice={hasFailed && <NoticeBanner tone="danger" title={t("media.capture.failedTitle")} message={t("media.capture.failedMessage")} />}
-      controls={<ShutterButton action={isRecording ? "stopRecording" : "startRecording"} isDisabled={status === "busy"} onPress={toggleRecording} />}
+      notice={
+        hasFailed && (
+          <NoticeBanner
+            tone="danger"
+            title={t("media.capture.failedTitle")}
+            message={t("media.capture.failedMessage")}
+          />
+        )
+      }
+      controls={
+        <ShutterButton
+          action={isRecording ? "stopRecording" : "startRecording"}
+          isDisabled={status === "busy"}
+          onPress={toggleRecording}
+        />
+      }
     >
       <View style={styles.content}>
         {isRecording ? (
@@ -35,7 +49,13 @@ export function RecorderPanel({ callbacks }: { callbacks: CaptureCallbacks }): R
         )}
         <View aria-hidden style={styles.meter}>
           {levels.map((level, index) => (
-            <View key={index} style={[styles.bar, { height: Math.max(BAR_WIDTH, level * METER_HEIGHT), backgroundColor: barColor }]} />
+            <View
+              key={index}
+              style={[
+                styles.bar,
+                { height: Math.max(BAR_WIDTH, level * METER_HEIGHT), backgroundColor: barColor },
+              ]}
+            />
           ))}
         </View>
         <View accessible role="timer">

@@ -37,7 +37,14 @@ export function ShutterButton({ action, isDisabled, onPress }: ShutterButtonProp
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: "center", justifyContent: "center", width: 80, height: 80, borderRadius: radii.pill, borderWidth: 4 },
+  ring: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 80,
+    height: 80,
+    borderRadius: radii.pill,
+    borderWidth: 4,
+  },
   disc: { width: 62, height: 62, borderRadius: radii.pill },
   square: { width: 32, height: 32, borderRadius: spacing.sm },
   disabled: { opacity: 0.4 },

@@ -36,7 +36,15 @@ function SourceTile({ source, isDisabled, onPress }: SourceTileProps): ReactElem
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: isLargeText ? "100%" : "40%", backgroundColor: colors.page, borderColor: colors.border }, isDisabled && styles.disabled]}
+      style={[
+        styles.tile,
+        {
+          flexBasis: isLargeText ? "100%" : "40%",
+          backgroundColor: colors.page,
+          borderColor: colors.border,
+        },
+        isDisabled && styles.disabled,
+      ]}
     >
       <IconBadge tone="accent" icon={SOURCE_ICONS[source]} size={42} />
       <View>
@@ -54,19 +62,31 @@ interface SourceSheetProps extends AttachRequest {
   onClose: () => void;
 }
 
-export function SourceSheet({ target, subject, onCapture, onClose }: SourceSheetProps): ReactElement {
+export function SourceSheet({
+  target,
+  subject,
+  onCapture,
+  onClose,
+}: SourceSheetProps): ReactElement {
   const { t } = useTranslation();
   const { isImporting, problems, importFromLibrary } = useLibraryImport(target, onClose);
   return (
     <Sheet isOpen title={t("media.sources.title")} message={subject} onClose={onClose}>
       <AttachmentStrip parentId={target.parentId} draftKey={target.draftKey} />
-      {isImporting && <NoticeBanner tone="accent" icon="progress-clock" title={t("media.sources.importing")} />}
+      {isImporting && (
+        <NoticeBanner tone="accent" icon="progress-clock" title={t("media.sources.importing")} />
+      )}
       {problems.map((problem, index) => (
         <NoticeBanner key={index} tone="danger" {...problem} />
       ))}
       <View style={styles.tiles}>
         {SOURCES.map((source) => (
-          <SourceTile key={source} source={source} isDisabled={isImporting} onPress={source === "library" ? importFromLibrary : () => onCapture(source)} />
+          <SourceTile
+            key={source}
+            source={source}
+            isDisabled={isImporting}
+            onPress={source === "library" ? importFromLibrary : () => onCapture(source)}
+          />
         ))}
       </View>
     </Sheet>
@@ -75,6 +95,12 @@ export function SourceSheet({ target, subject, onCapture, onClose }: SourceSheet
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  tile: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, borderRadius: radii.tile, borderWidth: 1 },
+  tile: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+  },
   disabled: { opacity: 0.5 },
 });

@@ -14,7 +14,11 @@ import { useQueuedUploads } from "@/hooks/media/use-queued-uploads";
 const MAX_ROW_COUNT = 30;
 
 /** The Sync Queue's list of unfinished uploads. Renders nothing when there are none. */
-export function UploadsSection({ describeParent }: { describeParent: (entry: Entry) => string }): ReactElement | null {
+export function UploadsSection({
+  describeParent,
+}: {
+  describeParent: (entry: Entry) => string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const uploads = useQueuedUploads();
   if (uploads.length === 0) return null;
@@ -23,7 +27,11 @@ export function UploadsSection({ describeParent }: { describeParent: (entry: Ent
       <SectionLabel title={t("media.uploads.title")} count={uploads.length} />
       <RowGroup>
         {uploads.slice(0, MAX_ROW_COUNT).map((upload) => (
-          <UploadRow key={upload.attachment.id} upload={upload} subject={upload.parent && describeParent(upload.parent)} />
+          <UploadRow
+            key={upload.attachment.id}
+            upload={upload}
+            subject={upload.parent && describeParent(upload.parent)}
+          />
         ))}
       </RowGroup>
       {uploads.length > MAX_ROW_COUNT && (

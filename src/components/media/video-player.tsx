@@ -11,9 +11,22 @@ export function VideoPlayer({ uri }: { uri: string }): ReactElement {
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, "statusChange", { status: player.status });
   if (status === "error") {
-    return <ErrorMessage title={t("media.player.failedTitle")} message={t("media.player.failedMessage")} />;
+    return (
+      <ErrorMessage
+        title={t("media.player.failedTitle")}
+        message={t("media.player.failedMessage")}
+      />
+    );
   }
-  return <VideoView player={player} nativeControls contentFit="contain" aria-label={t("media.kinds.video")} style={styles.video} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      contentFit="contain"
+      aria-label={t("media.kinds.video")}
+      style={styles.video}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ video: { width: "100%", height: "100%" } });

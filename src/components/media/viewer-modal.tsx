@@ -21,7 +21,10 @@ function UploadStatusPill({ attachment }: { attachment: Attachment }): ReactElem
   return <StatusPill {...uploadStatusStyles[status]} label={t(`media.state.${status}`)} />;
 }
 
-export function ViewerModal({ onClose, ...request }: ViewRequest & { onClose: () => void }): ReactElement | null {
+export function ViewerModal({
+  onClose,
+  ...request
+}: ViewRequest & { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const viewer = useAttachmentViewer(request, onClose);
   if (!viewer) return null;
@@ -32,16 +35,40 @@ export function ViewerModal({ onClose, ...request }: ViewRequest & { onClose: ()
       title={viewer.title}
       subtitle={viewer.subtitle}
       onClose={onClose}
-      actions={viewer.canRemove && <IconButton icon="trash-can-outline" label={t("media.viewer.remove")} onPress={viewer.requestRemoval} />}
+      actions={
+        viewer.canRemove && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t("media.viewer.remove")}
+            onPress={viewer.requestRemoval}
+          />
+        )
+      }
     >
       <MediaStage
         controls={
           <>
-            {hasOthers && <IconButton isFilled icon="chevron-left" label={t("media.viewer.previous")} isDisabled={index === 0} onPress={() => viewer.showIndex(index - 1)} />}
+            {hasOthers && (
+              <IconButton
+                isFilled
+                icon="chevron-left"
+                label={t("media.viewer.previous")}
+                isDisabled={index === 0}
+                onPress={() => viewer.showIndex(index - 1)}
+              />
+            )}
             <View style={styles.status}>
               <UploadStatusPill attachment={attachment} />
             </View>
-            {hasOthers && <IconButton isFilled icon="chevron-right" label={t("media.viewer.next")} isDisabled={index === attachmentCount - 1} onPress={() => viewer.showIndex(index + 1)} />}
+            {hasOthers && (
+              <IconButton
+                isFilled
+                icon="chevron-right"
+                label={t("media.viewer.next")}
+                isDisabled={index === attachmentCount - 1}
+                onPress={() => viewer.showIndex(index + 1)}
+              />
+            )}
           </>
         }
       >
@@ -56,7 +83,9 @@ export function ViewerModal({ onClose, ...request }: ViewRequest & { onClose: ()
         onConfirm={viewer.confirmRemoval}
         onClose={viewer.cancelRemoval}
       >
-        {viewer.removalStatus === "failed" && <NoticeBanner tone="danger" title={t("media.viewer.removeFailed")} />}
+        {viewer.removalStatus === "failed" && (
+          <NoticeBanner tone="danger" title={t("media.viewer.removeFailed")} />
+        )}
       </ConfirmationSheet>
     </MediaModal>
   );

@@ -15,31 +15,59 @@ export interface QueuedUpload {
 export type UploadOutcome = Pick<Attachment, "uploadState" | "lastError" | "nextAttemptAt"> &
   Partial<Pick<Attachment, "attemptCount" | "remoteKey">>;
 
-const REQUEUED: UploadOutcome = { uploadState: "pending", attemptCount: 0, lastError: null, nextAttemptAt: null };
+const REQUEUED: UploadOutcome = {
+  uploadState: "pending",
+  attemptCount: 0,
+  lastError: null,
+  nextAttemptAt: null,
+};
 
 function isQueuedBy(userId: string): SQL | undefined {
-  return and(eq(attachments.userId, userId), inArray(attachments.uploadState, ["pending", "failed"]));
+  return and(
+    eq(attachments.userId, userId),
+    inArray(attachments.uploadState, ["pending", "failed"]),
+  );
 }
 
 /** Small files go first, so that a video on a weak connection does not hold back photos. */
-export async function findDueUpload(connection: Connection, userId: string, now: number): Promise<Attachment | null> {
+export async function findDueUpload(
+  connection: Connection,
+  userId: string,
+  now: number,
+): Promise<Attachment | null> {
   const [attachment] = await connection
     .select()
     .from(attachments)
-    .where(and(isQueuedBy(userId), or(eq(attachments.uploadState, "pending"), lte(attachments.nextAttemptAt, now)), isEntrySynced(attachments.parentId)))
+    .where(
+      and(
+        isQueuedBy(userId),
+        or(eq(attachments.uploadState, "pending"), lte(attachments.nextAttemptAt, now)),
+        isEntrySynced(attachments.parentId),
+      ),
+    )
     .orderBy(asc(attachments.attemptCount), asc(attachments.bytes))
     .limit(1);
   return attachment ?? null;
 }
 
-export async function getNextUploadAttemptAt(connection: Connection, userId: string): Promise<number | null> {
-  const [row] = await connection.select({ nextAttemptAt: min(attachments.nextAttemptAt) }).from(attachments).where(isQueuedBy(userId));
+export async function getNextUploadAttemptAt(
+  connection: Connection,
+  userId: string,
+): Promise<number | null> {
+  const [row] = await connection
+    .select({ nextAttemptAt: min(attachments.nextAttemptAt) })
+    .from(attachments)
+    .where(isQueuedBy(userId));
   return row?.nextAttemptAt ?? null;
 }
 
 export function listQueuedUploads(connection: Connection, userId: string): Promise<QueuedUpload[]> {
   return connection
-    .select({ attachment: attachments, parent: entries.payload, isParentSynced: isEntrySynced(attachments.parentId).mapWith(Boolean) })
+    .select({
+      attachment: attachments,
+      parent: entries.payload,
+      isParentSynced: isEntrySynced(attachments.parentId).mapWith(Boolean),
+    })
     .from(attachments)
     .leftJoin(entries, eq(entries.id, attachments.parentId))
     .where(isQueuedBy(userId))
@@ -47,12 +75,24 @@ export function listQueuedUploads(connection: Connection, userId: string): Promi
 }
 
 /** Changes nothing if the attachment has been removed, or the feed has already confirmed it. */
-export async function recordUploadOutcome(transaction: Transaction, userId: string, attachmentId: string, outcome: UploadOutcome): Promise<void> {
-  await transaction.update(attachments).set(outcome).where(and(isQueuedBy(userId), eq(attachments.id, attachmentId)));
+export async function recordUploadOutcome(
+  transaction: Transaction,
+  userId: string,
+  attachmentId: string,
+  outcome: UploadOutcome,
+): Promise<void> {
+  await transaction
+    .update(attachments)
+    .set(outcome)
+    .where(and(isQueuedBy(userId), eq(attachments.id, attachmentId)));
   transaction.markChanged("attachments");
 }
 
-export function requeueUpload(transaction: Transaction, userId: string, attachmentId: string): Promise<void> {
+export function requeueUpload(
+  transaction: Transaction,
+  userId: string,
+  attachmentId: string,
+): Promise<void> {
   return recordUploadOutcome(transaction, userId, attachmentId, REQUEUED);
 }
 

@@ -35,5 +35,7 @@ export function useAttachmentFile(attachment: Attachment): AttachmentFile {
   if (localFile.isPending || download.isFetching) return { status: "loading" };
   if (!needsDownload) return { status: "missing" };
   if (!isOnline) return { status: "offline" };
-  return download.isError ? { status: "failed", retry: () => void download.refetch() } : { status: "loading" };
+  return download.isError
+    ? { status: "failed", retry: () => void download.refetch() }
+    : { status: "loading" };
 }

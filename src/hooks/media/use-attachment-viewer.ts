@@ -24,7 +24,10 @@ export interface AttachmentViewer {
 }
 
 /** Null while the attachments load, and once the shown one no longer exists. */
-export function useAttachmentViewer({ scope, attachmentId }: ViewRequest, onClose: () => void): AttachmentViewer | null {
+export function useAttachmentViewer(
+  { scope, attachmentId }: ViewRequest,
+  onClose: () => void,
+): AttachmentViewer | null {
   const { t } = useTranslation();
   const { reportError } = useAppServices();
   const { media, userId } = useSession();

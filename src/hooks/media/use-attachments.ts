@@ -1,6 +1,10 @@
 import { useMemo } from "react";
 
-import { type Attachment, listDraftAttachments, listEntryAttachments } from "@/db/repositories/attachments";
+import {
+  type Attachment,
+  listDraftAttachments,
+  listEntryAttachments,
+} from "@/db/repositories/attachments";
 import type { AttachmentScope } from "@/domain/media";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useSession } from "@/hooks/session/use-session";
@@ -20,7 +24,11 @@ function useDraftAttachments(draftKey: string | undefined): Attachment[] {
 }
 
 /** Those of saved entries first, each group in the order of capture. */
-export function useAttachments({ parentId, draftKey, relatedIds = [] }: AttachmentScope): Attachment[] {
+export function useAttachments({
+  parentId,
+  draftKey,
+  relatedIds = [],
+}: AttachmentScope): Attachment[] {
   const { userId } = useSession();
   const entryIds = draftKey === undefined ? [parentId, ...relatedIds] : relatedIds;
   const { data: savedAttachments = NO_ATTACHMENTS } = useDatabaseQuery({

@@ -1,4 +1,9 @@
-import { RecordingPresets, type RecordingStatus, setAudioModeAsync, useAudioRecorder } from "expo-audio";
+import {
+  RecordingPresets,
+  type RecordingStatus,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from "expo-audio";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { MAX_AUDIO_DURATION_MS } from "@/domain/media";
@@ -53,7 +58,9 @@ export function useAudioCapture({ onCapture, onRecordingChange }: CaptureCallbac
   });
 
   useEffect(() => {
-    const subscription = recorder.addListener("recordingStatusUpdate", (update) => handleStatusUpdate(update));
+    const subscription = recorder.addListener("recordingStatusUpdate", (update) =>
+      handleStatusUpdate(update),
+    );
     return () => {
       subscription.remove();
       // While recording is allowed, iOS plays through the earpiece.

@@ -12,7 +12,10 @@ export type CameraKind = "photo" | "video";
 const COUNTDOWN_INTERVAL_MS = 250;
 
 // The camera stops just after it crosses `maxBytes`, and then appends the file's index.
-const RECORDING_LIMITS = { maxDurationMs: MAX_VIDEO_DURATION_MS, maxBytes: Math.floor(MAX_VIDEO_BYTES * 0.95) };
+const RECORDING_LIMITS = {
+  maxDurationMs: MAX_VIDEO_DURATION_MS,
+  maxBytes: Math.floor(MAX_VIDEO_BYTES * 0.95),
+};
 
 export interface CameraCapture {
   status: "starting" | "unavailable" | "ready" | "capturing" | "recording";
@@ -44,7 +47,10 @@ export function useCameraCapture(
   // The clean-up ends the recording, whether the user stops it or closes the camera.
   useEffect(() => {
     if (!recording) return;
-    const interval = setInterval(() => setElapsedMs(device.clock.now() - recording.startedAt), COUNTDOWN_INTERVAL_MS);
+    const interval = setInterval(
+      () => setElapsedMs(device.clock.now() - recording.startedAt),
+      COUNTDOWN_INTERVAL_MS,
+    );
     return () => {
       clearInterval(interval);
       setElapsedMs(0);
@@ -77,7 +83,8 @@ export function useCameraCapture(
     }
     if (!cameraRef.current) return;
     setHasFailed(false);
-    const capture = kind === "photo" ? takePhoto(cameraRef.current) : recordVideo(cameraRef.current);
+    const capture =
+      kind === "photo" ? takePhoto(cameraRef.current) : recordVideo(cameraRef.current);
     capture.then(onCapture, (error: unknown) => {
       reportError(error);
       setRecording(undefined);

@@ -47,7 +47,7 @@ export function useCaptureFlow(target: AttachmentTarget, onClose: () => void): C
     isConfirmingClose,
     attach() {
       if (!capture || isSavingRef.current) return;
- isSavingRef.current = true;
+      isSavingRef.current = true;
       setSaveStatus("saving");
       media.addAttachment(target, capture).then(
         () => {
@@ -57,7 +57,7 @@ export function useCaptureFlow(target: AttachmentTarget, onClose: () => void): C
         (error: unknown) => {
           reportError(error);
           isSavingRef.current = false;
-setSaveStatus("failed");
+          setSaveStatus("failed");
         },
       );
     },

@@ -11,13 +11,17 @@ export interface DevicePermissionState {
 }
 
 function getPermission(permission: DevicePermission): Promise<PermissionResponse> {
-  return permission === "camera" ? Camera.getCameraPermissionsAsync() : Camera.getMicrophonePermissionsAsync();
+  return permission === "camera"
+    ? Camera.getCameraPermissionsAsync()
+    : Camera.getMicrophonePermissionsAsync();
 }
 
 async function requestPermission(permission: DevicePermission): Promise<PermissionResponse> {
   const current = await getPermission(permission);
   if (current.granted || !current.canAskAgain) return current;
-  return permission === "camera" ? Camera.requestCameraPermissionsAsync() : Camera.requestMicrophonePermissionsAsync();
+  return permission === "camera"
+    ? Camera.requestCameraPermissionsAsync()
+    : Camera.requestMicrophonePermissionsAsync();
 }
 
 /** Requests the permission on mount, and reads it again when the user returns from the settings. */

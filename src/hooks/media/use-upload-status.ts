@@ -5,7 +5,10 @@ import { useSession } from "@/hooks/session/use-session";
 
 export type UploadStatus = Attachment["uploadState"] | "uploading";
 
-export function useUploadStatus({ id, uploadState }: Attachment): { status: UploadStatus; percent: number } {
+export function useUploadStatus({ id, uploadState }: Attachment): {
+  status: UploadStatus;
+  percent: number;
+} {
   const { activeUpload$ } = useSession().media;
   const percent = useValue(() => {
     const activeUpload = activeUpload$.get();

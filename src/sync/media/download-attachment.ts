@@ -23,11 +23,17 @@ export async function downloadAttachment(
     // A file download exposes no status. This one-byte request refreshes an expired token, or
     // rejects with the real cause.
     await api.request((client) =>
-      client.GET("/media/{id}", { params: { path: { id } }, headers: { Range: "bytes=0-0" }, parseAs: "arrayBuffer" }),
+      client.GET("/media/{id}", {
+        params: { path: { id } },
+        headers: { Range: "bytes=0-0" },
+        parseAs: "arrayBuffer",
+      }),
     );
     return downloadFile();
   });
   if (digest.sha256 !== sha256) {
-    throw new Error(`Download of attachment ${id} has SHA-256 ${digest.sha256}, expected ${sha256}`);
+    throw new Error(
+      `Download of attachment ${id} has SHA-256 ${digest.sha256}, expected ${sha256}`,
+    );
   }
 }

@@ -6,7 +6,8 @@ import { createUploader, type MediaUploader } from "@/sync/media/uploader";
 
 const CLEAN_UP_DELAY_MS = 10_000;
 
-export interface MediaService extends AttachmentFiles, Pick<MediaUploader, "activeUpload$" | "startUploads" | "waitUntilIdle"> {
+export interface MediaService
+  extends AttachmentFiles, Pick<MediaUploader, "activeUpload$" | "startUploads" | "waitUntilIdle"> {
   /** Leaves an attachment that has been uploaded. */
   removeAttachment(attachmentId: string): Promise<void>;
   retryUpload(attachmentId: string): Promise<void>;
@@ -41,7 +42,9 @@ export function createMediaService(context: MediaContext): MediaService {
     resetBackoff: () => database.write((transaction) => resetUploadBackoff(transaction, userId)),
 
     async removeAttachment(attachmentId) {
-      await database.write((transaction) => deleteUnsentAttachment(transaction, userId, attachmentId));
+      await database.write((transaction) =>
+        deleteUnsentAttachment(transaction, userId, attachmentId),
+      );
       uploader.abortUpload(attachmentId);
     },
 

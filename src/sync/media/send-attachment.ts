@@ -27,11 +27,38 @@ function parseJson(text: string): unknown {
   }
 }
 
-async function registerAndUpload({ api, device }: MediaContext, attachment: Attachment, controls: TransferControls): Promise<UploadOutcome> {
-  const { id, userId, parentType, parentId, kind, mimeType, bytes, sha256, durationMs, recordedAt, localPath } = attachment;
+async function registerAndUpload(
+  { api, device }: MediaContext,
+  attachment: Attachment,
+  controls: TransferControls,
+): Promise<UploadOutcome> {
+  const {
+    id,
+    userId,
+    parentType,
+    parentId,
+    kind,
+    mimeType,
+    bytes,
+    sha256,
+    durationMs,
+    recordedAt,
+    localPath,
+  } = attachment;
   const target = await api.request((client) =>
     client.POST("/media", {
-      body: { id, userId, parentType, parentId, mediaKind: kind, mimeType, bytes, sha256, durationMs, recordedAt },
+      body: {
+        id,
+        userId,
+        parentType,
+        parentId,
+        mediaKind: kind,
+        mimeType,
+        bytes,
+        sha256,
+        durationMs,
+        recordedAt,
+      },
     }),
   );
   if (target?.id !== id) throw new ApiError("unexpectedResponse");
@@ -41,26 +68,45 @@ async function registerAndUpload({ api, device }: MediaContext, attachment: Atta
     if (localPath === null || (await files.getUri(localPath)) === null) {
       return { uploadState: "failed", lastError: "fileMissing", nextAttemptAt: null };
     }
-    const { status, body, headers } = await runTransfer((options) => files.upload(localPath, options), {
-      url: target.uploadUrl,
-      headers: { "Content-Type": mimeType },
-      ...controls,
-    });
+    const { status, body, headers } = await runTransfer(
+      (options) => files.upload(localPath, options),
+      {
+        url: target.uploadUrl,
+        headers: { "Content-Type": mimeType },
+        ...controls,
+      },
+    );
     // A captive portal answers 200, so only the API's own status confirms the upload.
     if (status !== 204) throw createResponseError(status, parseJson(body), new Headers(headers));
   }
-  return { uploadState: "uploaded", remoteKey: target.remoteKey, lastError: null, nextAttemptAt: null };
+  return {
+    uploadState: "uploaded",
+    remoteKey: target.remoteKey,
+    lastError: null,
+    nextAttemptAt: null,
+  };
 }
 
 /** Makes one attempt, and resolves with the state that the attachment takes as a result. */
-export async function sendAttachment(context: MediaContext, attachment: Attachment, controls: TransferControls): Promise<UploadOutcome> {
+export async function sendAttachment(
+  context: MediaContext,
+  attachment: Attachment,
+  controls: TransferControls,
+): Promise<UploadOutcome> {
   try {
     return await registerAndUpload(context, attachment, controls);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const attemptCount = attachment.attemptCount + 1;
-    const lastError = error.isRejection ? (ERRORS_BY_REJECTION[error.code] ?? "rejected") : "unreachable";
+    const lastError = error.isRejection
+      ? (ERRORS_BY_REJECTION[error.code] ?? "rejected")
+      : "unreachable";
     const retryAt = context.clock.now() + getRetryDelayMs(attemptCount, error.retryAfterMs);
-    return { uploadState: "failed", attemptCount, lastError, nextAttemptAt: lastError === "unreachable" ? retryAt : null };
+    return {
+      uploadState: "failed",
+      attemptCount,
+      lastError,
+      nextAttemptAt: lastError === "unreachable" ? retryAt : null,
+    };
   }
 }

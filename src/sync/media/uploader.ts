@@ -1,7 +1,11 @@
 import { type Observable, observable } from "@legendapp/state";
 
 import type { Attachment } from "@/db/repositories/attachments";
-import { findDueUpload, getNextUploadAttemptAt, recordUploadOutcome } from "@/db/repositories/uploads";
+import {
+  findDueUpload,
+  getNextUploadAttemptAt,
+  recordUploadOutcome,
+} from "@/db/repositories/uploads";
 import type { MediaContext } from "@/sync/media/media-context";
 import { sendAttachment } from "@/sync/media/send-attachment";
 
@@ -34,19 +38,29 @@ export function createUploader(context: MediaContext): MediaUploader {
     controller = new AbortController();
     const { signal } = controller;
     const reportProgress = (sentBytes: number): void =>
-      activeUpload$.set({ attachmentId: attachment.id, percent: Math.floor((sentBytes / attachment.bytes) * 100) });
+      activeUpload$.set({
+        attachmentId: attachment.id,
+        percent: Math.floor((sentBytes / attachment.bytes) * 100),
+      });
 
     reportProgress(0);
-    const outcome = await sendAttachment(context, attachment, { signal, onProgress: reportProgress });
+    const outcome = await sendAttachment(context, attachment, {
+      signal,
+      onProgress: reportProgress,
+    });
     // An upload that this device aborted stays queued as it was, or has been removed.
     if (signal.aborted && outcome.uploadState === "failed") return true;
-    await database.write((transaction) => recordUploadOutcome(transaction, userId, attachment.id, outcome));
+    await database.write((transaction) =>
+      recordUploadOutcome(transaction, userId, attachment.id, outcome),
+    );
     return outcome.lastError !== "unreachable";
   }
 
   async function uploadDueAttachments(): Promise<void> {
     while (!isStopped) {
-      const attachment = await database.read((connection) => findDueUpload(connection, userId, clock.now()));
+      const attachment = await database.read((connection) =>
+        findDueUpload(connection, userId, clock.now()),
+      );
       if (!attachment || isStopped) return;
       const isReachable = await uploadAttachment(attachment).finally(() => activeUpload$.set(null));
       if (!isReachable) return;
@@ -54,7 +68,9 @@ export function createUploader(context: MediaContext): MediaUploader {
   }
 
   async function scheduleRetry(): Promise<void> {
-    const nextAttemptAt = await database.read((connection) => getNextUploadAttemptAt(connection, userId));
+    const nextAttemptAt = await database.read((connection) =>
+      getNextUploadAttemptAt(connection, userId),
+    );
     clearTimeout(retryTimer);
     // An attempt that is already due waits for the engine's next regular pass.
     const delayMs = (nextAttemptAt ?? 0) - clock.now();

@@ -13,7 +13,10 @@ export function createJpeg(byteCount = 4096) {
 }
 
 /** A facility with one synced reading, and a photo that can be attached to it. */
-export async function setUpMedia(content: Buffer = createJpeg(), overrides: Partial<MediaAttachmentInput> = {}) {
+export async function setUpMedia(
+  content: Buffer = createJpeg(),
+  overrides: Partial<MediaAttachmentInput> = {},
+) {
   const facility = await setUpFacility();
   const { app, api, user } = facility;
   const { mediaDirectory, publicUrl } = app.config;
@@ -35,9 +38,11 @@ export async function setUpMedia(content: Buffer = createJpeg(), overrides: Part
     ...overrides,
   };
 
-  const register = (changes: Partial<MediaAttachmentInput> = {}, sender = api) => sender.post("/media").send({ ...attachment, ...changes });
+  const register = (changes: Partial<MediaAttachmentInput> = {}, sender = api) =>
+    sender.post("/media").send({ ...attachment, ...changes });
   const getUploadUrl = async (): Promise<string> => (await register().expect(201)).body.uploadUrl;
-  const putContent = (uploadUrl: string, body = content) => app.api.put(uploadUrl.replace(publicUrl, "")).type(attachment.mimeType).send(body);
+  const putContent = (uploadUrl: string, body = content) =>
+    app.api.put(uploadUrl.replace(publicUrl, "")).type(attachment.mimeType).send(body);
 
   return {
     ...facility,
@@ -48,8 +53,15 @@ export async function setUpMedia(content: Buffer = createJpeg(), overrides: Part
     putContent,
     upload: async (body = content) => putContent(await getUploadUrl(), body),
     /** Opens a PUT request whose body the test writes. Without `Content-Length` it is chunked. */
-    openUpload: async (headers = {}) => createRequest((await getUploadUrl()).replace(publicUrl, app.url), { method: "PUT", headers }),
-    listMediaChanges: async () => (await facility.listChanges()).filter(({ kind }: { kind: string }) => kind === "media"),
-    countFiles: () => existsSync(mediaDirectory) ? readdirSync(mediaDirectory, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile()).length : 0,
+    openUpload: async (headers = {}) =>
+      createRequest((await getUploadUrl()).replace(publicUrl, app.url), { method: "PUT", headers }),
+    listMediaChanges: async () =>
+      (await facility.listChanges()).filter(({ kind }: { kind: string }) => kind === "media"),
+    countFiles: () =>
+      existsSync(mediaDirectory)
+        ? readdirSync(mediaDirectory, { recursive: true, withFileTypes: true }).filter((entry) =>
+            entry.isFile(),
+          ).length
+        : 0,
   };
 }

@@ -52,9 +52,21 @@ test.each([
   ["an SVG image", { mimeType: "image/svg+xml" }, "unsupported_media_type"],
   ["a type of another kind", { mimeType: "video/mp4" }, "unsupported_media_type"],
   ["an empty file", { bytes: 0 }, "validation_failed"],
-  ["a video over 100 MB", { mediaKind: "video", mimeType: "video/mp4", bytes: MEDIA_LIMITS.video.maxBytes + 1 }, "payload_too_large"],
-  ["a video over 60 seconds", { mediaKind: "video", mimeType: "video/mp4", durationMs: 61_000 }, "validation_failed"],
-  ["audio over 5 minutes", { mediaKind: "audio", mimeType: "audio/mp4", durationMs: 301_000 }, "validation_failed"],
+  [
+    "a video over 100 MB",
+    { mediaKind: "video", mimeType: "video/mp4", bytes: MEDIA_LIMITS.video.maxBytes + 1 },
+    "payload_too_large",
+  ],
+  [
+    "a video over 60 seconds",
+    { mediaKind: "video", mimeType: "video/mp4", durationMs: 61_000 },
+    "validation_failed",
+  ],
+  [
+    "audio over 5 minutes",
+    { mediaKind: "audio", mimeType: "audio/mp4", durationMs: 301_000 },
+    "validation_failed",
+  ],
 ] as const)("refuses %s", async (_title, changes, expectedCode) => {
   const { register } = await setUpMedia();
 

@@ -51,9 +51,16 @@ test("parallel uploads of one attachment give one change and one file", async ()
 test("refuses an expired URL", async () => {
   const { register, putContent, app, attachment, facilityId } = await setUpMedia();
   await register();
-  const expiredUrl = createUploadUrl(app.config, { id: attachment.id, facilityId }, Date.now() - UPLOAD_URL_LIFETIME_MS);
+  const expiredUrl = createUploadUrl(
+    app.config,
+    { id: attachment.id, facilityId },
+    Date.now() - UPLOAD_URL_LIFETIME_MS,
+  );
 
-  expect((await putContent(expiredUrl)).body).toMatchObject({ status: 410, code: "upload_url_expired" });
+  expect((await putContent(expiredUrl)).body).toMatchObject({
+    status: 410,
+    code: "upload_url_expired",
+  });
 });
 
 test.each([
@@ -100,20 +107,28 @@ test("refuses a page that is declared as a photo", async () => {
   expect(countFiles()).toBe(0);
 });
 
-test("failure scenario 20: a 100 MB upload that breaks at 60% is stored once after its retry", { timeout: 120_000 }, async () => {
-  const video = Buffer.alloc(MEDIA_LIMITS.video.maxBytes, randomBytes(1021));
-  video.write("ftyp", 4);
-  const { openUpload, upload, listMediaChanges, countFiles } = await setUpMedia(video, { mediaKind: "video", mimeType: "video/mp4", durationMs: 60_000 });
-  const request = await openUpload({ "Content-Length": video.length });
-  await new Promise((resolve) => request.write(video.subarray(0, video.length * 0.6), resolve));
-  await Promise.all([once(request, "error"), request.destroy()]);
-  await expect.poll(countFiles, { timeout: 30_000 }).toBe(0);
+test(
+  "failure scenario 20: a 100 MB upload that breaks at 60% is stored once after its retry",
+  { timeout: 120_000 },
+  async () => {
+    const video = Buffer.alloc(MEDIA_LIMITS.video.maxBytes, randomBytes(1021));
+    video.write("ftyp", 4);
+    const { openUpload, upload, listMediaChanges, countFiles } = await setUpMedia(video, {
+      mediaKind: "video",
+      mimeType: "video/mp4",
+      durationMs: 60_000,
+    });
+    const request = await openUpload({ "Content-Length": video.length });
+    await new Promise((resolve) => request.write(video.subarray(0, video.length * 0.6), resolve));
+    await Promise.all([once(request, "error"), request.destroy()]);
+    await expect.poll(countFiles, { timeout: 30_000 }).toBe(0);
 
-  expect((await upload()).status).toBe(204);
+    expect((await upload()).status).toBe(204);
 
-  expect(await listMediaChanges()).toHaveLength(1);
-  expect(countFiles()).toBe(1);
-});
+    expect(await listMediaChanges()).toHaveLength(1);
+    expect(countFiles()).toBe(1);
+  },
+);
 
 test("the clean-up deletes old partial files and keeps recent ones", async () => {
   const { app, countFiles } = await setUpMedia();
@@ -137,5 +152,7 @@ test("the clean-up deletes old registrations and keeps finished uploads", async 
 
   await deleteAbandonedUploads(database, app.config.mediaDirectory);
 
-  expect(await MediaAttachment.findAll({ where: { facilityId } })).toMatchObject([{ id: attachment.id }]);
+  expect(await MediaAttachment.findAll({ where: { facilityId } })).toMatchObject([
+    { id: attachment.id },
+  ]);
 });

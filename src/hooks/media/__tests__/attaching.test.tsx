@@ -10,7 +10,11 @@ import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
 async function setUp() {
   const user = await openScreenSession(createTestFacility(), { isOnline: false });
-  const target = { parentType: "reading", parentId: user.buildReading().id, draftKey: "draft" } as const;
+  const target = {
+    parentType: "reading",
+    parentId: user.buildReading().id,
+    draftKey: "draft",
+  } as const;
   const createVideo = (overrides: Partial<LibraryItem> = {}): LibraryItem => ({
     kind: "video",
     uri: user.device.media.files.writeCacheFile(Uint8Array.of(1)),
@@ -24,12 +28,19 @@ async function setUp() {
 
 it("attaches the valid library videos and refuses a large one with its size", async () => {
   const { user, target, createVideo } = await setUp();
-  user.device.media.pickFromLibrary = async () => [createVideo({ bytes: 142 * 1024 * 1024 }), createVideo()];
+  user.device.media.pickFromLibrary = async () => [
+    createVideo({ bytes: 142 * 1024 * 1024 }),
+    createVideo(),
+  ];
   const { result } = await renderHookSignedIn(user, () => useLibraryImport(target, jest.fn()));
 
   await act(() => result.current.importFromLibrary());
 
-  await waitFor(() => expect(result.current.problems).toMatchObject([{ message: expect.stringContaining("It is 142 MB, and the limit is 100 MB") }]));
+  await waitFor(() =>
+    expect(result.current.problems).toMatchObject([
+      { message: expect.stringContaining("It is 142 MB, and the limit is 100 MB") },
+    ]),
+  );
   expect(await readAttachments(user.session)).toHaveLength(1);
 });
 
