@@ -1,13 +1,14 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { Account } from "@/auth/account-registry";
 import { getOfflineDeadline } from "@/auth/pin-access";
+import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
-import { StatusPill } from "@/components/ui/status-pill";
+import { spacing } from "@/constants/layout";
 import { usePinRefusal, useWorkCounts } from "@/hooks/auth/use-accounts";
 import { useZoneFormatters } from "@/hooks/use-zone-formatters";
 
@@ -43,12 +44,13 @@ export function AccountRow({ account, hasFacilityName }: AccountRowProps): React
       onPress={() => router.push({ pathname: "/enter-pin", params: { accountId: account.id } })}
     >
       {waiting ? (
-        <View style={styles.pill}>
-          <StatusPill tone="warning" icon="cloud-upload-outline" label={waiting} />
-        </View>
+        <AppText variant="captionStrong" color="warning" style={styles.waiting}>
+          {waiting}
+        </AppText>
       ) : null}
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ pill: { flexDirection: "row" } });
+// Cancels the row's gap, so that the line continues the subtitle.
+const styles = StyleSheet.create({ waiting: { marginTop: -spacing.sm } });
