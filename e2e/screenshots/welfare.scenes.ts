@@ -113,6 +113,16 @@ defineScenes("welfare", [
     show: scoreColony,
   },
   {
+    name: "mixed-group-blocked",
+    path: (facility) => getScoringPath(facility, { enclosure: "Coral Reef" }, "Quick check"),
+    async show({ device, page, t }) {
+      await startGroupScoring(device, 6);
+      await applyToAll(device, ["Body condition"], 0);
+      await page.getByRole("button", { name: t("common.save") }).click();
+      await page.getByText(t("welfare.form.chooseScore")).waitFor();
+    },
+  },
+  {
     name: "replace-scores",
     variants: ["390", "1180"],
     path: (facility) => getScoringPath(facility, { enclosure: "Penguin Cove" }),

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { EDITABLE_DAY_COUNT, READABLE_DAY_COUNT } from "@/domain/checklist";
@@ -40,7 +40,7 @@ export function ChecklistDateChip({
       <Sheet isOpen={isOpen} title={t("checklist.chooseDay")} onClose={() => setIsOpen(false)}>
         <RowGroup>
           {dates.map((option, ageInDays) => (
-            <OptionRow
+            <SelectableRow
               key={option}
               title={getLabel(option)}
               subtitle={

@@ -6,7 +6,7 @@ import { GridButtonCell } from "@/components/ui/grid/grid-button-cell";
 import { GridChoiceCell } from "@/components/ui/grid/grid-choice-cell";
 import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
 import { Icon } from "@/components/ui/icon";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import type { Tone } from "@/constants/color-tokens";
@@ -68,7 +68,7 @@ function ChoiceSheetCell({
       >
         <RowGroup>
           {item.choices?.map((choice) => (
-            <OptionRow
+            <SelectableRow
               key={choice}
               title={choice}
               isSelected={choice === input}

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
@@ -40,7 +40,7 @@ function EnclosureOptions({ selectedIds, onChange }: SelectionProps): ReactEleme
     <>
       <SearchField label={t("export.enclosures.search")} value={query} onChangeText={setQuery} />
       <RowGroup>
-        <OptionRow
+        <SelectableRow
           role="checkbox"
           title={t("export.enclosures.all")}
           leading={<AllEnclosuresBadge />}
@@ -48,7 +48,7 @@ function EnclosureOptions({ selectedIds, onChange }: SelectionProps): ReactEleme
           onPress={() => onChange([])}
         />
         {visibleEnclosures.map((enclosure) => (
-          <OptionRow
+          <SelectableRow
             key={enclosure.id}
             role="checkbox"
             title={enclosure.name}

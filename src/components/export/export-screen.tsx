@@ -7,7 +7,7 @@ import { ExportPeriodFields } from "@/components/export/export-period-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { NoticeBanner } from "@/components/ui/notice-banner";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SectionLabel } from "@/components/ui/section-label";
 import { StackScreen } from "@/components/ui/stack-screen";
@@ -47,7 +47,7 @@ function ExportFormScreen(): ReactElement {
       <SectionLabel title={t("export.records")} />
       <RowGroup>
         {KIND_OPTIONS.map(({ kind, feature }) => (
-          <OptionRow
+          <SelectableRow
             key={kind}
             title={t(`export.kinds.${kind}.title`)}
             subtitle={t(`export.kinds.${kind}.description`)}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import type { IconName } from "@/constants/icons";
@@ -49,7 +49,7 @@ export function PreferenceRow<Value extends string>({
         <View role="radiogroup" aria-label={title}>
           <RowGroup>
             {options.map((option) => (
-              <OptionRow
+              <SelectableRow
                 key={option.value}
                 title={option.label}
                 isSelected={option.value === value}

@@ -9,7 +9,7 @@ import { Chip } from "@/components/ui/chip";
 import { FieldError } from "@/components/ui/field-error";
 import { FormScreen } from "@/components/ui/form-screen";
 import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowList } from "@/components/ui/row-list";
 import { SectionLabel } from "@/components/ui/section-label";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -98,7 +98,7 @@ export function PrintTagsScreen(): ReactElement {
         ]}
         getItemKey={({ id }) => id}
         renderItem={(enclosure) => (
-          <OptionRow
+          <SelectableRow
             role="checkbox"
             title={enclosure.name}
             leading={<HabitatThumbnail enclosure={enclosure} size={38} />}

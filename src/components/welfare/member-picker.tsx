@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoticeBanner } from "@/components/ui/notice-banner";
-import { OptionRow } from "@/components/ui/option-row";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowList } from "@/components/ui/row-list";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { EmptyMessage } from "@/components/ui/status-message";
@@ -106,7 +106,7 @@ export function MemberPicker({
         sections={[{ key: "members", items: members }]}
         getItemKey={({ id }) => id}
         renderItem={(animal) => (
-          <OptionRow
+          <SelectableRow
             role="checkbox"
             title={animal.identifier}
             subtitle={target.enclosureId ? describeSpecies(animal) : describeAnimal(animal)}

@@ -17,7 +17,7 @@ import { useReference } from "@/hooks/session/use-reference";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { useAnimalTotal, useScoreCell } from "@/hooks/welfare/use-score-cell";
-import { useWelfareText, type WelfareText } from "@/hooks/welfare/use-welfare-text";
+import type { WelfareText } from "@/hooks/welfare/use-welfare-text";
 
 interface ScoreGridCellProps {
   form: AssessmentForm;
@@ -104,7 +104,8 @@ export function AnimalRowHeader({
       <View style={styles.names}>
         <AppText
           variant="bodyStrong"
-          numberOfLines={1}
+          numberOfLines={caption ? 1 : 2}
+          ellipsizeMode="middle"
           adjustsFontSizeToFit
           minimumFontScale={0.75}
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}

@@ -11,6 +11,8 @@ import { ScoreButtons } from "@/components/welfare/score-buttons";
 import { spacing } from "@/constants/layout";
 import { getScoreLabel } from "@/domain/welfare/scale";
 import { getCellKey, type ScoreCell } from "@/domain/welfare/score-sheet";
+import { getSpeciesName } from "@/domain/welfare/subjects";
+import { useReference } from "@/hooks/session/use-reference";
 import { useActiveCell, type GridSelection } from "@/hooks/use-grid-selection";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
@@ -33,6 +35,10 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
   const title = `${getIdentifier(cell.animalId)} · ${criterionLabel}`;
   const isMissing = form.showsUnscored && score === undefined;
   const scoreLabel = score === undefined ? null : getScoreLabel(protocol, score);
+  const animal = useReference().animalsById.get(cell.animalId);
+  const caption = [animal && getSpeciesName(animal), scoreLabel ?? describeScale(protocol)]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <View style={isTablet ? styles.tabletPad : styles.phonePad}>
       <View style={[styles.titleRow, isTablet && styles.fill]}>
@@ -45,7 +51,7 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
             variant={isMissing ? "captionStrong" : "caption"}
             color={isMissing ? "danger" : "textSecondary"}
           >
-            {isMissing ? t("welfare.form.chooseScore") : (scoreLabel ?? describeScale(protocol))}
+            {isMissing ? t("welfare.form.chooseScore") : caption}
           </AppText>
         </View>
         <IconButton

@@ -130,6 +130,7 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
           horizontal
           bounces={false}
           overScrollMode="never"
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={1}
           onScroll={handleHorizontalScroll}

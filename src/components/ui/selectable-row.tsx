@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 
-interface OptionRowProps {
+interface SelectableRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -17,11 +17,11 @@ const optionIcons = {
   checkbox: { selected: "checkbox-marked", unselected: "checkbox-blank-outline" },
 } as const;
 
-export function OptionRow({
+export function SelectableRow({
   role = "radio",
   isSelected,
   ...rowProps
-}: OptionRowProps): ReactElement {
+}: SelectableRowProps): ReactElement {
   const icon = optionIcons[role][isSelected ? "selected" : "unselected"];
   return (
     <ListRow
