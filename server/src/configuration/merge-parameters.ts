@@ -51,13 +51,16 @@ export function mergeRanges(
       parameterId: resolveParameterId(input.parameter),
     };
     const key = getRangeKey(ids);
-    const bounds = toBounds(input);
+    const fields: Partial<EnclosureParameter> = {
+      ...toBounds(input),
+      intervalDays: input.intervalDays,
+    };
     rangeByKey.set(key, {
       ...(rangeByKey.get(key) ?? { facilityId, ...ids, min: null, max: null, intervalDays: null }),
-      ...omitUndefined({ ...bounds, intervalDays: input.intervalDays } as object),
+      ...omitUndefined(fields),
     });
     listedKeys.add(key);
-    if ("min" in bounds) staleKeys.delete(key);
+    if ("min" in fields) staleKeys.delete(key);
   }
 
   const shouldKeepUnlisted = !(shouldArchiveMissing && configuration.ranges);

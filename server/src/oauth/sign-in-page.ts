@@ -1,7 +1,12 @@
 import type { Config } from "../config.js";
 import { html } from "../pages/html.js";
 import type { Language } from "../pages/language.js";
-import { renderError, renderPage, renderPasswordField } from "../pages/layout.js";
+import {
+  renderError,
+  renderMessagePage,
+  renderPage,
+  renderPasswordField,
+} from "../pages/layout.js";
 import type { SignInFailure } from "./credential-verifier.js";
 
 const ENGLISH_TEXT = {
@@ -79,12 +84,6 @@ export function renderSignInPage(
 }
 
 export function renderInvalidLinkPage(config: Config, language: Language): string {
-  const text = TEXT[language];
-  const content = html`
-    <section class="card">
-      <h2>${text.invalidLinkTitle}</h2>
-      <p class="secondary">${text.invalidLink}</p>
-    </section>
-  `;
-  return renderPage(config, { language, title: text.invalidLinkTitle, content });
+  const { invalidLinkTitle, invalidLink } = TEXT[language];
+  return renderMessagePage(config, language, invalidLinkTitle, invalidLink);
 }

@@ -82,3 +82,18 @@ export function renderPasswordField({
     </div>
   `;
 }
+
+export function renderMessagePage(
+  config: Config,
+  language: Language,
+  title: string,
+  message: string,
+): string {
+  const content = html`
+    <section class="card">
+      <h2>${title}</h2>
+      <p class="secondary">${message}</p>
+    </section>
+  `;
+  return renderPage(config, { language, title, content });
+}

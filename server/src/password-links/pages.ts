@@ -1,7 +1,12 @@
 import type { Config } from "../config.js";
 import { html } from "../pages/html.js";
 import type { Language } from "../pages/language.js";
-import { renderError, renderPage, renderPasswordField } from "../pages/layout.js";
+import {
+  renderError,
+  renderMessagePage,
+  renderPage,
+  renderPasswordField,
+} from "../pages/layout.js";
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../users/password.js";
 import { PASSWORD_LINK_LIFETIME_DAYS } from "./password-links.js";
 
@@ -91,12 +96,6 @@ export function renderSavedPage(
 }
 
 export function renderExpiredLinkPage(config: Config, language: Language): string {
-  const text = TEXT[language];
-  const content = html`
-    <section class="card">
-      <h2>${text.invalidLinkTitle}</h2>
-      <p class="secondary">${text.invalidLink}</p>
-    </section>
-  `;
-  return renderPage(config, { language, title: text.invalidLinkTitle, content });
+  const { invalidLinkTitle, invalidLink } = TEXT[language];
+  return renderMessagePage(config, language, invalidLinkTitle, invalidLink);
 }
