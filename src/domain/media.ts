@@ -73,7 +73,7 @@ export function formatClipDuration(durationMs: number): string {
 }
 
 /** Rounds up, so that a file over a limit never displays as equal to that limit. */
-export function formatFileSize(bytes: number): string {
+export function formatByteCount(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1024 ? `${kilobytes} KB` : `${Math.ceil(bytes / BYTES_PER_MEGABYTE)} MB`;
 }

@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
 import type { Attachment } from "@/db/repositories/attachments";
-import { formatFileSize } from "@/domain/media";
+import { formatByteCount } from "@/domain/media";
 import { useAttachmentFile } from "@/hooks/media/use-attachment-file";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
@@ -27,7 +27,7 @@ export function AttachmentContent({ attachment }: { attachment: Attachment }): R
           <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.accent} />
           {attachment.localPath === null && (
             <AppText color="textSecondary">
-              {t("media.viewer.downloading", { size: formatFileSize(attachment.bytes) })}
+              {t("media.viewer.downloading", { size: formatByteCount(attachment.bytes) })}
             </AppText>
           )}
         </View>

@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { MediaSheetHost } from "@/components/media/media-sheet-host";
+import { ToastProvider } from "@/components/ui/toast-provider";
 import { SessionProvider } from "@/hooks/session/session-provider";
 import { useAppServices } from "@/hooks/use-app-services";
 
@@ -13,9 +14,11 @@ export function SignedInLayout(): ReactElement | null {
   const { session } = authState;
   return (
     <SessionProvider key={session.userId} session={session}>
-      <MediaSheetHost>
-        <Stack screenOptions={{ headerShown: false }} />
-      </MediaSheetHost>
+      <ToastProvider>
+        <MediaSheetHost>
+          <Stack screenOptions={{ headerShown: false }} />
+        </MediaSheetHost>
+      </ToastProvider>
     </SessionProvider>
   );
 }

@@ -1,9 +1,11 @@
 import type { CameraView } from "expo-camera";
+import { File } from "expo-file-system";
 import { openSettings } from "expo-linking";
 
 import type { MediaServices, VideoRecording, VideoRecordingLimits } from "@/device/media-services";
 import { createNativeMediaFileStore } from "@/device/native/create-native-media-file-store";
 import { pickLibraryItems } from "@/device/pick-library-items";
+import type { LibraryItem } from "@/domain/media";
 
 async function recordVideo(
   camera: CameraView,
@@ -19,6 +21,12 @@ async function recordVideo(
   return { uri: video.uri, mimeType: video.uri.endsWith(".mov") ? "video/quicktime" : "video/mp4" };
 }
 
+/** On Android the picker reports no size for the videos of some providers. */
+async function pickFromLibrary(): Promise<LibraryItem[]> {
+  const items = await pickLibraryItems();
+  return items.map((item) => ({ ...item, bytes: new File(item.uri).size }));
+}
+
 export function createNativeMediaServices(): MediaServices {
   return {
     files: createNativeMediaFileStore(),
@@ -27,7 +35,7 @@ export function createNativeMediaServices(): MediaServices {
       result: recordVideo(camera, limits),
       stop: () => camera.stopRecording(),
     }),
-    pickFromLibrary: pickLibraryItems,
+    pickFromLibrary,
     openSettings,
   };
 }

@@ -1,7 +1,7 @@
 import {
   findVideoRefusal,
   formatClipDuration,
-  formatFileSize,
+  formatByteCount,
   MAX_VIDEO_BYTES,
 } from "@/domain/media";
 
@@ -57,5 +57,5 @@ it.each([
   [MAX_VIDEO_BYTES, "100 MB"],
   [MAX_VIDEO_BYTES + 1, "101 MB"],
 ])("formats %d bytes as %s", (bytes, expected) => {
-  expect(formatFileSize(bytes)).toBe(expected);
+  expect(formatByteCount(bytes)).toBe(expected);
 });

@@ -61,7 +61,7 @@ export function useCameraCapture(
   async function takePhoto(camera: CameraView): Promise<CapturedMedia> {
     setStatus("capturing");
     const picture = await camera.takePictureAsync({ imageType: "jpg" });
-    return reducePhoto(picture.uri);
+    return reducePhoto(device.media.files, picture.uri);
   }
 
   async function recordVideo(camera: CameraView): Promise<CapturedMedia> {

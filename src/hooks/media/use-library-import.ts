@@ -6,7 +6,7 @@ import {
   type AttachmentTarget,
   findVideoRefusal,
   formatClipDuration,
-  formatFileSize,
+  formatByteCount,
   type LibraryItem,
   MAX_VIDEO_BYTES,
   MAX_VIDEO_DURATION_MS,
@@ -37,8 +37,8 @@ function describeRefusal(t: TFunction, refusal: VideoRefusal): ImportProblem {
       return { title, message: t("media.refusal.tooLong", { duration, limit }) };
     }
     case "tooLarge": {
-      const size = formatFileSize(refusal.bytes);
-      const limit = formatFileSize(MAX_VIDEO_BYTES);
+      const size = formatByteCount(refusal.bytes);
+      const limit = formatByteCount(MAX_VIDEO_BYTES);
       return { title, message: t("media.refusal.tooLarge", { size, limit }) };
     }
     case "unsupported":
@@ -57,7 +57,10 @@ export function useLibraryImport(target: AttachmentTarget, onImported: () => voi
   async function importItem(item: LibraryItem): Promise<ImportProblem | null> {
     const refusal = item.kind === "video" ? findVideoRefusal(item) : null;
     if (refusal) return describeRefusal(t, refusal);
-    const capture = item.kind === "video" ? item : await reducePhoto(item.uri).catch(() => null);
+    const capture =
+      item.kind === "video"
+        ? item
+        : await reducePhoto(device.media.files, item.uri).catch(() => null);
     if (!capture) return unsupportedProblem;
     try {
       await media.addAttachment(target, capture);

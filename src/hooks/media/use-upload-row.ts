@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { QueuedUpload } from "@/db/repositories/uploads";
-import { formatFileSize } from "@/domain/media";
+import { formatByteCount } from "@/domain/media";
 import { useMediaOverlay } from "@/hooks/media/use-media-overlay";
 import { type UploadStatus, useUploadStatus } from "@/hooks/media/use-upload-status";
 import { useSession } from "@/hooks/session/use-session";
@@ -47,7 +47,7 @@ export function useUploadRow(
   return {
     title: subject ?? kindName,
     label: [kindName, subject].filter(Boolean).join(", "),
-    subtitle: `${kindName} · ${formatFileSize(bytes)}\n${describeStatus()}`,
+    subtitle: `${kindName} · ${formatByteCount(bytes)}\n${describeStatus()}`,
     needsAttention: status === "failed" && nextAttemptAt === null,
     status,
     percent,

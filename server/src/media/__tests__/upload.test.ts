@@ -120,7 +120,7 @@ test(
     });
     const request = await openUpload({ "Content-Length": video.length });
     await new Promise((resolve) => request.write(video.subarray(0, video.length * 0.6), resolve));
-    await Promise.all([once(request, "error"), request.destroy()]);
+    await once(request.destroy(), "error");
     await expect.poll(countFiles, { timeout: 30_000 }).toBe(0);
 
     expect((await upload()).status).toBe(204);
