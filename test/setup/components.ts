@@ -9,6 +9,8 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+
 // Gesture Handler asks for the UI runtime on import, and Jest has none.
 jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),
