@@ -14,7 +14,7 @@ export interface GridColumn {
   /** A second header line, such as the unit. */
   caption?: string | null;
   align?: "left" | "center" | "right";
-  /** Columns share any spare width equally. */
+  /** Defaults to a width that fits the label. Columns share any spare width equally. */
   minWidth?: number;
   /** Set for a column without text inputs, so that Next and Enter keep the keyboard open. */
   isSkippedByNext?: boolean;

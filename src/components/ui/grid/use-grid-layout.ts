@@ -20,18 +20,25 @@ interface GridLayoutOptions {
 
 const ROW_HEIGHT = 56;
 const HEADER_HEIGHT = 52;
-const MIN_COLUMN_WIDTH = 104;
+const COLUMN_WIDTH = { min: 104, max: 184, padding: 26, perCharacter: 7 };
 const ROW_HEADER_WIDTH = { phone: 132, tablet: 224 };
 
 /** Cells grow with the system font scale up to this factor, which also caps their text. */
 export const MAX_GRID_FONT_SCALE = 1.4;
+
+function estimateColumnWidth(label: string): number {
+  const { min, max, padding, perCharacter } = COLUMN_WIDTH;
+  return Math.min(max, Math.max(min, padding + perCharacter * label.length));
+}
 
 /** Every size is known before layout, so a cell that is not mounted can be scrolled to. */
 export function useGridLayout({ columns, viewportWidth, ...sizes }: GridLayoutOptions): GridLayout {
   const isTablet = useIsTablet();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_GRID_FONT_SCALE);
   const rowHeaderWidth = sizes.rowHeaderWidth ?? ROW_HEADER_WIDTH[isTablet ? "tablet" : "phone"];
-  const minWidths = columns.map(({ minWidth = MIN_COLUMN_WIDTH }) => minWidth * scale);
+  const minWidths = columns.map(
+    ({ label, minWidth = estimateColumnWidth(label) }) => minWidth * scale,
+  );
   const minContentWidth = minWidths.reduce((sum, width) => sum + width, rowHeaderWidth);
   const contentWidth = Math.max(minContentWidth, viewportWidth);
   return {
