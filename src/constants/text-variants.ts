@@ -1,9 +1,10 @@
 import type { TextStyle } from "react-native";
 
+/** PostScript names, by which iOS finds the fonts that are embedded in the app. */
 export const fontFamilies = {
-  display: "Solway_800ExtraBold",
-  title: "Solway_700Bold",
-  value: "SpaceMono_700Bold",
+  display: "Solway-ExtraBold",
+  title: "Solway-Bold",
+  value: "SpaceMono-Bold",
 } as const;
 
 // A variant with a fontFamily sets no fontWeight: Android would fall back to the system font.

@@ -3,10 +3,16 @@ import type { DeviceServices } from "@/device/device-services";
 import type { AppServices } from "@/services/app-services";
 import { loadPreferences } from "@/state/preferences";
 import { createServerClock } from "@/sync/server-clock";
+import { redactError } from "@/utils/redact-error";
 
 export function createAppServices(device: DeviceServices): AppServices {
   const clock = createServerClock(device);
-  const reportError = (error: unknown): void => console.error(error);
+
+  function reportError(error: unknown): void {
+    if (device.buildSettings.isDevelopment) console.error(error);
+    else device.system.recordError(redactError(error));
+  }
+
   return {
     device,
     clock,
