@@ -21,6 +21,15 @@ const CHECKLIST: Pick<Scene, "path" | "hasHistory"> = {
   hasHistory: false,
 };
 
+const WATER_GRID: Pick<Scene, "path" | "hasHistory"> = { path: "/water", hasHistory: false };
+
+async function openCellSources({ device, page, t }: SceneContext) {
+  await device.grantCameraAndMicrophone();
+  await page.getByRole("textbox", { name: "Coral Reef, pH" }).fill("8.2");
+  await getButton(device, t("water.note.add")).click();
+  await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
+}
+
 async function openSources({ device }: SceneContext) {
   await device.grantCameraAndMicrophone();
   await openItemSources(device, ITEM);
@@ -157,29 +166,24 @@ defineScenes("media", [
   },
   {
     name: "grid-sources",
-    path: "/water",
-    hasHistory: false,
+    ...WATER_GRID,
     variants: ["820"],
-    async show({ device, page, t }) {
-      await page.getByRole("textbox", { name: /Coral Reef.*pH/ }).fill("8.2");
-      await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
+    async show(context) {
+      const { device, page, t } = context;
+      await openCellSources(context);
       await chooseLibraryFiles(device, await drawPhoto(page, 2000, 1500));
-      await page.getByRole("dialog").waitFor({ state: "detached" });
-      await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
-      await page.getByText(t("media.sources.libraryHint")).waitFor();
+      await page.getByText(t("media.sources.libraryHint")).waitFor({ state: "detached" });
+      await getThumbnail(device, "photo", "draft").waitFor();
     },
   },
   {
     name: "grid-camera",
-    path: "/water",
-    hasHistory: false,
+    ...WATER_GRID,
     variants: ["1180"],
-    async show({ device, page, t }) {
-      await device.grantCameraAndMicrophone();
-      await page.getByRole("textbox", { name: /Coral Reef.*pH/ }).fill("8.2");
-      await page.getByRole("button", { name: t("media.attach", { subject: "" }) }).click();
-      await chooseSource(device, "video");
-      await waitForViewfinder(device);
+    async show(context) {
+      await openCellSources(context);
+      await chooseSource(context.device, "video");
+      await waitForViewfinder(context.device);
     },
   },
   {
