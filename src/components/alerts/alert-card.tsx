@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { AlertFollowUp } from "@/components/notes/alert-follow-up";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -85,6 +86,8 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
           </View>
         )}
       </View>
+
+      <AlertFollowUp alert={alert} />
 
       <View style={styles.actions}>
         {canRetest && (

@@ -12,6 +12,7 @@ import { TabScreen } from "@/components/ui/tab-screen";
 import { spacing } from "@/constants/layout";
 import { getSeriesKey } from "@/domain/tested-parameters";
 import { useOpenAlerts } from "@/hooks/alerts/use-open-alerts";
+import { useAlertsByFollowUp } from "@/hooks/notes/use-follow-ups";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useExhibitScope } from "@/hooks/use-exhibit-scope";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -26,6 +27,7 @@ export function AlertsScreen(): ReactElement {
   // It starts at the scope that Home and the tab badge count.
   const scope = useExhibitScope("all");
   const { alerts, status, retry } = useOpenAlerts(scope.enclosures);
+  const sortedAlerts = useAlertsByFollowUp(alerts);
   const { isOnline, lastSyncedAt, historyProgress } = useSyncStatus();
   // An all-clear before the readings have arrived would be false.
   const isIncomplete = historyProgress !== null || lastSyncedAt === null;
@@ -57,7 +59,7 @@ export function AlertsScreen(): ReactElement {
       )}
       {alerts.length > 0 && (
         <FlashList
-          data={alerts}
+          data={sortedAlerts}
           numColumns={isTablet ? 2 : 1}
           keyExtractor={({ reading }) => getSeriesKey(reading.entry)}
           renderItem={({ item }) => (

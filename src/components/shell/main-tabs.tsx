@@ -12,6 +12,12 @@ export function MainTabs(): ReactElement {
   const tabs: TabDefinition[] = [
     { name: "index", label: t("home.tabs.home"), icon: "home-outline", selectedIcon: "home" },
     {
+      name: "enclosures",
+      label: t("home.tabs.enclosures"),
+      icon: "fishbowl-outline",
+      selectedIcon: "fishbowl",
+    },
+    {
       name: "alerts",
       label: t("home.tabs.alerts"),
       icon: "bell-outline",
