@@ -1,8 +1,10 @@
 import { getChoice } from "../support/checklist-actions";
 import { expect } from "../support/fixtures";
 import { defineScenes, type Scene } from "../support/scenes";
+import { createReadStateScenes, revokePermission } from "../support/state-scenes";
 
-const coralReefPath: Scene["path"] = (facility) => `/checklists/${facility.getEnclosureId("Coral Reef")}`;
+const coralReefPath: Scene["path"] = (facility) =>
+  `/checklists/${facility.getEnclosureId("Coral Reef")}`;
 const LONG_LABEL = "Emergency overflow standpipe and secondary backflow preventer inspected";
 
 defineScenes("checklist", [
@@ -45,7 +47,10 @@ defineScenes("checklist", [
     path: coralReefPath,
     async show({ page, t }) {
       await page.getByRole("button", { name: /Choose a day/ }).click();
-      await page.getByRole("radio", { name: /Read only/ }).first().click();
+      await page
+        .getByRole("radio", { name: /Read only/ })
+        .first()
+        .click();
       await expect(page.getByText(t("checklist.readOnlyMessage"))).toBeVisible();
     },
   },
@@ -57,7 +62,12 @@ defineScenes("checklist", [
       configuration.checklists[0]?.items.unshift(
         { label: LONG_LABEL, kind: "bool", required: true },
         { label: "Coliforms at the outflow", kind: "number", unit: "MPN/100 mL", required: false },
-        { label: "Behavior", kind: "choice", required: true, choices: ["Resting in the upper cave", "Schooling", "Hiding from the diver"] },
+        {
+          label: "Behavior",
+          kind: "choice",
+          required: true,
+          choices: ["Resting in the upper cave", "Schooling", "Hiding from the diver"],
+        },
       );
     },
     show: ({ page }) => expect(page.getByText(LONG_LABEL)).toBeVisible(),
@@ -73,5 +83,14 @@ defineScenes("checklist", [
     name: "not-found",
     path: "/checklists/unknown",
     show: ({ page, t }) => expect(page.getByText(t("common.notFound.title"))).toBeVisible(),
+  },
+  ...createReadStateScenes({ name: "form", path: coralReefPath }),
+  ...createReadStateScenes({ name: "grid", path: "/checklists", variants: ["1180"] }),
+  {
+    name: "no-permission",
+    hasHistory: false,
+    path: "/checklists",
+    configure: revokePermission("checklist.write"),
+    show: ({ page, t }) => expect(page.getByText(t("common.noPermission.title"))).toBeVisible(),
   },
 ]);

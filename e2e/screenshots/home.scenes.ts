@@ -1,5 +1,6 @@
 import { expect } from "../support/fixtures";
 import { defineScenes } from "../support/scenes";
+import { createReadStateScenes } from "../support/state-scenes";
 
 const LONG_NAME = "Indo-Pacific Fringing Reef and Mangrove Nursery, Lower Gallery";
 
@@ -24,10 +25,16 @@ defineScenes("home", [
     async show({ page, device, t }) {
       await device.goOffline();
       await page.getByRole("button", { name: /^Coral Reef,/ }).click();
-      await page.getByRole("radiogroup", { name: "Windows cleaned" }).getByRole("radio", { name: "No" }).click();
+      await page
+        .getByRole("radiogroup", { name: "Windows cleaned" })
+        .getByRole("radio", { name: "No" })
+        .click();
       await page.getByRole("button", { name: /^Save/ }).click();
       await page.getByRole("button", { name: /^Next:/ }).click();
-      await page.getByRole("radiogroup", { name: "Windows cleaned" }).getByRole("radio", { name: "Yes" }).click();
+      await page
+        .getByRole("radiogroup", { name: "Windows cleaned" })
+        .getByRole("radio", { name: "Yes" })
+        .click();
       await page.getByRole("button", { name: t("common.back") }).click();
       await expect(page.getByText(t("common.notSaved"), { exact: true })).toBeVisible();
     },
@@ -36,10 +43,16 @@ defineScenes("home", [
     name: "long-names",
     hasHistory: false,
     configure(configuration) {
-      configuration.enclosures.push({ name: LONG_NAME, type: "holding", assignedUsers: ["aquarist"] });
+      configuration.enclosures.push({
+        name: LONG_NAME,
+        type: "holding",
+        assignedUsers: ["aquarist"],
+      });
       configuration.checklists[0]?.enclosures.push(LONG_NAME);
-      for (const user of configuration.users) user.displayName += " for Life Support and Quarantine Systems";
+      for (const user of configuration.users)
+        user.displayName += " for Life Support and Quarantine Systems";
     },
     show: ({ page }) => expect(page.getByText(LONG_NAME)).toBeVisible(),
   },
+  ...createReadStateScenes({ name: "today" }),
 ]);

@@ -2,7 +2,7 @@ import { API_URL } from "../support/addresses";
 import { getChoice } from "../support/checklist-actions";
 import { expect } from "../support/fixtures";
 import { defineScenes, type SceneContext } from "../support/scenes";
-
+import { createReadStateScenes } from "../support/state-scenes";
 
 async function saveAnswers({ page, device, facility, t }: SceneContext) {
   await device.open(`/checklists/${facility.getEnclosureId("Coral Reef")}`);
@@ -32,7 +32,13 @@ defineScenes("queue", [
   {
     name: "failed",
     async show(context) {
-      await context.device.context.route(`${API_URL}/entries/batch`, (route) => route.fulfill({ contentType: "text/html", body: "Wi-Fi login", headers: { "access-control-allow-origin": "*" } }));
+      await context.device.context.route(`${API_URL}/entries/batch`, (route) =>
+        route.fulfill({
+          contentType: "text/html",
+          body: "Wi-Fi login",
+          headers: { "access-control-allow-origin": "*" },
+        }),
+      );
       await saveAnswers(context);
       await expect(context.page.getByText(/Next try/).first()).toBeVisible();
     },
@@ -42,7 +48,10 @@ defineScenes("queue", [
     async show(context) {
       await context.device.goOffline();
       await saveAnswers(context);
-      await context.page.getByRole("button", { name: /^Filter pressure/ }).first().click();
+      await context.page
+        .getByRole("button", { name: /^Filter pressure/ })
+        .first()
+        .click();
       await expect(context.page.getByRole("dialog")).toBeVisible();
     },
   },
@@ -54,10 +63,16 @@ defineScenes("queue", [
       const { page, device, facility } = context;
       await device.goOffline();
       await saveAnswers(context);
-      await facility.postAnswer({ user: "relief", enclosure: "Coral Reef", item: "Filter pressure", value: 14.5 });
+      await facility.postAnswer({
+        user: "relief",
+        enclosure: "Coral Reef",
+        item: "Filter pressure",
+        value: 14.5,
+      });
       await device.goOnline();
       await page.getByRole("button", { name: /^Filter pressure.*Conflict/ }).click();
       await expect(page.getByRole("dialog")).toBeVisible();
     },
   },
+  ...createReadStateScenes({ name: "list", path: "/sync" }),
 ]);
