@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SaveFooter } from "@/components/forms/save-footer";
 import { Button } from "@/components/ui/button";
 import type { Enclosure } from "@/domain/reference";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import type { ExhibitForm } from "@/hooks/water/use-exhibit-form";
 import { useWaterSummary } from "@/hooks/water/use-water-summary";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -17,7 +18,8 @@ interface ExhibitFormFooterProps {
 export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterProps): ReactElement {
   const { t } = useTranslation();
   const { problemCells, canSave, saveLabel } = useWaterSummary(test, [enclosure]);
-  const [problemCell] = problemCells;
+  const hasRoomForCount = !useIsNarrow() || !form.hasNextExhibit;
+ const [problemCell] = problemCells;
   const readyHint = form.hasNextExhibit ? t("water.nextExhibitHint") : t("water.partialHint");
   const hint = problemCell?.problem
     ? t(`water.problem.${problemCell.problem}`, { name: problemCell.parameter.name })
@@ -27,7 +29,7 @@ export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterPr
 
   return (
     <SaveFooter
-      label={saveLabel}
+      label={hasRoomForCount ? saveLabel : t("common.save")}
       hint={hint}
       isDisabled={!canSave}
       isSaving={test.draft.isSaving}

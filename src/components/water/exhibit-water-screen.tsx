@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+
 
 import { FormScreen } from "@/components/ui/form-screen";
 import { EmptyMessage } from "@/components/ui/status-message";
@@ -24,7 +24,7 @@ interface ExhibitWaterScreenProps {
   initialTab?: WaterTab;
 }
 
-const MIN_WIDTH_FOR_LONG_CHIP = 380;
+
 
 function ExhibitWater({
   enclosure,
@@ -32,7 +32,6 @@ function ExhibitWater({
   initialTab,
 }: ExhibitWaterScreenProps & { enclosure: Enclosure }): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const canWrite = usePermission("water.write");
   const [tab, setTab] = useState<WaterTab>(initialTab ?? (canWrite ? "test" : "history"));
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
@@ -52,7 +51,7 @@ function ExhibitWater({
           <SampleTimeChip
             test={test}
             enclosureId={enclosure.id}
-            isShort={width < MIN_WIDTH_FOR_LONG_CHIP}
+            
             onPress={() => setIsTimeSheetOpen(true)}
           />
         )

@@ -14,6 +14,7 @@ import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import type { TestedParameter } from "@/domain/tested-parameters";
 import { isFlagged } from "@/domain/water-test";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import type { LatestReadings } from "@/hooks/water/use-latest-readings";
 import { useOutOfRangeHaptic, useWaterCell } from "@/hooks/water/use-water-cell";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -40,7 +41,8 @@ export function ParameterRow({
   const { t } = useTranslation();
   const { formatDay, formatMeasurement, formatRange } = test.formatters;
   const isLargeText = useIsLargeText();
-  const cell = useWaterCell(test, enclosureId, parameter);
+  const isNarrow = useIsNarrow();
+ const cell = useWaterCell(test, enclosureId, parameter);
   useOutOfRangeHaptic(cell);
   const [isNoteRequested, setIsNoteRequested] = useState(false);
 
@@ -54,7 +56,7 @@ export function ParameterRow({
       `${capitalize(formatDay(latest.occurredAt))}\u00a0${formatMeasurement(latest, parameter.decimals)}`,
   ]
     .filter(Boolean)
-    .join(" · ");
+    .join(isNarrow ? "\n" : " · ");
   const isNoteShown =
     isNoteRequested ||
     isFlagged(settledEvaluation) ||
@@ -94,9 +96,9 @@ export function ParameterRow({
           unit={parameter.unit}
           hasQualifierKeys
           value={cell.text}
-          onChangeText={cell.setText}
+          onChangeText={cell.setText} onBlur={cell.showRoundedText}
           isInvalid={cell.isMarked}
-          style={isLargeText && styles.fullWidth}
+          style={isLargeText ? styles.fullWidth : isNarrow && styles.narrowInput}
           {...inputProps}
         />
       </View>
@@ -119,11 +121,12 @@ export function ParameterRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 11 },
-  line: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   stackedLine: { gap: spacing.sm },
   description: { justifyContent: "center", minHeight: MIN_TOUCH_TARGET, gap: 1 },
   fill: { flex: 1 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   title: { flexShrink: 1 },
-  fullWidth: { width: "100%" },
+  narrowInput: { maxWidth: "48%" },
+ fullWidth: { width: "100%" },
 });

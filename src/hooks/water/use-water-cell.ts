@@ -13,6 +13,8 @@ export interface WaterCell {
   note: string;
   setText: (text: string) => void;
   setNote: (note: string) => void;
+  /** Replaces text that has too many decimals with the value that will be saved. */
+  showRoundedText: () => void;
   /** Follows each keystroke. */
   evaluation: CellEvaluation;
   /** Waits for a pause in typing, because 25.4 passes through 2. */
@@ -26,7 +28,7 @@ export function useWaterCell(
   enclosureId: string,
   parameter: TestedParameter,
 ): WaterCell {
-  const { decimalSeparator } = test.formatters;
+  const { decimalSeparator, formatMeasurement } = test.formatters;
   const { control } = test.draft.form;
   const cellName = `samples.${enclosureId}.cells.${parameter.id}` as const;
   const text = useWatch({ control, name: `${cellName}.text` }) ?? "";
@@ -39,8 +41,15 @@ export function useWaterCell(
     text !== settledText;
   const seriesId = { enclosureId, parameterId: parameter.id };
 
-  return {
-    seriesId,
+  function showRoundedText(): void {
+ const typedDecimals = text.trim().split(/[.,]/)[1]?.length ?? 0;
+ if ("measurement" in evaluation && typedDecimals > parameter.decimals) {
+ test.setText(seriesId, formatMeasurement(evaluation.measurement, parameter.decimals));
+ }
+}
+
+return {
+ seriesId, showRoundedText,
     text,
     note,
     setText: (nextText) => test.setText(seriesId, nextText),

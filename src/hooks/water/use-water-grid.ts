@@ -18,6 +18,7 @@ export interface WaterGridColumn {
   id: string;
   label: string;
   caption: string;
+  minWidth: number;
 }
 
 export interface WaterGridModel {
@@ -25,6 +26,16 @@ export interface WaterGridModel {
   rows: WaterGridRow[];
   columns: WaterGridColumn[];
   latestReadings: LatestReadings;
+}
+
+const MIN_COLUMN_WIDTH = 104;
+const MAX_COLUMN_WIDTH = 200;
+const CHARACTER_WIDTH = 7.5;
+const COLUMN_PADDING = 26;
+
+function getColumnWidth(label: string): number {
+  const labelWidth = Math.ceil(label.length * CHARACTER_WIDTH) + COLUMN_PADDING;
+  return Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, labelWidth));
 }
 
 /** An exhibit with unsaved input keeps its row outside the scope, so that Save hides nothing. */
@@ -49,7 +60,7 @@ export function useWaterGrid(test: WaterTest, scopedEnclosures: Enclosure[]): Wa
     }));
     const columns = reference.parameters
       .filter(({ id }) => rows.some(({ parametersById }) => parametersById.has(id)))
-      .map(({ id, name, unit }) => ({ id, label: name, caption: unit }));
+      .map(({ id, name, unit }) => ({ id, label: name, caption: unit, minWidth: getColumnWidth(name) }));
     return { enclosures, rows, columns };
   }, [reference, scopedEnclosures, form, status]);
 

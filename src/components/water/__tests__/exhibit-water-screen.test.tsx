@@ -74,7 +74,16 @@ describe("ExhibitWaterScreen", () => {
     expect(await saveAndReadEntries()).toMatchObject([{ value: -18, outOfRange: false }]);
   });
 
-  it("names the cause of an invalid number and disables Save", async () => {
+  it("shows the rounded value when the input loses the focus", async () => {
+ await renderForm();
+ await typeInto("pH", "8.145");
+
+ await fireEvent(screen.getByLabelText("pH"), "blur");
+
+ expect(screen.getByLabelText("pH")).toHaveDisplayValue("8.15");
+ });
+
+ it("names the cause of an invalid number and disables Save", async () => {
     await renderForm();
 
     await typeInto("pH", "8..7");

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
+import { Icon } from "@/components/ui/icon";
 import { rangeStatusIcons } from "@/components/water/range-status-pill";
 import type { TestedParameter } from "@/domain/tested-parameters";
 import { isBlank } from "@/domain/water-test";
@@ -40,7 +42,7 @@ export function WaterGridCell({
     <GridInputCell
       hasQualifierKeys
       value={cell.text}
-      onChangeText={cell.setText}
+      onChangeText={cell.setText} onBlur={cell.showRoundedText} leading={isDue && <Icon name="circle" size={8} color="warning" style={styles.dueMark} />}
       hint={hintLines.filter(Boolean).join("\n")}
       tone={cell.isMarked ? "danger" : undefined}
       icon={cell.isMarked ? (rangeStatusIcons[status] ?? "alert-circle") : noteIcon}
@@ -50,3 +52,5 @@ export function WaterGridCell({
     />
   );
 }
+
+const styles = StyleSheet.create({ dueMark: { alignSelf: "center", marginLeft: 10 } });
