@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -25,6 +25,8 @@ export interface StackHeaderProps {
 
 // The native header has a fixed height.
 const MAX_FONT_SCALE = 1.15;
+/** The back button and the margins around the title. */
+const TITLE_INSET = 72;
 
 function BackButton({ onBack }: Pick<StackHeaderProps, "onBack">): ReactElement {
   const { t } = useTranslation();
@@ -72,6 +74,9 @@ function TabletHeader({
 
 function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): ReactElement {
   const colors = useColorTokens();
+  const [actionsWidth, setActionsWidth] = useState(0);
+  // The header does not shrink a custom title view, which would then run under the actions.
+  const maxWidth = useWindowDimensions().width - TITLE_INSET - (actions ? actionsWidth : 0);
   return (
     <Stack.Screen
       options={{
@@ -84,7 +89,7 @@ function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): R
         headerBackVisible: false,
         headerLeft: () => <BackButton onBack={onBack} />,
         headerTitle: () => (
-          <View style={styles.titles}>
+          <View style={[styles.titles, { maxWidth }]}>
             <AppText
               role="heading"
               variant="title"
@@ -105,7 +110,16 @@ function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): R
             ) : null}
           </View>
         ),
-        headerRight: actions ? () => <View style={styles.actions}>{actions}</View> : undefined,
+        headerRight: actions
+          ? () => (
+              <View
+                style={styles.actions}
+                onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+              >
+                {actions}
+              </View>
+            )
+          : undefined,
       }}
     />
   );

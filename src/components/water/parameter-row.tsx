@@ -36,13 +36,15 @@ export function ParameterRow({
   enclosureId,
   parameter,
   latestReadings,
-  inputRef, children, ...inputProps
+  inputRef,
+  children,
+  ...inputProps
 }: ParameterRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatMeasurement, formatRange } = test.formatters;
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
- const cell = useWaterCell(test, enclosureId, parameter);
+  const cell = useWaterCell(test, enclosureId, parameter);
   useOutOfRangeHaptic(cell);
   const [isNoteRequested, setIsNoteRequested] = useState(false);
 
@@ -96,7 +98,8 @@ export function ParameterRow({
           unit={parameter.unit}
           hasQualifierKeys
           value={cell.text}
-          onChangeText={cell.setText} onBlur={cell.showRoundedText}
+          onChangeText={cell.setText}
+          onBlur={cell.showRoundedText}
           isInvalid={cell.isMarked}
           style={isLargeText ? styles.fullWidth : isNarrow && styles.narrowInput}
           {...inputProps}
@@ -115,9 +118,12 @@ export function ParameterRow({
           subject={parameter.name}
           // The field must not close under the user's finger when its text is erased.
           onFocus={() => setIsNoteRequested(true)}
-        />)}
-{children}
-</View>);}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 11 },
@@ -125,8 +131,8 @@ const styles = StyleSheet.create({
   stackedLine: { gap: spacing.sm },
   description: { justifyContent: "center", minHeight: MIN_TOUCH_TARGET, gap: 1 },
   fill: { flex: 1 },
-  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: 6 },
   title: { flexShrink: 1 },
   narrowInput: { maxWidth: "48%" },
- fullWidth: { width: "100%" },
+  fullWidth: { width: "100%" },
 });

@@ -77,7 +77,8 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
           />
         </View>
         <TextField
-          multiline label={t("water.note.title")}
+          multiline
+          label={t("water.note.title")}
           value={fields.note}
           onChangeText={(note) => changeFields({ note })}
           maxLength={MAX_NOTE_LENGTH}
@@ -89,6 +90,6 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  valueRow: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs / 2 },
+  valueRow: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs },
   value: { flex: 1, width: "auto" },
 });

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
 import { listAlertReadings, type AlertReading } from "@/db/repositories/readings";
-import { hasPermission, type Enclosure, type Parameter, type Reference } from "@/domain/reference";
-import { findTestedParameter } from "@/domain/tested-parameters";
+import { getAlertEnclosures, selectAlerts } from "@/domain/alerts";
+import type { Enclosure, Parameter } from "@/domain/reference";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
 
@@ -20,23 +20,6 @@ export interface OpenAlerts {
   retry: () => void;
 }
 
-/** Omits a parameter that the enclosure no longer tests, because no retest could close its alert. */
-function selectAlerts(
-  alertReadings: AlertReading[],
-  enclosures: Enclosure[],
-  { parametersById }: Reference,
-): OpenAlert[] {
-  const enclosuresById = new Map(enclosures.map((enclosure) => [enclosure.id, enclosure]));
-  return alertReadings.flatMap((alertReading) => {
-    const enclosure = enclosuresById.get(alertReading.reading.entry.enclosureId);
-    const parameter = parametersById.get(alertReading.reading.entry.parameterId);
-    if (!enclosure || !parameter || parameter.isArchived) return [];
-    return findTestedParameter(enclosure, parameter)
-      ? { ...alertReading, enclosure, parameter }
-      : [];
-  });
-}
-
 /** By default it covers the user's enclosures, or all of them with `exhibits.all`. */
 export function useOpenAlerts(enclosures?: Enclosure[]): OpenAlerts {
   const reference = useReference();
@@ -45,10 +28,7 @@ export function useOpenAlerts(enclosures?: Enclosure[]): OpenAlerts {
     topics: ["reading"],
     query: listAlertReadings,
   });
-  const defaultEnclosures = hasPermission(reference, "exhibits.all")
-    ? reference.enclosures
-    : reference.assignedEnclosures;
-  const coveredEnclosures = enclosures ?? defaultEnclosures;
+  const coveredEnclosures = enclosures ?? getAlertEnclosures(reference);
 
   return useMemo(() => {
     const alerts = selectAlerts(data ?? [], coveredEnclosures, reference);
