@@ -1,5 +1,6 @@
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -49,11 +50,19 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
   );
 }
 
+/** Hides a tab that is not selected from the accessibility tree, as the native tab bar does. */
+function TabContent({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={{ flex: 1, visibility: useIsFocused() ? "visible" : "hidden" }}>{children}</View>
+  );
+}
+
 export function PreviewTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
   const colors = useColorTokens();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       tabBar={({ state, navigateToTab }) => (
         <View
           role="tablist"

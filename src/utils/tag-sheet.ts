@@ -6,12 +6,12 @@ import { createTagUrl } from "@/domain/enclosure-tag";
 import type { Enclosure, Facility } from "@/domain/reference";
 
 /** In points, 72 to the inch. */
-export const PAPER_SIZES = {
+export const PAGE_DIMENSIONS = {
   a4: { width: 595, height: 842 },
   letter: { width: 612, height: 792 },
 };
 
-export type PaperName = keyof typeof PAPER_SIZES;
+export type PaperName = keyof typeof PAGE_DIMENSIONS;
 
 export const TAGS_PER_PAGE = 6;
 
@@ -24,8 +24,8 @@ export interface TagSheetOptions {
   facility: Pick<Facility, "id" | "name">;
   enclosures: Pick<Enclosure, "id" | "name" | "type">[];
   paperName: PaperName;
-  /** Translated text. */
-  labels: { instruction: string; holding: string };
+  /** Text translated into `language`. */
+  labels: { language: string; instruction: string; holding: string };
 }
 
 function createQrSvg(text: string): string {
@@ -72,7 +72,8 @@ export function createTagSheetHtml({
     const pageTags = tags.slice(pageIndex * TAGS_PER_PAGE, (pageIndex + 1) * TAGS_PER_PAGE);
     return `<section>${pageTags.join("")}</section>`;
   });
-  return `<!doctype html><html><head><meta charset="utf-8">
+  return `<!doctype html><html lang="${labels.language}"><head><meta charset="utf-8">
+    <title>${escapeHtml(facility.name)}</title>
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <style>${createStyles(paperName)}</style></head><body>${pages.join("")}</body></html>`;
 }

@@ -7,7 +7,12 @@ import type { Enclosure } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useExhibitScope, type ExhibitScopeState } from "@/hooks/use-exhibit-scope";
-import { createTagSheetHtml, PAPER_SIZES, TAGS_PER_PAGE, type PaperName } from "@/utils/tag-sheet";
+import {
+  createTagSheetHtml,
+  PAGE_DIMENSIONS,
+  TAGS_PER_PAGE,
+  type PaperName,
+} from "@/utils/tag-sheet";
 
 type TagAction = "print" | "share";
 
@@ -29,7 +34,7 @@ export interface TagPrinting {
 const LETTER_REGION_CODES = ["US", "CA", "MX", "CL", "CO", "CR", "PH", "PR"];
 
 export function useTagPrinting(): TagPrinting {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { device, reportError } = useAppServices();
   const { facility } = useReference();
   const [{ regionCode }] = useLocales();
@@ -49,7 +54,7 @@ export function useTagPrinting(): TagPrinting {
         holding: t("common.holding"),
       };
       const html = createTagSheetHtml({ facility, enclosures, paperName, labels });
-      const uri = await device.documents.createPdf(html, PAPER_SIZES[paperName]);
+      const uri = await device.documents.createPdf(html, PAGE_DIMENSIONS[paperName]);
       if (action === "print") return device.documents.printPdf(uri);
       return device.documents.shareFile(uri, {
         mimeType: "application/pdf",
