@@ -8,8 +8,10 @@ type Fault = "brokenWorker" | "brokenDates" | "brokenReads" | "stalledReads";
 /** Runs in the page, and replaces one browser function until the repair event. */
 function installFault([fault, message, repairEvent]: readonly [Fault, string, string]): void {
   const logError = console.error;
+  // Drizzle wraps the error of a failed statement in one of its own.
+  const expectedLog = fault === "brokenReads" ? "DrizzleQueryError" : message;
   console.error = (...values) => {
-    if (!values.some((value) => String(value).includes(message))) logError(...values);
+    if (!values.some((value) => String(value).includes(expectedLog))) logError(...values);
   };
 
   function throwFault(): never {
