@@ -6,6 +6,7 @@ import { AdminError } from "../admin-error.js";
 import type { Models } from "../models/define-models.js";
 import type { User } from "../models/user.js";
 import {
+  filterUsersNeedingLink,
   issuePasswordLink,
   PASSWORD_LINK_LIFETIME_DAYS,
 } from "../password-links/password-links.js";
@@ -25,11 +26,6 @@ import {
 
 function getUsers(models: Models, facilityName: string, usernames: string[]): Promise<User[]> {
   return Promise.all(usernames.map((username) => getUserByName(models, facilityName, username)));
-}
-
-async function listUsersWithoutPassword(models: Models, facilityName: string): Promise<User[]> {
-  const users = await listUsers(models, facilityName);
-  return users.filter((user) => user.isActive && user.passwordHash === null);
 }
 
 async function readPasswords({ input }: CliContext, usernames: string[]): Promise<string[]> {
@@ -57,14 +53,17 @@ export function addPasswordCommands(program: Command, context: CliContext): void
     .description(
       `print one-time links, valid for ${PASSWORD_LINK_LIFETIME_DAYS} days, that set a password`,
     )
-    .argument("[usernames...]", "by default, every active user who has no password")
+    .argument(
+      "[usernames...]",
+      "by default, every active user who has no password and no valid link",
+    )
     .addOption(createFacilityOption())
     .action(async (usernames: string[], { facility }: FacilityOptions) => {
       const publicUrl = context.getPublicUrl();
       const database = context.getDatabase();
       const users = await (usernames.length > 0
         ? getUsers(database.models, facility, usernames)
-        : listUsersWithoutPassword(database.models, facility));
+        : filterUsersNeedingLink(database, await listUsers(database.models, facility)));
       const inactiveUser = users.find((user) => !user.isActive);
       if (inactiveUser) {
         throw new AdminError(
@@ -78,7 +77,11 @@ export function addPasswordCommands(program: Command, context: CliContext): void
       }
       printLines(
         context,
-        rows.length > 0 ? formatTable(rows) : ["Every active user has a password."],
+        rows.length > 0
+          ? formatTable(rows)
+          : [
+              "Every active user has a password or a valid link. Name a user to replace their link.",
+            ],
       );
     });
 

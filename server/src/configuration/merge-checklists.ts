@@ -43,6 +43,8 @@ export function mergeChecklists(
   const allEnclosureIds = enclosures.filter((row) => !row.isArchived).map((row) => row.id);
 
   const templates = mergeDefinitions<ChecklistTemplate>({
+    table: "templates",
+    parentId: facilityId,
     storedRows: stored.templates,
     inputs: configuration.checklists?.map(({ name, enclosures: names, weekdays }) => ({
       name,
@@ -62,11 +64,15 @@ export function mergeChecklists(
   const itemsByTemplateId = groupBy(stored.items, (item) => item.templateId);
   templates.listedRows.forEach(({ id: templateId }, index) => {
     const items = mergeDefinitions<ChecklistItem>({
+      table: "items",
+      parentId: templateId,
       storedRows: itemsByTemplateId.get(templateId) ?? [],
       inputs: configuration.checklists?.[index]?.items.map((input) => ({
         name: input.label,
         fields: { ...input, ...toBounds(input) },
         isCompatible: (item) => isItemCompatible(item, input),
+        meaning: [input.kind, toNameKey(input.unit ?? "")],
+        getInheritedFields: ({ required }) => ({ required }),
       })),
       defaults: { facilityId, templateId, ...ITEM_DEFAULTS },
       getName: (item) => item.label,

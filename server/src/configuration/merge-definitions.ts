@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { groupBy } from "../collections.js";
 import { toNameKey } from "../name-key.js";
+import { deriveId } from "./derive-id.js";
+import type { TableName } from "./snapshot.js";
 
 interface Definition {
   id: string;
@@ -9,16 +9,23 @@ interface Definition {
   sortOrder?: number;
 }
 
-export interface DefinitionInput<Row> {
+interface DefinitionInput<Row> {
   name: string;
   previousName?: string | null;
   /** A field that is undefined keeps its stored value. */
   fields: Partial<Row>;
   /** False if entries made against `storedRow` would change their meaning under `fields`. */
   isCompatible?: (storedRow: Row) => boolean;
+  /** The values that give entries their meaning. With the name, they determine a new row's id. */
+  meaning?: unknown[];
+  /** The stored values that a successor keeps where `fields` omits them. */
+  getInheritedFields?: (predecessor: Row) => Partial<Row>;
 }
 
 interface MergeOptions<Row> {
+  table: TableName;
+  /** The id of the facility, or of an item's template. */
+  parentId: string;
   storedRows: Row[];
   /** Undefined if the import does not have this section. */
   inputs: DefinitionInput<Row>[] | undefined;
@@ -42,6 +49,38 @@ export function omitUndefined<Fields extends object>(fields: Fields): Fields {
   ) as Fields;
 }
 
+/** Returns the stored rows that each input names, with the active one first. */
+function matchRows<Row extends Definition>(
+  inputs: DefinitionInput<Row>[],
+  storedRows: Row[],
+  getName: (row: Row) => string,
+): Map<DefinitionInput<Row>, Row[]> {
+  const activeFirst = storedRows.toSorted((a, b) => Number(a.isArchived) - Number(b.isArchived));
+  const rowsByKey = groupBy(activeFirst, (row) => toNameKey(getName(row)));
+  const matches = new Map<DefinitionInput<Row>, Row[]>();
+
+  function assignRows(input: DefinitionInput<Row>, name: string): void {
+    matches.set(input, rowsByKey.get(toNameKey(name)) ?? []);
+    rowsByKey.delete(toNameKey(name));
+  }
+
+  // A rename applies only while its new name is unused, so that a repeated import changes nothing.
+  const isPendingRename = (input: DefinitionInput<Row>): boolean =>
+    !matches.has(input) &&
+    !rowsByKey.has(toNameKey(input.name)) &&
+    rowsByKey.has(toNameKey(input.previousName ?? ""));
+
+  // Renames go first, because each frees a name for another rename or for a new row.
+  const renames = inputs.filter((input) => input.previousName);
+  for (let input = renames.find(isPendingRename); input; input = renames.find(isPendingRename)) {
+    assignRows(input, input.previousName ?? "");
+  }
+  for (const input of inputs) {
+    if (!matches.has(input)) assignRows(input, input.name);
+  }
+  return matches;
+}
+
 /**
  * Matches inputs to stored rows by name. A compatible row is updated, or restored if archived.
  * An incompatible row is archived and gets a successor with a new id.
@@ -49,26 +88,24 @@ export function omitUndefined<Fields extends object>(fields: Fields): Fields {
 export function mergeDefinitions<Row extends Definition>(
   options: MergeOptions<Row>,
 ): MergeResult<Row> {
-  const { storedRows, inputs, defaults, getName, shouldArchiveMissing } = options;
+  const { table, parentId, storedRows, inputs, defaults, getName, shouldArchiveMissing } = options;
   const successorIds = new Map<string, string>();
   if (!inputs) return { rows: storedRows, listedRows: [], successorIds };
 
-  const activeFirst = storedRows.toSorted((a, b) => Number(a.isArchived) - Number(b.isArchived));
-  const unmatchedRows = groupBy(activeFirst, (row) => toNameKey(getName(row)));
-  const takeMatches = (name: string): Row[] | undefined => {
-    const rows = unmatchedRows.get(toNameKey(name));
-    unmatchedRows.delete(toNameKey(name));
-    return rows;
-  };
-  // Current names match first, so that a previous name never takes the row of another input.
-  const matchesByInput = inputs.map((input) => takeMatches(input.name));
+  const matchesByInput = matchRows(inputs, storedRows, getName);
+  const storedIds = new Set(storedRows.map((row) => row.id));
 
   const predecessors: (Row | undefined)[] = [];
-  const listedRows = inputs.map(({ previousName, fields, isCompatible = () => true }, index) => {
-    const matches = matchesByInput[index] ?? takeMatches(previousName ?? "") ?? [];
-    const base = matches.find(isCompatible) ?? { ...defaults, id: randomUUID() };
-    const row = { ...base, ...omitUndefined(fields), isArchived: false } as Row;
+  const listedRows = inputs.map((input) => {
+    const { name, fields, meaning = [], isCompatible = () => true, getInheritedFields } = input;
+    const matches = matchesByInput.get(input) ?? [];
     const predecessor = matches.find((match) => !match.isArchived);
+    const base = matches.find(isCompatible) ?? {
+      ...defaults,
+      ...(predecessor && getInheritedFields?.(predecessor)),
+      id: deriveId(parentId, [table, toNameKey(name), ...meaning], storedIds),
+    };
+    const row = { ...base, ...omitUndefined(fields), isArchived: false } as Row;
     if (predecessor && predecessor.id !== row.id) successorIds.set(predecessor.id, row.id);
     predecessors.push(predecessor);
     return row;

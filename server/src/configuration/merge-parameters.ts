@@ -1,3 +1,4 @@
+import { indexById } from "../collections.js";
 import type { Enclosure } from "../models/enclosure.js";
 import type { EnclosureParameter, Parameter } from "../models/parameter.js";
 import { toNameKey } from "../name-key.js";
@@ -9,11 +10,15 @@ import { getRangeKey } from "./snapshot.js";
 export function mergeParameters(context: MergeContext): MergeResult<Parameter> {
   const { facilityId, stored, configuration, shouldArchiveMissing } = context;
   return mergeDefinitions<Parameter>({
+    table: "parameters",
+    parentId: facilityId,
     storedRows: stored.parameters,
     inputs: configuration.parameters?.map((input) => ({
       name: input.name,
       fields: { ...input, ...toBounds(input) },
       isCompatible: (parameter) => toNameKey(parameter.unit) === toNameKey(input.unit),
+      meaning: [toNameKey(input.unit)],
+      getInheritedFields: ({ measurementType }) => ({ measurementType }),
     })),
     defaults: { facilityId, min: null, max: null, measurementType: null, sortOrder: 0 },
     getName: (parameter) => parameter.name,
@@ -78,7 +83,7 @@ function describeStaleRanges(
   enclosures: Enclosure[],
   listedParameters: Parameter[],
 ): ConfigurationIssue[] {
-  const enclosureById = new Map(enclosures.map((enclosure) => [enclosure.id, enclosure]));
+  const enclosureById = indexById(enclosures);
   return staleRanges.flatMap(({ enclosureId, parameterId }) => {
     const enclosure = enclosureById.get(enclosureId);
     if (!enclosure || enclosure.isArchived) return [];

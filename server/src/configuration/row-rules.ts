@@ -3,6 +3,8 @@ import type { ReportIssue, UncheckedRow } from "./field-schemas.js";
 
 const MAX_SCORE_COUNT = 21;
 
+export const ZERO_WEIGHTS_MESSAGE = "weights must not sum to 0";
+
 export function checkRange({ min, max }: UncheckedRow, report: ReportIssue): void {
   if (typeof min === "number" && typeof max === "number" && min > max) {
     report("min", `min (${min}) must not be above max (${max})`);
@@ -50,7 +52,7 @@ export function checkProtocol(row: UncheckedRow, report: ReportIssue): void {
   const { scaleMin, scaleMax, scoreLabels, criteria } = row;
   if (Array.isArray(criteria) && criteria.length > 0) {
     const weights = (criteria as (UncheckedRow | null)[]).map((criterion) => criterion?.weight);
-    if (weights.every((weight) => weight === 0)) report("criteria", "weights must not sum to 0");
+    if (weights.every((weight) => weight === 0)) report("criteria", ZERO_WEIGHTS_MESSAGE);
   }
 
   if (typeof scaleMin !== "number" || typeof scaleMax !== "number") return;

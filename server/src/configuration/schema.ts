@@ -71,7 +71,7 @@ const checklistItemSchema = z
 
 const criterionSchema = z.strictObject({
   label: nameSchema,
-  weight: z.number("must be a number from 0 to 1000").min(0).max(1000).default(1),
+  weight: z.number("must be a number from 0 to 1000").min(0).max(1000).optional(),
 });
 
 const protocolSchema = z

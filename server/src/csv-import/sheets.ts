@@ -24,7 +24,7 @@ export interface Column {
   isRequired?: boolean;
   /** Text by default. A function also receives the fields of the preceding columns. */
   parse?: "decimal" | "integer" | ((text: string, row: ParsedRow) => unknown);
-  /** The value of an empty cell. Without this property, an empty cell is a problem. */
+  /** The value of an empty cell. Undefined acts as an absent column. If not set, the cell is required. */
   blank?: unknown;
 }
 
@@ -93,9 +93,19 @@ export const SHEETS: Sheet[] = [
     columns: [
       { field: "name", headers: ["Name", "Enclosure", "Enclosure name"], isRequired: true },
       { field: "previousName", headers: ["Previous name"], blank: null },
-      { field: "type", headers: ["Type"], parse: createEnumParser(ENCLOSURE_TYPES) },
+      {
+        field: "type",
+        headers: ["Type"],
+        parse: createEnumParser(ENCLOSURE_TYPES),
+        blank: "exhibit",
+      },
       { field: "habitat", headers: ["Habitat"], parse: createEnumParser(HABITATS), blank: null },
-      { field: "sortOrder", headers: ["Walking order", "Sort order"], parse: "integer" },
+      {
+        field: "sortOrder",
+        headers: ["Walking order", "Sort order"],
+        parse: "integer",
+        blank: undefined,
+      },
       { field: "assignedUsers", headers: ["Assigned users"], parse: parseList, blank: [] },
     ],
   },
@@ -174,6 +184,7 @@ export const SHEETS: Sheet[] = [
         field: "scoreDirection",
         headers: ["Direction", "Score direction"],
         parse: parseScoreDirection,
+        blank: undefined,
       },
       { field: "scoreLabels", headers: ["Score labels"], parse: splitCell, blank: null },
       INTERVAL_DAYS,
@@ -182,7 +193,7 @@ export const SHEETS: Sheet[] = [
       field: "criteria",
       columns: [
         { field: "label", headers: ["Criterion"], isRequired: true },
-        { field: "weight", headers: ["Weight"], parse: "decimal" },
+        { field: "weight", headers: ["Weight"], parse: "decimal", blank: 1 },
       ],
     },
   },

@@ -56,18 +56,23 @@ const READINGS_QUERY = `
   WHERE ${filterByPeriod("entry.sampled_at")} AND ${IS_SELECTED_ENCLOSURE}
   ORDER BY entry.sampled_at, entry.sequence`;
 
+// A correction is listed under its original's date, so that a period holds whole chains.
+const NOTE_TIME = "coalesce(root.recorded_at, entry.recorded_at)";
+
 const NOTES_QUERY = `
   SELECT
-    ${selectDate("entry.recorded_at")},
+    ${selectDate(NOTE_TIME)},
     enclosure.name AS "Enclosure",
     entry.text AS "Note",
     ${selectAuditColumns("enclosure_notes")},
     entry.reading_id AS "Follows up reading ID"
   FROM enclosure_notes entry
+  LEFT JOIN enclosure_notes root
+    ON root.id = entry.root_entry_id AND root.facility_id = entry.facility_id
   JOIN enclosures enclosure ON enclosure.id = entry.enclosure_id
   JOIN users author ON author.id = entry.user_id
-  WHERE ${filterByPeriod("entry.recorded_at")} AND ${IS_SELECTED_ENCLOSURE}
-  ORDER BY entry.recorded_at, entry.sequence`;
+  WHERE ${filterByPeriod(NOTE_TIME)} AND ${IS_SELECTED_ENCLOSURE}
+  ORDER BY ${NOTE_TIME}, entry.sequence`;
 
 // Excel drops the leading zeros of "Identifier", so "Animal" repeats it inside text.
 const WELFARE_QUERY = `

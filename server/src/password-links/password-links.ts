@@ -22,6 +22,16 @@ export async function issuePasswordLink(
   return `${publicUrl}${PASSWORD_LINK_PATH}?token=${token}`;
 }
 
+/** The users who cannot sign in until they get a link: active, with no password and no valid link. */
+export async function filterUsersNeedingLink({ models }: Database, users: User[]): Promise<User[]> {
+  const candidates = users.filter((user) => user.isActive && user.passwordHash === null);
+  const links = await models.PasswordLink.findAll({
+    where: { userId: candidates.map((user) => user.id), expiresAt: { [Op.gt]: new Date() } },
+  });
+  const linkedUserIds = new Set(links.map((link) => link.userId));
+  return candidates.filter((user) => !linkedUserIds.has(user.id));
+}
+
 /** Does not consume the link, because mail scanners open links before the recipient does. */
 export async function findLinkUser({ models }: Database, token: string): Promise<User | null> {
   const link = await models.PasswordLink.findOne({

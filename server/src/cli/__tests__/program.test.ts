@@ -81,7 +81,7 @@ describe("import-json", () => {
 
 test("list-users shows the status of this facility's users only", async () => {
   const { runCommand } = await setUpUser();
-  await createUser({ username: "stranger" });
+  await createUser({ username: "other-facility-user" });
 
   const lines = (await runCommand(["list-users"])).trimEnd().split("\n");
 
@@ -96,7 +96,7 @@ test("deactivate-user refuses the user's next request with the reason", async ()
   expect((await api.get("/reference")).body.code).toBe("account_deactivated");
 });
 
-test("reactivate-user does not revive the logins from before the deactivation", async () => {
+test("reactivate-user does not restore the logins from before the deactivation", async () => {
   const { api, user, runCommand } = await setUpUser();
   await runCommand(["deactivate-user", "keeper"]);
 
@@ -122,6 +122,14 @@ test("password-link without a username covers the active users who have no passw
   expect(await runCommand(["password-link"])).toMatch(
     /^keeper +https:\/\/tidefern.test\/set-password\?token=[\w-]{43}\n$/,
   );
+});
+
+test("password-link without a username does not replace a link that is still valid", async () => {
+  const { facilityId, runCommand } = await setUpUser();
+  await runCommand(["password-link"]);
+  await createUser({ facilityId, username: "aquarist" });
+
+  expect(await runCommand(["password-link"])).toMatch(/^aquarist +\S+\n$/);
 });
 
 describe("set-password", () => {

@@ -93,6 +93,55 @@ test("a protocol's successor keeps a direction that the import omits", async () 
   expect(successor).toMatchObject({ scaleMax: 10, scoreDirection: "lowerIsBetter" });
 });
 
+test("a protocol keeps the weights that the import omits", async () => {
+  const { importDocument } = await setUpImport();
+  await importDocument(
+    buildProtocol({ criteria: [{ label: "Skin", weight: 2 }, { label: "Gait" }] }),
+  );
+
+  expect(await importDocument(buildProtocol({}))).toEqual([]);
+});
+
+test("refuses a protocol whose remaining stored weights sum to 0", async () => {
+  const { importDocument } = await setUpImport();
+  await importDocument(
+    buildProtocol({ criteria: [{ label: "Skin", weight: 0 }, { label: "Gait" }] }),
+  );
+
+  await expect(importDocument(buildProtocol({ criteria: [{ label: "Skin" }] }))).rejects.toThrow(
+    "must not sum to 0",
+  );
+});
+
+test("a protocol's successor on the same scale keeps an omitted interval and labels", async () => {
+  const { importDocument, readStored } = await setUpImport();
+  const fields = { intervalDays: 30, scoreLabels: ["Poor", "", "", "", "Good"] };
+  await importDocument(buildProtocol(fields));
+
+  await importDocument(buildProtocol({ criteria: [{ label: "Skin" }] }));
+
+  expect((await readStored()).protocols).toMatchObject([fields, fields]);
+});
+
+test("a parameter's successor keeps an omitted measurement type", async () => {
+  const { importDocument, readStored } = await setUpImport();
+  const fields = { measurementType: "temperature" as const };
+  await importDocument({ parameters: [{ ...celsius, ...fields }] });
+
+  await importDocument({ parameters: [fahrenheit] });
+
+  expect((await readStored()).parameters).toMatchObject([fields, fields]);
+});
+
+test("an optional item's successor stays optional", async () => {
+  const { importDocument, readStored } = await setUpImport();
+  await importDocument(buildChecklist({ required: false }));
+
+  await importDocument(buildChecklist({ choices: ["Good", "None"] }));
+
+  expect((await readStored()).items).toMatchObject([{ required: false }, { required: false }]);
+});
+
 describe("a new unit", () => {
   const stored = { enclosures: [{ name: "Reef" }], parameters: [celsius], ranges: [reefRange] };
 

@@ -71,14 +71,49 @@ test("leaves another facility's rows of the same name alone", async () => {
   expect(await theirs.readStored()).toEqual(storedBefore);
 });
 
-test("a previous name renames an enclosure and keeps its id", async () => {
-  const { importDocument, readStored } = await setUpImport();
-  await importDocument({ enclosures: [reef] });
-  const [stored] = (await readStored()).enclosures;
+describe("a previous name", () => {
+  const lagoon = { name: "Lagoon", previousName: "Reef" };
 
-  await importDocument({ enclosures: [{ name: "Lagoon", previousName: "Reef" }] });
+  async function setUpEnclosures() {
+    const context = await setUpImport();
+    await context.importDocument({ enclosures: [reef, kelp] });
+    async function readIdByName() {
+      const { enclosures } = await context.readStored();
+      return Object.fromEntries(enclosures.map(({ name, id }) => [name, id]));
+    }
+    return { ...context, readIdByName, oldIds: await readIdByName() };
+  }
 
-  expect((await readStored()).enclosures).toMatchObject([{ id: stored?.id, name: "Lagoon" }]);
+  test("renames an enclosure and keeps its id", async () => {
+    const { importDocument, readIdByName, oldIds } = await setUpEnclosures();
+
+    await importDocument({ enclosures: [lagoon] });
+
+    expect(await readIdByName()).toEqual({ Lagoon: oldIds.Reef, Kelp: oldIds.Kelp });
+  });
+
+  test("keeps the id when a new enclosure takes that name", async () => {
+    const { importDocument, readIdByName, oldIds } = await setUpEnclosures();
+
+    await importDocument({ enclosures: [reef, lagoon] });
+
+    expect(await readIdByName()).toMatchObject({ Lagoon: oldIds.Reef, Reef: expect.any(String) });
+  });
+
+  test("can be the new name of another enclosure", async () => {
+    const { importDocument, readIdByName, oldIds } = await setUpEnclosures();
+
+    await importDocument({ enclosures: [{ name: "Reef", previousName: "Kelp" }, lagoon] });
+
+    expect(await readIdByName()).toEqual({ Lagoon: oldIds.Reef, Reef: oldIds.Kelp });
+  });
+
+  test("changes nothing on a repeat", async () => {
+    const { importDocument } = await setUpEnclosures();
+    await importDocument({ enclosures: [reef, lagoon] });
+
+    expect(await importDocument({ enclosures: [reef, lagoon] })).toEqual([]);
+  });
 });
 
 describe("order", () => {

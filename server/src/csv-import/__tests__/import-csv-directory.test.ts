@@ -51,6 +51,7 @@ test.each([
   ["semicolons and decimal commas", "Name;Unit;Max;Decimals\nNitrógeno;mg/L;1,500;2\n"],
   ["quoted decimal commas", 'Name,Unit,Max,Decimals\nNitrógeno,mg/L,"1,5",2\n'],
   ["tabs", "Name\tUnit\tMax\tDecimals\nNitrógeno\tmg/L\t1.5\t2\n"],
+  ["tabs and an empty cell", "Name\tUnit\tMin\tMax\tDecimals\nNitrógeno\tmg/L\t\t1.5\t2\n"],
   ["other header spellings", " NAME , units,maximum,DECIMALS\nNitrógeno , mg/L,1.5,2\n"],
   ["extra columns", "Kit,Name,Unit,,Max,Decimals,Kit\nA,Nitrógeno,mg/L,x,1.5,2,B\n"],
   ["empty rows", "\n,,,\nName,Unit,Max,Decimals\n\n,,,\nNitrógeno,mg/L,1.5,2\n,,,\n"],
@@ -78,6 +79,27 @@ test("reads Yes, no and TRUE, and groups lines under a merged cell", async () =>
   const { templates, items } = await readStored();
   expect(templates).toHaveLength(1);
   expect(items.map((item) => item.required)).toEqual([true, false, true]);
+});
+
+test("gives empty cells of enclosures.csv their defaults", async () => {
+  const { importFiles, readStored } = await setUpImport();
+
+  await importFiles({ "enclosures.csv": "Name,Type,Walking order\nRío,," });
+
+  expect((await readStored()).enclosures).toMatchObject([{ type: "exhibit", sortOrder: 1 }]);
+});
+
+test("gives empty cells of protocols.csv their defaults", async () => {
+  const { importFiles, readStored } = await setUpImport();
+
+  await importFiles({
+    "protocols.csv": "Protocol,Scale min,Scale max,Direction,Criterion,Weight\nReview,1,5,,Skin,",
+  });
+
+  expect(await readStored()).toMatchObject({
+    protocols: [{ scoreDirection: "higherIsBetter" }],
+    criteria: [{ weight: 1 }],
+  });
 });
 
 test("names the files and columns that it ignores", async () => {

@@ -123,6 +123,21 @@ test("welfare rows carry each animal's weighted total", async () => {
   ]);
 });
 
+test("a note comes with a correction that was made after the period", async () => {
+  const { buildNote, postBatch, exportRows } = await setUpExport();
+  const original = buildNote({ recordedAt: NOON, text: "Fed 2 kg" });
+  const correction = buildCorrection(original, {
+    recordedAt: "2026-03-12T19:00:00.000Z",
+    text: "Fed 3 kg",
+  });
+  await postBatch([original, correction]);
+
+  expect(await exportRows("notes")).toMatchObject([
+    { Date: DATE, Note: "Fed 2 kg", Status: "replaced" },
+    { Date: DATE, Note: "Fed 3 kg", Status: "current", "Recorded at": "2026-03-12 12:00:00-07:00" },
+  ]);
+});
+
 test.each(["=1+1", "+1", "-1", "@SUM(A1)", "\t=1"])(
   "the text %j does not become a formula",
   async (text) => {
