@@ -1,10 +1,13 @@
 import { showPictureToCamera } from "../support/camera-picture";
 import { expect } from "../support/fixtures";
 import { defineScenes, type Scene } from "../support/scenes";
+import { createReadStateScenes, revokePermission } from "../support/state-scenes";
 import { openTagSheet } from "../support/tag-sheets";
 
-const coralReefPath: Scene["path"] = (facility) => `/enclosure/${facility.getEnclosureId("Coral Reef")}`;
-const newNotePath: Scene["path"] = (facility) => `/note/new?enclosureId=${facility.getEnclosureId("Coral Reef")}`;
+const coralReefPath: Scene["path"] = (facility) =>
+  `/enclosure/${facility.getEnclosureId("Coral Reef")}`;
+const newNotePath: Scene["path"] = (facility) =>
+  `/note/new?enclosureId=${facility.getEnclosureId("Coral Reef")}`;
 const LONG_NAME = "Indo-Pacific Fringing Reef and Mangrove Nursery, Lower Gallery";
 
 defineScenes("enclosures", [
@@ -12,7 +15,8 @@ defineScenes("enclosures", [
     name: "list",
     variants: "all",
     path: "/enclosures",
-    show: ({ page }) => expect(page.getByRole("button", { name: /^Moon Jellies,/ }).last()).toBeAttached(),
+    show: ({ page }) =>
+      expect(page.getByRole("button", { name: /^Moon Jellies,/ }).last()).toBeAttached(),
   },
   {
     name: "search",
@@ -32,8 +36,13 @@ defineScenes("enclosures", [
     name: "timeline",
     path: coralReefPath,
     async show({ page, t }) {
-      await page.getByRole("button", { name: /Synced$/ }).first().waitFor();
-      await page.getByText(t("enclosures.timeline.title")).evaluate((label) => label.scrollIntoView());
+      await page
+        .getByRole("button", { name: /Synced$/ })
+        .first()
+        .waitFor();
+      await page
+        .getByText(t("enclosures.timeline.title"))
+        .evaluate((label) => label.scrollIntoView());
     },
   },
   {
@@ -48,7 +57,10 @@ defineScenes("enclosures", [
     name: "note-form",
     variants: "all",
     path: newNotePath,
-    show: ({ page }) => page.getByRole("textbox").fill("Return pump was restarted at 9:15. Watch the sump level this afternoon."),
+    show: ({ page }) =>
+      page
+        .getByRole("textbox")
+        .fill("Return pump was restarted at 9:15. Watch the sump level this afternoon."),
   },
   {
     name: "note",
@@ -74,7 +86,10 @@ defineScenes("enclosures", [
     variants: "all",
     path: "/enclosures",
     async show({ page, device, facility, t }) {
-      const sheet = await openTagSheet(device.context, { ...facility.definitions, facility: { id: "other", name: "Other Zoo" } });
+      const sheet = await openTagSheet(device.context, {
+        ...facility.definitions,
+        facility: { id: "other", name: "Other Zoo" },
+      });
       const picture = await sheet.getByRole("article").first().screenshot();
       await device.grantCameraAndMicrophone();
       await showPictureToCamera(page, picture);
@@ -90,7 +105,8 @@ defineScenes("enclosures", [
   {
     name: "unknown-tag",
     path: ({ definitions }) => `/tag/${definitions.facility.id}/unknown`,
-    show: ({ page, t }) => expect(page.getByText(t("enclosures.problems.unknownEnclosure.title"))).toBeVisible(),
+    show: ({ page, t }) =>
+      expect(page.getByText(t("enclosures.problems.unknownEnclosure.title"))).toBeVisible(),
   },
   {
     name: "not-found",
@@ -101,6 +117,17 @@ defineScenes("enclosures", [
     name: "note-not-found",
     path: "/note/unknown",
     show: ({ page, t }) => expect(page.getByText(t("common.notFound.title"))).toBeVisible(),
+  },
+  ...createReadStateScenes({ name: "list", path: "/enclosures" }),
+  ...createReadStateScenes({ name: "overview", path: coralReefPath }),
+  ...createReadStateScenes({ name: "note-form", path: newNotePath }),
+  ...createReadStateScenes({ name: "note", path: "/note/unknown" }),
+  {
+    name: "note-no-permission",
+    hasHistory: false,
+    configure: revokePermission("note.write"),
+    path: newNotePath,
+    show: ({ page, t }) => expect(page.getByText(t("common.noPermission.title"))).toBeVisible(),
   },
   {
     name: "empty",

@@ -12,7 +12,10 @@ export async function openSheetHtml(context: BrowserContext, html: string): Prom
   return page;
 }
 
-export function openTagSheet(context: BrowserContext, options: Pick<TagSheetOptions, "facility" | "enclosures"> & Partial<TagSheetOptions>): Promise<Page> {
-  const labels = { instruction: "Scan with Tidefern", holding: "Holding" };
+export function openTagSheet(
+  context: BrowserContext,
+  options: Pick<TagSheetOptions, "facility" | "enclosures"> & Partial<TagSheetOptions>,
+): Promise<Page> {
+  const labels = { language: "en", instruction: "Scan with Tidefern", holding: "Holding" };
   return openSheetHtml(context, createTagSheetHtml({ paperName: "a4", labels, ...options }));
 }

@@ -16,3 +16,7 @@ export function createNote({ text, ...fields }: NoteFields, nowMs: number): Encl
     isVoid: false,
   };
 }
+
+export function getNoteDraftKey(enclosureId: string): string {
+  return `note/${enclosureId}`;
+}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AnimalRow } from "@/components/enclosures/animal-row";
 import { EnclosureTimeline } from "@/components/enclosures/enclosure-timeline";
+import { NoteDraftBanner } from "@/components/notes/note-draft-banner";
 import { NoteRow } from "@/components/notes/note-row";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -43,7 +44,7 @@ function MetricsSection({ enclosure }: SectionProps): ReactElement {
     <>
       <View style={styles.tiles}>
         {visibleMetrics.map(({ key, href, ...tileProps }) => (
-          <MetricTile key={key} onPress={() => router.push(href)} {...tileProps} />
+          <MetricTile key={key} isLabelCased onPress={() => router.push(href)} {...tileProps} />
         ))}
       </View>
       {visibleMetrics.length < metrics.length && (
@@ -65,6 +66,7 @@ function NotesSection({ enclosure }: SectionProps): ReactElement | null {
   return (
     <>
       <SectionLabel title={t("notes.sectionTitle")} count={notes.length || undefined} />
+      <NoteDraftBanner enclosureId={enclosure.id} />
       {notes.length === 0 ? (
         <Card>
           <AppText color="textSecondary">{t("notes.none")}</AppText>

@@ -54,7 +54,14 @@ export function TimelineRow({ stored }: { stored: StoredEntry }): ReactElement {
       <ListRow
         aria-label={accessibleName}
         title={title}
-        titleAccessory={isAlert && <Icon name="alert-circle" size={17} color="danger" />}
+        titleAccessory={
+          <>
+            {isAlert && <Icon name="alert-circle" size={17} color="danger" />}
+            {syncState === "synced" && (
+              <Icon name="cloud-check-outline" size={14} color="textSecondary" />
+            )}
+          </>
+        }
         subtitle={subtitle}
         leading={<IconBadge feature={feature} size={34} />}
         trailing={

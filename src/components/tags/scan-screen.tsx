@@ -105,5 +105,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: radii.sheet,
     borderColor: ARTWORK_FOREGROUND_COLOR,
+    // Dims everything outside the frame.
+    boxShadow: "0 0 0 1000px rgba(0, 0, 0, 0.5)",
   },
 });

@@ -20,7 +20,6 @@ import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 export interface EnclosureMetric {
   key: string;
   label: string;
-  isLabelCased?: boolean;
   value: string;
   unit?: string | null;
   caption: string;
@@ -93,7 +92,6 @@ function useReadingMetrics(
     return {
       key: parameter.id,
       label: parameter.name,
-      isLabelCased: true,
       value: latest ? formatMeasurement(latest, parameter.decimals) : NO_VALUE,
       unit: latest && parameter.unit,
       href: `/water/history/${enclosure.id}/${parameter.id}`,

@@ -2,14 +2,12 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { AttachmentTarget } from "@/domain/media";
-import { createNote } from "@/domain/notes";
+import { createNote, getNoteDraftKey } from "@/domain/notes";
 import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useToast } from "@/hooks/use-toast";
-
-const NOTE_DRAFT_KEY_PREFIX = "note/";
 
 export interface NoteForm {
   draft: DraftForm<{ text: string }>;
@@ -27,7 +25,7 @@ export function useNoteForm(enclosureId: string): NoteForm {
   const goBack = useGoBack();
   const showToast = useToast();
   const draft = useDraftForm({
-    draftKey: NOTE_DRAFT_KEY_PREFIX + enclosureId,
+    draftKey: getNoteDraftKey(enclosureId),
     defaultValues: { text: "" },
     isEmpty: (values) => values.text.trim() === "",
   });

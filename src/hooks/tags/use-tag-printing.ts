@@ -50,6 +50,7 @@ export function useTagPrinting(): TagPrinting {
   const output = useMutation({
     async mutationFn(action: TagAction) {
       const labels = {
+        language: i18n.language,
         instruction: t("enclosures.tags.instruction"),
         holding: t("common.holding"),
       };
