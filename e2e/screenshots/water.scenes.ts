@@ -1,4 +1,5 @@
 import { defineScenes, type SceneContext } from "../support/scenes";
+import { createReadStateScenes } from "../support/state-scenes";
 import type { TestFacility } from "../support/test-facility";
 import { fillReadings, getReadingInput } from "../support/water";
 
@@ -10,14 +11,19 @@ const getListPath = (facility: TestFacility) =>
 const LONG_EXHIBIT_NAME = "Indo-Pacific Coral Reef Propagation and Quarantine System B";
 
 async function fillForm({ page, t }: SceneContext): Promise<void> {
-  await fillReadings(page, { Temperature: "25.4", pH: "8.70", Salinity: "35.0", "Total ammonia": "<0.02" });
+  await fillReadings(page, {
+    Temperature: "25.4",
+    pH: "8.70",
+    Salinity: "35.0",
+    "Total ammonia": "<0.02",
+  });
   await getReadingInput(page, "Total ammonia").blur();
   await page.getByPlaceholder(t("water.note.placeholder")).waitFor();
   await page.getByRole("tablist").scrollIntoViewIfNeeded();
 }
 
 async function fillGrid({ page, t }: SceneContext): Promise<void> {
- await page.getByRole("tab", { name: t("common.allExhibits") }).click();
+  await page.getByRole("tab", { name: t("common.allExhibits") }).click();
   await fillReadings(page, {
     "Coral Reef, Temperature": "25.4",
     "Coral Reef, pH": "8.70",
@@ -33,7 +39,11 @@ async function fillGrid({ page, t }: SceneContext): Promise<void> {
 }
 
 async function openLatestReading({ page, t }: SceneContext): Promise<void> {
-  await page.getByRole("button").filter({ has: page.getByRole("img", { name: t("water.status.above") }) }).first().click();
+  await page
+    .getByRole("button")
+    .filter({ has: page.getByRole("img", { name: t("water.status.above") }) })
+    .first()
+    .click();
   await page.getByRole("button", { name: t("corrections.correct.action"), exact: true }).waitFor();
 }
 
@@ -76,7 +86,12 @@ defineScenes("water", [
     name: "form-invalid-and-ammonia",
     path: (facility) => `/water/${facility.getEnclosureId("Amazon River")}`,
     async show({ page, t }) {
-      await fillReadings(page, { Temperature: "27", pH: "6.9", "Total ammonia": "0.05", Nitrate: "1,250" });
+      await fillReadings(page, {
+        Temperature: "27",
+        pH: "6.9",
+        "Total ammonia": "0.05",
+        Nitrate: "1,250",
+      });
       await page.getByRole("alert").waitFor();
       await page.getByText(t("water.ammonia.title")).waitFor();
     },
@@ -87,7 +102,12 @@ defineScenes("water", [
     variants: ["320"],
     configure({ enclosures, parameters }) {
       enclosures.push({ name: LONG_EXHIBIT_NAME, type: "holding" });
-      parameters.unshift({ name: "Heterotrophic bacteria plate count", unit: "CFU/100 mL", decimals: 0, max: 500 });
+      parameters.unshift({
+        name: "Heterotrophic bacteria plate count",
+        unit: "CFU/100 mL",
+        decimals: 0,
+        max: 500,
+      });
     },
     path: (facility) => `/water/${facility.getEnclosureId(LONG_EXHIBIT_NAME)}`,
     show: ({ page }) => getReadingInput(page, "Heterotrophic bacteria plate count").fill("420"),
@@ -100,6 +120,7 @@ defineScenes("water", [
       await page.getByRole("dialog").waitFor();
     },
   },
+  ...createReadStateScenes({ name: "form", path: getFormPath }),
   {
     name: "not-found",
     path: "/water/unknown",
@@ -113,7 +134,9 @@ defineScenes("water", [
     variants: ["1180"],
     async show(context) {
       await fillGrid(context);
-      await context.page.getByRole("button", { name: context.t("water.grid.notesNeeded", { count: 2 }) }).click();
+      await context.page
+        .getByRole("button", { name: context.t("water.grid.notesNeeded", { count: 2 }) })
+        .click();
       await context.page.getByRole("dialog").waitFor();
     },
   },
@@ -126,7 +149,8 @@ defineScenes("water", [
   {
     name: "history-point",
     path: getHistoryPath,
-    show: ({ page }) => page.getByRole("img", { name: /^pH/ }).click({ position: { x: 280, y: 40 } }),
+    show: ({ page }) =>
+      page.getByRole("img", { name: /^pH/ }).click({ position: { x: 280, y: 40 } }),
   },
   {
     name: "history-empty",
@@ -161,9 +185,9 @@ defineScenes("alerts", [
     path: "/alerts",
     variants: "all",
     show: ({ page }) => page.getByRole("group", { name: "Coral Reef, pH" }).waitFor(),
-},
-{
- name: "offline",
+  },
+  {
+    name: "offline",
     path: "/alerts",
     async show({ page, device }) {
       await page.getByRole("group", { name: "Coral Reef, pH" }).waitFor();
@@ -171,6 +195,7 @@ defineScenes("alerts", [
       await page.getByText(/^Offline/).waitFor();
     },
   },
+  ...createReadStateScenes({ name: "open", path: "/alerts" }),
   {
     name: "empty",
     hasHistory: false,

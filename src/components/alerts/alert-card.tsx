@@ -45,13 +45,15 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
         style={styles.header}
       >
         <HabitatThumbnail enclosure={enclosure} />
-        <View style={styles.title}>
-          <AppText variant="titleSmall">{enclosure.name}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t("alerts.since", { name: parameter.name, time: formatTimestamp(openedAt) })}
-          </AppText>
+        <View style={styles.summary}>
+          <View style={styles.title}>
+            <AppText variant="titleSmall">{enclosure.name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t("alerts.since", { name: parameter.name, time: formatTimestamp(openedAt) })}
+            </AppText>
+          </View>
+          <ReadingValue reading={entry} parameter={parameter} />
         </View>
-        <ReadingValue reading={entry} parameter={parameter} />
         <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />
       </Touchable>
 
@@ -112,8 +114,15 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   chevron: { marginLeft: -10, marginRight: -6 },
   range: { gap: spacing.xs },
   splitLine: {

@@ -42,11 +42,13 @@ export function ParameterChartCard({
         onPress={() => router.push(`/water/history/${enclosureId}/${parameter.id}`)}
         style={styles.header}
       >
-        <AppText variant="heading" style={styles.title}>
-          {parameter.name}
-        </AppText>
-        {latest && <RangeStatusPill status={getReadingStatus(latest)} />}
-        {latest && <ReadingValue reading={latest} parameter={parameter} />}
+        <View style={styles.summary}>
+          <AppText variant="heading" style={styles.title}>
+            {parameter.name}
+          </AppText>
+          {latest && <RangeStatusPill status={getReadingStatus(latest)} />}
+          {latest && <ReadingValue reading={latest} parameter={parameter} />}
+        </View>
         <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />
       </Touchable>
       {latest ? (
@@ -71,9 +73,16 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
   header: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center", alignContent: "center", columnGap: spacing.sm,
+    alignItems: "center",
+    gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
   chevron: { marginHorizontal: -6 },
