@@ -148,7 +148,8 @@ button {
   cursor: pointer;
 }
 
-button:active {
+button:active,
+button:disabled {
   opacity: 0.75;
 }
 

@@ -1,4 +1,4 @@
-/* global document */
+/* global document, setTimeout */
 
 for (const button of document.querySelectorAll(".password button")) {
   const input = document.getElementById(button.getAttribute("aria-controls"));
@@ -13,3 +13,12 @@ for (const button of document.querySelectorAll(".password button")) {
   // Browsers keep the submitted values of text inputs as suggestions for the next person.
   input.form.addEventListener("submit", () => setVisible(false));
 }
+
+// A double tap would post twice, and the second post would find a one-time link already used.
+const SUBMIT_LOCK_MS = 5000;
+
+document.forms[0]?.addEventListener("submit", (event) => {
+  const button = event.currentTarget.querySelector("[type=submit]");
+  button.disabled = true;
+  setTimeout(() => (button.disabled = false), SUBMIT_LOCK_MS);
+});

@@ -6,7 +6,7 @@ import { deleteExpiredPasswordLinks } from "./password-links/password-links.js";
 const CLEAN_UP_INTERVAL_MS = 60 * 60_000;
 
 /** Every step is idempotent, so several instances may run it at once. */
-export async function deleteExpiredData({ config, database }: Dependencies): Promise<void> {
+async function deleteExpiredData({ config, database }: Dependencies): Promise<void> {
   await deleteExpiredTokens(database);
   await deleteExpiredPasswordLinks(database);
   await deleteAbandonedUploads(database, config.mediaDirectory);

@@ -1,4 +1,4 @@
-// Every limit that a client can hit. docs/api.md lists the same values.
+// Limits on the size and count of what a client sends. docs/api.md lists the same values.
 
 export const MAX_ENTRY_BODY_BYTES = 10 * 1024 * 1024;
 export const MAX_SMALL_BODY_BYTES = 16 * 1024;
@@ -15,6 +15,9 @@ export const MAX_PAGE_CHANGE_COUNT = 10_000;
 export const MAX_SKIPPED_CHANGE_COUNT = 100_000;
 export const MAX_PAGE_BYTES = 5 * 1024 * 1024;
 export const MAX_HISTORY_ENCLOSURE_COUNT = 50;
+
+export const MAX_EXPORT_DAY_COUNT = 3660;
+export const MAX_EXPORT_ENCLOSURE_COUNT = 100;
 
 const MEGABYTE = 1024 * 1024;
 

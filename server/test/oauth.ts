@@ -63,8 +63,15 @@ export async function setUpOAuthClient(
   }
 
   return {
-    ...{ api, url, user, query, openPage, submitForm, getRedirectParameters },
-    ...{ requestToken, exchangeCode },
+    api,
+    url,
+    user,
+    query,
+    openPage,
+    submitForm,
+    getRedirectParameters,
+    requestToken,
+    exchangeCode,
     signIn: async () => (await exchangeCode((await getRedirectParameters()).code).expect(200)).body,
     refreshTokens: (refreshToken: string) =>
       requestToken({ grant_type: "refresh_token", refresh_token: refreshToken }),

@@ -104,10 +104,22 @@ test("an imported user sets a password, signs in, posts a reading and exports it
   const { body: reference } = await api.get("/reference").set(headers).expect(200);
   const sampledAt = "2026-03-01T17:30:00Z";
   const reading = {
-    ...{ kind: "reading", id: randomUUID(), userId: reference.user.id, recordedAt: sampledAt },
-    ...{ enclosureId: reference.enclosures[0].id, parameterId: reference.parameters[0].id },
-    ...{ value: 25.4, qualifier: null, rangeMin: 24.5, rangeMax: 26.5, outOfRange: false },
-    ...{ note: null, sampledAt, rootEntryId: null, correctionReason: null, isVoid: false },
+    kind: "reading",
+    id: randomUUID(),
+    userId: reference.user.id,
+    recordedAt: sampledAt,
+    enclosureId: reference.enclosures[0].id,
+    parameterId: reference.parameters[0].id,
+    value: 25.4,
+    qualifier: null,
+    rangeMin: 24.5,
+    rangeMax: 26.5,
+    outOfRange: false,
+    note: null,
+    sampledAt,
+    rootEntryId: null,
+    correctionReason: null,
+    isVoid: false,
   };
   await api.post("/water-readings").set(headers).send(reading).expect(201);
 

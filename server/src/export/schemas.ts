@@ -1,12 +1,11 @@
 import { z } from "zod";
 
-import { dateSchema, uuidSchema } from "../validation/scalars.js";
+import { MAX_EXPORT_DAY_COUNT, MAX_EXPORT_ENCLOSURE_COUNT } from "../limits.js";
+import { createUuidListSchema, dateSchema } from "../validation/scalars.js";
 
 export const EXPORT_KINDS = ["readings", "checklists", "welfare", "notes"] as const;
 export const EXPORT_DELIMITERS = ["comma", "semicolon"] as const;
 
-const MAX_EXPORT_DAY_COUNT = 3660;
-const MAX_EXPORT_ENCLOSURE_COUNT = 100;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const exportParamsSchema = z.object({
@@ -17,11 +16,7 @@ export const exportQuerySchema = z
   .object({
     from: dateSchema.describe("The first date, in the facility's zone."),
     to: dateSchema.describe("The last date, inclusive."),
-    enclosureIds: z
-      .preprocess(
-        (value) => (typeof value === "string" ? value.split(",") : value),
-        z.array(uuidSchema).min(1).max(MAX_EXPORT_ENCLOSURE_COUNT),
-      )
+    enclosureIds: createUuidListSchema(MAX_EXPORT_ENCLOSURE_COUNT)
       .optional()
       .describe("Repeated, or separated by commas. Without it, every enclosure is exported."),
     delimiter: z

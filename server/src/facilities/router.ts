@@ -2,16 +2,14 @@ import { Router } from "express";
 
 import type { Dependencies } from "../dependencies.js";
 import { ProblemError } from "../errors.js";
-import { toNameKey } from "../name-key.js";
 import { parseInput } from "../validation/parse-input.js";
+import { findFacilityByName } from "./manage-facilities.js";
 import { type ResolvedFacility, resolveQuerySchema } from "./schemas.js";
 
 export function createFacilitiesRouter({ config, database }: Dependencies): Router {
   return Router().get("/facilities/resolve", async (request, response) => {
     const { name } = parseInput(resolveQuerySchema, request.query);
-    const facility = await database.models.Facility.findOne({
-      where: { nameKey: toNameKey(name) },
-    });
+    const facility = await findFacilityByName(database.models, name);
     if (!facility) throw new ProblemError("facility_not_found", `No facility is named "${name}".`);
 
     response.json({

@@ -7,7 +7,7 @@ import type { Database } from "../database/connect.js";
 import { WRITE_PERMISSION_BY_KIND } from "../entries/decide-entry.js";
 import { ProblemError } from "../errors.js";
 import { MEDIA_LIMITS } from "../limits.js";
-import type { AuthenticatedUser } from "../middleware/authentication.js";
+import { assertPermission, type AuthenticatedUser } from "../middleware/authentication.js";
 import type { MediaAttachment } from "../models/media-attachment.js";
 import { createRemoteKey } from "./media-storage.js";
 import { listMimeTypes } from "./media-types.js";
@@ -43,10 +43,7 @@ async function checkParent(
   { id, parentType, parentId }: MediaAttachmentInput,
   transaction: Transaction,
 ): Promise<void> {
-  const permission = WRITE_PERMISSION_BY_KIND[parentType];
-  if (!user.permissions.includes(permission)) {
-    throw new ProblemError("forbidden", `The user lacks the permission ${permission}.`);
-  }
+  assertPermission(user, WRITE_PERMISSION_BY_KIND[parentType]);
   const changes = await findChanges(database, user.facilityId, [id, parentId], transaction);
   const parent = changes.get(parentId);
   if (changes.has(id)) throw new ProblemError("id_reused", `id (${id}) is the id of an entry.`);

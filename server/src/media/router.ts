@@ -37,11 +37,9 @@ export function createMediaUploadRouter({ config, database }: Dependencies): Rou
     // The request must outlive a refused body, so that the client receives the problem document.
     const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
     await storeFile(config.mediaDirectory, body, attachment).catch((error: unknown) => {
-      if (request.readableAborted)
-        throw new ProblemError(
-          "upload_incomplete",
-          "The connection closed before the end of the body.",
-        );
+      if (request.readableAborted) {
+        throw new ProblemError("upload_incomplete", "The connection closed before the body ended.");
+      }
       if (!request.complete) response.set("Connection", "close");
       throw error;
     });
@@ -72,8 +70,9 @@ export function createMediaRouter({ config, database }: Dependencies): Router {
         id,
         facilityId: getUser(request).facilityId,
       });
-      if (!attachment?.uploadedAt)
+      if (!attachment?.uploadedAt) {
         throw new ProblemError("not_found", `id (${id}) is not an uploaded attachment.`);
+      }
       response.sendFile(attachment.remoteKey, {
         root: config.mediaDirectory,
         headers: { ...DOWNLOAD_HEADERS, "Content-Type": attachment.mimeType },

@@ -57,11 +57,15 @@ export const requireUser: RequestHandler = (request, _response, next) => {
   next();
 };
 
+export function assertPermission(user: AuthenticatedUser, permission: Permission): void {
+  if (!user.permissions.includes(permission)) {
+    throw new ProblemError("forbidden", `The user lacks the permission ${permission}.`);
+  }
+}
+
 export function requirePermission(permission: Permission): RequestHandler {
   return (request, _response, next) => {
-    if (!getUser(request).permissions.includes(permission)) {
-      throw new ProblemError("forbidden", `The user lacks the permission ${permission}.`);
-    }
+    assertPermission(getUser(request), permission);
     next();
   };
 }

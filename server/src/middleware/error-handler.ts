@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler, RequestHandler, Response } from "express";
+import type { ErrorRequestHandler, Request, RequestHandler, Response } from "express";
 import { ConnectionError } from "sequelize";
 
 import { createProblem, ProblemError } from "../errors.js";
@@ -42,6 +42,13 @@ function describeError(error: unknown): Problem {
   return createProblem("internal_error", "The request failed on the server.");
 }
 
+/** Returns the problem for `error`, and logs it if it is a fault of the server. */
+export function reportError(error: unknown, request: Request): Problem {
+  const problem = describeError(error);
+  if (problem.status >= 500) request.log.error({ err: error }, "Request failed");
+  return problem;
+}
+
 export function sendProblem(response: Response, problem: Problem): void {
   if (problem.status === 401) response.set("WWW-Authenticate", "Bearer");
   response.status(problem.status).type("application/problem+json").json(problem);
@@ -52,9 +59,7 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 };
 
 export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
-  const problem = describeError(error);
-  if (problem.status >= 500) request.log.error({ err: error }, "Request failed");
-
+  const problem = reportError(error, request);
   if (response.headersSent) {
     // Aborting is the only way left to tell the client that the body is incomplete.
     response.destroy();

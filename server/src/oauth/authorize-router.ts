@@ -5,6 +5,7 @@ import type { Dependencies } from "../dependencies.js";
 import { createFormParser } from "../middleware/body-parsers.js";
 import type { Facility } from "../models/facility.js";
 import type { User } from "../models/user.js";
+import { createPageErrorHandler } from "../pages/error-page.js";
 import { getLanguage } from "../pages/language.js";
 import { getAccessDenial } from "./access-denial.js";
 import { createCredentialVerifier } from "./credential-verifier.js";
@@ -104,5 +105,6 @@ export function createAuthorizeRouter(dependencies: Dependencies): Router {
 
   return Router()
     .get("/oauth/authorize", showForm)
-    .post("/oauth/authorize", createFormParser(), submitForm);
+    .post("/oauth/authorize", createFormParser(), submitForm)
+    .use(createPageErrorHandler(config));
 }

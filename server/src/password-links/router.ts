@@ -2,6 +2,7 @@ import { type Request, type Response, Router } from "express";
 
 import type { Dependencies } from "../dependencies.js";
 import { createFormParser } from "../middleware/body-parsers.js";
+import { createPageErrorHandler } from "../pages/error-page.js";
 import { getLanguage } from "../pages/language.js";
 import { isPasswordLengthValid } from "../users/password.js";
 import {
@@ -54,5 +55,6 @@ export function createPasswordLinkRouter({ config, database }: Dependencies): Ro
 
   return Router()
     .get(PASSWORD_LINK_PATH, showForm)
-    .post(PASSWORD_LINK_PATH, createFormParser(), submitForm);
+    .post(PASSWORD_LINK_PATH, createFormParser(), submitForm)
+    .use(createPageErrorHandler(config));
 }

@@ -32,7 +32,7 @@ export async function getUserByName(
   throw new AdminError(`Facility "${facility.name}" has no user "${username}". See list-users.`);
 }
 
-/** Ends every way in that the user has, apart from the password. */
+/** Revokes the user's tokens, authorization codes and password link. */
 export async function revokeLogins(
   database: Database,
   userId: string,

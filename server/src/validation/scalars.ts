@@ -28,6 +28,14 @@ function isWithinDigitLimit(value: number): boolean {
 /** Lowercased, so that ids compare in JavaScript as they do in PostgreSQL. */
 export const uuidSchema = z.guid().toLowerCase();
 
+/** A query parameter that is repeated, or separated by commas. */
+export function createUuidListSchema(maxLength: number): z.ZodType<string[]> {
+  return z.preprocess(
+    (value) => (typeof value === "string" ? value.split(",") : value),
+    z.array(uuidSchema).min(1).max(maxLength),
+  );
+}
+
 /** Normalized to UTC with milliseconds, so that equal instants are equal strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })

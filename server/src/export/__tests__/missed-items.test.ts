@@ -41,14 +41,17 @@ async function setUpChecklist(checklist: object = {}) {
     const { enclosures, items } = await readStored();
     const item = items.find(({ label }) => label === "Pumps");
     const entry = {
-      ...{
-        kind: "checklist",
-        id: randomUUID(),
-        userId: user.id,
-        recordedAt: new Date().toISOString(),
-      },
-      ...{ templateId: item?.templateId, itemId: item?.id, enclosureId: enclosures[0]?.id },
-      ...{ date: toDate(day), value, baseVersion, supersedesId: null },
+      kind: "checklist",
+      id: randomUUID(),
+      userId: user.id,
+      recordedAt: new Date().toISOString(),
+      templateId: item?.templateId,
+      itemId: item?.id,
+      enclosureId: enclosures[0]?.id,
+      date: toDate(day),
+      value,
+      baseVersion,
+      supersedesId: null,
     };
     expect(await submitEntries(database, user, [entry], new Date())).toMatchObject([
       { status: 201 },

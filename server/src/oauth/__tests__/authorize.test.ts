@@ -1,8 +1,9 @@
 import { randomInt, randomUUID } from "node:crypto";
 
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { createTestConfig } from "../../../test/config.js";
+import { database } from "../../../test/database.js";
 import { createFacility, createUser } from "../../../test/factories.js";
 import { PASSWORD, setUpOAuthClient } from "../../../test/oauth.js";
 
@@ -44,6 +45,17 @@ describe("the sign-in page", () => {
     const page = await openPage({ ui_locales: uiLocales }).set("Accept-Language", header);
 
     expect(page.text).toContain(`>${label}</label>`);
+  });
+
+  test("shows a page, and no JSON, when the database fails", async () => {
+    const { openPage } = await setUpOAuthClient();
+    vi.spyOn(database.models.Facility, "findByPk").mockRejectedValueOnce(
+      new Error("connection reset"),
+    );
+
+    const page = await openPage().expect(500);
+
+    expect(page.text).toContain("<h2>Something went wrong</h2>");
   });
 
   test("links only to assets that this server has", async () => {
