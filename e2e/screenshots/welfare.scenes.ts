@@ -1,4 +1,7 @@
+import type { FacilityConfiguration } from "../../dev/demo/configuration-types";
 import { defineScenes, type SceneContext } from "../support/scenes";
+import { createReadStateScenes } from "../support/state-scenes";
+import type { TestFacility } from "../support/test-facility";
 import {
   addLargeColony,
   applyToAll,
@@ -8,6 +11,33 @@ import {
   scoreGridCell,
   startGroupScoring,
 } from "../support/welfare";
+
+const LONG_PROTOCOL_NAME = "Annual pinniped husbandry and enrichment review";
+
+function addLongNames({ animals, protocols }: FacilityConfiguration): void {
+  animals.push({
+    enclosure: "Sea Lion Point",
+    identifier: "MIG12-29946873 (left flipper tag)",
+    commonName: "South American sea lion",
+    taxon: "Otaria flavescens",
+  });
+  const labels = ["Thermoregulation", "Voluntary participation in husbandry training", "Gait"];
+  protocols.push({
+    name: LONG_PROTOCOL_NAME,
+    scaleMin: 1,
+    scaleMax: 10,
+    criteria: labels.map((label) => ({ label, weight: 1 })),
+  });
+}
+
+function getSubjectsPath(facility: TestFacility): string {
+  return `/welfare/subjects?protocolId=${facility.getProtocolId("Quarterly review")}`;
+}
+
+async function openQuickCheck({ page, t }: SceneContext): Promise<void> {
+  await page.getByRole("button", { name: "Quick check" }).first().click();
+  await page.getByRole("button", { name: t("corrections.correct.action") }).waitFor();
+}
 
 async function openTab({ page }: SceneContext, index: number): Promise<void> {
   await page.getByRole("tab").nth(index).click();
@@ -63,9 +93,8 @@ defineScenes("welfare", [
   },
   {
     name: "subjects",
-    variants: ["390", "dark", "320"],
-    path: (facility) =>
-      `/welfare/subjects?protocolId=${facility.getProtocolId("Quarterly review")}`,
+    variants: "all",
+    path: getSubjectsPath,
     show: ({ page }) => page.getByText("ANG-001").waitFor(),
   },
   {
@@ -146,10 +175,7 @@ defineScenes("welfare", [
   {
     name: "animal-result",
     path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
-    async show({ page, t }) {
-      await page.getByRole("button", { name: "Quick check" }).first().click();
-      await page.getByRole("button", { name: t("corrections.correct.action") }).waitFor();
-    },
+    show: openQuickCheck,
   },
   {
     name: "animal",
@@ -157,6 +183,67 @@ defineScenes("welfare", [
     path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
     show: ({ page, t }) =>
       page.getByText(t("welfare.animal.assessments"), { exact: true }).waitFor(),
+  },
+  {
+    name: "correction",
+    path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
+    async show(context) {
+      const { page, t } = context;
+      await openQuickCheck(context);
+      await page.getByRole("button", { name: t("corrections.correct.action") }).click();
+      await page.getByRole("button", { name: t("common.save") }).click();
+      await page.getByRole("button", { name: t("welfare.correction.wrongScore") }).click();
+    },
+  },
+  {
+    name: "review-empty",
+    hasHistory: false,
+    path: "/welfare",
+    async show(context) {
+      await openTab(context, 2);
+      await context.page.getByText(context.t("welfare.review.empty")).waitFor();
+    },
+  },
+  {
+    name: "animal-empty",
+    hasHistory: false,
+    path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
+    show: ({ page, t }) => page.getByText(t("welfare.review.empty")).waitFor(),
+  },
+  {
+    name: "subjects-no-match",
+    path: getSubjectsPath,
+    async show({ page, t }) {
+      await page.getByRole("searchbox").fill("okapi");
+      await page.getByText(t("welfare.subjects.noMatch")).waitFor();
+    },
+  },
+  {
+    name: "long-names",
+    variants: ["320", "820"],
+    hasHistory: false,
+    configure: addLongNames,
+    path: (facility) =>
+      getScoringPath(facility, { enclosure: "Sea Lion Point" }, LONG_PROTOCOL_NAME),
+    async show({ device, page, t }) {
+      await startGroupScoring(device, 6);
+      await page.getByRole("button", { name: t("common.save") }).click();
+      await page.getByText(t("welfare.form.chooseScore")).waitFor();
+    },
+  },
+  ...createReadStateScenes({
+    name: "animal",
+    path: (facility) => `/animal/${facility.getAnimalId("PEN-007")}`,
+  }),
+  ...createReadStateScenes({
+    name: "one-animal",
+    path: (facility) => getScoringPath(facility, { animal: "PEN-014" }),
+  }),
+  ...createReadStateScenes({ name: "result", path: "/welfare/assessment/unknown" }),
+  {
+    name: "result-not-found",
+    path: "/welfare/assessment/unknown",
+    show: ({ page, t }) => page.getByText(t("common.notFound.title")).waitFor(),
   },
   {
     name: "animal-not-found",

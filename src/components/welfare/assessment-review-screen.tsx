@@ -1,65 +1,24 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { AttachButton } from "@/components/media/attach-button";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { ListRow } from "@/components/ui/list-row";
+import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RowGroup } from "@/components/ui/row-group";
 import { RowList } from "@/components/ui/row-list";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Sheet } from "@/components/ui/sheet";
 import { StackScreen } from "@/components/ui/stack-screen";
-import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { AssessmentLoader } from "@/components/welfare/assessment-loader";
 import { AssessmentSummary } from "@/components/welfare/assessment-summary";
-import { ResultDetails } from "@/components/welfare/result-details";
+import { ResultRow } from "@/components/welfare/result-row";
 import { ScoreList } from "@/components/welfare/score-list";
-import { TotalChange } from "@/components/welfare/total-change";
 import type { WelfareProtocol } from "@/domain/reference";
 import { listAnimalResults, type AnimalResult } from "@/domain/welfare/results";
 import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { usePreviousTotals, type AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
-
-interface ResultRowProps {
-  protocol: WelfareProtocol;
-  result: AnimalResult;
-  previousTotal: number | undefined;
-  hasDetails: boolean;
-  onPress: () => void;
-}
-
-function ResultRow({
-  protocol,
-  result,
-  previousTotal,
-  hasDetails,
-  onPress,
-}: ResultRowProps): ReactElement {
-  const { describeSpecies, formatTotal, getIdentifier } = useWelfareText();
-  const animal = useReference().animalsById.get(result.animalId);
-  return (
-    <ListRow
-      title={getIdentifier(result.animalId)}
-      subtitle={animal && describeSpecies(animal)}
-      leading={<AnimalThumbnail animalId={result.animalId} size={38} />}
-      trailing={
-        <View style={styles.total}>
-          <AppText variant="valueLarge">{formatTotal(result.total)}</AppText>
-          {previousTotal !== undefined && (
-            <TotalChange protocol={protocol} total={result.total} previousTotal={previousTotal} />
-          )}
-        </View>
-      }
-      onPress={onPress}
-    >
-      {hasDetails && <ResultDetails protocol={protocol} result={result} />}
-    </ListRow>
-  );
-}
 
 function AssessmentReview({
   chain,
@@ -73,7 +32,11 @@ function AssessmentReview({
   const { describeSubject, describeTotal, getIdentifier } = useWelfareText();
   const { entry, occurredAt } = chain.head;
   const results = useMemo(() => listAnimalResults(entry, protocol), [entry, protocol]);
-  const previousTotals = usePreviousTotals(protocol, entry.animalIds, occurredAt).data;
+  const previousTotals = usePreviousTotals(
+    protocol,
+    entry.isVoid ? [] : entry.animalIds,
+    occurredAt,
+  ).data;
   const [openResult, setOpenResult] = useState<AnimalResult | null>(null);
   const { user } = useReference();
   const canAttach = usePermission("welfare.write");
@@ -92,6 +55,14 @@ function AssessmentReview({
       />
     ),
   };
+  const voidNotice = entry.isVoid && (
+    <NoticeBanner
+      tone="neutral"
+      icon="cancel"
+      title={t("welfare.review.voided")}
+      message={t("welfare.review.voidedMessage")}
+    />
+  );
   const summary = <AssessmentSummary chain={chain} protocol={protocol} />;
 
   function openHistory(animalId: string): void {
@@ -103,6 +74,7 @@ function AssessmentReview({
     const { animalId } = onlyResult;
     return (
       <StackScreen {...headerProps}>
+        {voidNotice}
         <RowGroup>
           <ResultRow
             protocol={protocol}
@@ -119,6 +91,7 @@ function AssessmentReview({
   }
   return (
     <StackScreen isScrollable={false} {...headerProps}>
+      {voidNotice}
       <RowList
         header={summary}
         sections={[
@@ -167,5 +140,3 @@ export function AssessmentReviewScreen(): ReactElement {
     </AssessmentLoader>
   );
 }
-
-const styles = StyleSheet.create({ total: { alignItems: "flex-end" } });

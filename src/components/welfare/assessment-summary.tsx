@@ -9,7 +9,6 @@ import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { SyncStatePill } from "@/components/entries/sync-state-pill";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
-import { NoticeBanner } from "@/components/ui/notice-banner";
 import { spacing } from "@/constants/layout";
 import type { WelfareAssessment } from "@/domain/entries";
 import type { WelfareProtocol } from "@/domain/reference";
@@ -52,42 +51,32 @@ export function AssessmentSummary({
   }
 
   return (
-    <>
-      {head.entry.isVoid && (
-        <NoticeBanner
-          tone="neutral"
-          icon="cancel"
-          title={t("welfare.review.voided")}
-          message={t("welfare.review.voidedMessage")}
+    <Card>
+      <View style={styles.authorRow}>
+        <View style={styles.author}>
+          <AppText variant="heading">{`${getAuthorName(original.entry.userId)} · ${formatTimestamp(head.occurredAt)}`}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t("welfare.review.scale", { scale: describeScale(protocol) })}
+          </AppText>
+        </View>
+        <SyncStatePill stored={head} />
+      </View>
+      <AttachmentStrip
+        parentId={head.entry.id}
+        relatedIds={versions.map(({ entry }) => entry.id)}
+      />
+      <CorrectionHistory chain={chain} describeEntry={describeVersion} />
+      {canCorrect && (
+        <CorrectionActions
+          controller={correction}
+          voidReasonStarters={[
+            t("welfare.correction.wrongAnimal"),
+            t("welfare.correction.duplicate"),
+          ]}
+          onCorrect={() => router.push(`/welfare/correct/${chain.id}`)}
         />
       )}
-      <Card>
-        <View style={styles.authorRow}>
-          <View style={styles.author}>
-            <AppText variant="heading">{`${getAuthorName(original.entry.userId)} · ${formatTimestamp(head.occurredAt)}`}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t("welfare.review.scale", { scale: describeScale(protocol) })}
-            </AppText>
-          </View>
-          <SyncStatePill stored={head} />
-        </View>
-        <AttachmentStrip
-          parentId={head.entry.id}
-          relatedIds={versions.map(({ entry }) => entry.id)}
-        />
-        <CorrectionHistory chain={chain} describeEntry={describeVersion} />
-        {canCorrect && (
-          <CorrectionActions
-            controller={correction}
-            voidReasonStarters={[
-              t("welfare.correction.wrongAnimal"),
-              t("welfare.correction.duplicate"),
-            ]}
-            onCorrect={() => router.push(`/welfare/correct/${chain.id}`)}
-          />
-        )}
-      </Card>
-    </>
+    </Card>
   );
 }
 

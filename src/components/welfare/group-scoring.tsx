@@ -9,11 +9,8 @@ import { DataGrid } from "@/components/ui/grid/data-grid";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { ApplyToAllSheet } from "@/components/welfare/apply-to-all-sheet";
-import {
-  AnimalRowHeader,
-  CriterionHeader,
-  ScoreGridCell,
-} from "@/components/welfare/score-grid-cells";
+import { ScoreGridCell } from "@/components/welfare/score-grid-cell";
+import { AnimalRowHeader, CriterionHeader } from "@/components/welfare/score-grid-headers";
 import { ScorePad } from "@/components/welfare/score-pad";
 import { ScoringActions } from "@/components/welfare/scoring-actions";
 import type { ScoringProps } from "@/components/welfare/scoring-props";
@@ -126,7 +123,6 @@ export function GroupScoring({
             form={form}
             cell={{ animalId: row.id, criterionId: column.id }}
             text={text}
-            onScore={scoreCell}
           />
         )}
         {...sizes}

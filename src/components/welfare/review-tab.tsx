@@ -11,9 +11,9 @@ import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { AssessmentRow } from "@/components/welfare/assessment-row";
 import { DetailLine } from "@/components/welfare/result-details";
 import type { WorstScoreFlag } from "@/db/repositories/assessments";
-import type { Animal } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
+import type { AnimalScope } from "@/hooks/welfare/use-animal-scope";
 import {
   useAssessmentPages,
   useWorstScoreFlags,
@@ -49,11 +49,14 @@ function FlagRow({ flag }: { flag: WorstScoreFlag }): ReactElement | null {
 }
 
 /** The animals whose latest assessment has a worst-possible score, then the recent assessments. */
-export function ReviewTab({ animals }: { animals: Animal[] }): ReactElement {
+export function ReviewTab({ scope }: { scope: AnimalScope }): ReactElement {
   const { t } = useTranslation();
-  const animalIds = animals.map(({ id }) => id);
+  const { user } = useReference();
+  const animalIds = scope.animals.map(({ id }) => id);
+  // A search lets a user assess an animal outside the scope, and that assessment must be findable.
+  const authorId = scope.enclosure ? undefined : user.id;
   const flags = useWorstScoreFlags(animalIds);
-  const { query: chains, loadMore } = useAssessmentPages(animalIds);
+  const { query: chains, loadMore } = useAssessmentPages({ animalIds, authorId });
   if (flags.isError || chains.isError)
     return <ErrorMessage onRetry={() => void Promise.all([flags.refetch(), chains.refetch()])} />;
   if (!flags.data || !chains.data) return <SkeletonList />;

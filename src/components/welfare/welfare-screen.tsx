@@ -83,7 +83,7 @@ function WelfareTabs(): ReactElement {
       {tab !== "assess" && !scope.enclosure && <ExhibitScopeControl state={scope.exhibitScope} />}
       {tab === "assess" && <AssessTab scope={scope} />}
       {tab === "due" && (dueAssessments ? <DueTab dueAssessments={dueAssessments} /> : dueFallback)}
-      {tab === "review" && <ReviewTab animals={scope.animals} />}
+      {tab === "review" && <ReviewTab scope={scope} />}
     </StackScreen>
   );
 }

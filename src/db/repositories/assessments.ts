@@ -118,17 +118,25 @@ export async function listWorstScoreFlags(
   }));
 }
 
+export interface AssessmentFilter {
+  animalIds: readonly string[];
+  /** Adds this user's assessments of any other animal. */
+  authorId?: string;
+}
+
 /** The newest `limit` assessments that include one of `animalIds`, with their corrections. */
 export async function listAssessmentChains(
   connection: Connection,
-  animalIds: readonly string[],
+  { animalIds, authorId }: AssessmentFilter,
   limit = -1,
 ): Promise<CorrectionChain<WelfareAssessment>[]> {
   const rows = await connection
     .select({ chainId: entries.chainId })
     .from(entries)
     .where(
-      sql`${entries.id} in (select entry_id from entry_animals where ${isInList(sql`animal_id`, animalIds)})`,
+      sql`${entries.id} in (
+        select entry_id from entry_animals where ${isInList(sql`animal_id`, animalIds)}
+        union select id from entries where kind = 'welfare' and user_id = ${authorId ?? null})`,
     )
     .groupBy(entries.chainId)
     .orderBy(desc(sql`max(${entries.occurredAt})`), desc(sql`min(${entries.rowId})`))

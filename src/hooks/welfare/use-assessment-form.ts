@@ -83,7 +83,11 @@ export function useAssessmentForm(
     control,
     animalIds,
     setAnimalIds: (ids) => setValues({ animalIds: ids }),
-    setScore: (cell, score) => changeScores(setCellScore(getValues(), cell, score)),
+    setScore(cell, score) {
+      const values = getValues();
+      if (values.cellScores[getCellKey(cell)] !== score)
+        changeScores(setCellScore(values, cell, score));
+    },
     setComment: (cell, comment) => setValue(`comments.${getCellKey(cell)}`, comment),
     countExceptions: (criterionId, score) => countReplacedScores(getValues(), criterionId, score),
     applyToColumn(criterionId, score, exceptions) {

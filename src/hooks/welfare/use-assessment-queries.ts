@@ -1,18 +1,19 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { listAssessmentDrafts } from "@/db/repositories/assessment-drafts";
 import {
   getPreviousTotals,
   listAssessmentChains,
   listWorstScoreFlags,
+  type AssessmentFilter,
   type PreviousTotal,
   type WorstScoreFlag,
 } from "@/db/repositories/assessments";
-import { listDrafts, type Draft } from "@/db/repositories/drafts";
+import type { Draft } from "@/db/repositories/drafts";
 import type { CorrectionChain } from "@/domain/corrections";
 import type { WelfareAssessment } from "@/domain/entries";
 import type { WelfareProtocol } from "@/domain/reference";
-import { WELFARE_DRAFT_PREFIX } from "@/domain/welfare/subjects";
 import type { StoredDraft } from "@/hooks/forms/draft-store";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
@@ -52,14 +53,14 @@ interface AssessmentPages {
   loadMore: () => void;
 }
 
-/** The assessments that include one of `animalIds`, newest first. */
-export function useAssessmentPages(animalIds: string[]): AssessmentPages {
+/** Newest first. */
+export function useAssessmentPages(filter: AssessmentFilter): AssessmentPages {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useDatabaseQuery({
-    key: ["assessment-chains", animalIds, limit],
+    key: ["assessment-chains", filter, limit],
     topics: ["welfare"],
     keepsPreviousResult: true,
-    query: (connection) => listAssessmentChains(connection, animalIds, limit),
+    query: (connection) => listAssessmentChains(connection, filter, limit),
   });
   return {
     query,
@@ -74,7 +75,7 @@ export function useAnimalAssessments(animalId: string): UseQueryResult<Assessmen
   return useDatabaseQuery({
     key: ["animal-assessments", animalId],
     topics: ["welfare"],
-    query: (connection) => listAssessmentChains(connection, [animalId]),
+    query: (connection) => listAssessmentChains(connection, { animalIds: [animalId] }),
   });
 }
 
@@ -82,8 +83,7 @@ export function useAssessmentDrafts(): UseQueryResult<AssessmentDraft[]> {
   const { userId } = useSession();
   return useDatabaseQuery({
     key: ["assessment-drafts"],
-    topics: ["drafts"],
-    query: (connection) =>
-      listDrafts<StoredDraft<AssessmentValues>>(connection, userId, WELFARE_DRAFT_PREFIX),
+    topics: ["drafts", "welfare"],
+    query: (connection) => listAssessmentDrafts<StoredDraft<AssessmentValues>>(connection, userId),
   });
 }

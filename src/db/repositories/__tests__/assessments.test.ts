@@ -1,9 +1,12 @@
+import { listAssessmentDrafts } from "@/db/repositories/assessment-drafts";
 import {
   getPreviousTotals,
   listAssessmentChains,
   listWorstScoreFlags,
 } from "@/db/repositories/assessments";
+import { saveDraft } from "@/db/repositories/drafts";
 import type { WelfareAssessment } from "@/domain/entries";
+import { getDraftKey } from "@/domain/welfare/subjects";
 
 import { findByName } from "../../../../dev/demo/facility-definitions";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
@@ -41,7 +44,23 @@ async function openOfflineSession() {
     return [first, second].map((id) => totals.get(id)?.total);
   }
 
+  function saveCorrectionDraft({ id, protocolId }: WelfareAssessment) {
+    const target = { protocolId, correctedEntryId: id };
+    return session.database.write((transaction) =>
+      saveDraft(transaction, {
+        userId: session.userId,
+        key: getDraftKey(target),
+        values: { values: { target } },
+        updatedAt: NOW,
+      }),
+    );
+  }
+
   return {
+    session,
+    saveCorrectionDraft,
+    readDrafts: () =>
+      session.database.read((connection) => listAssessmentDrafts(connection, session.userId)),
     first,
     second,
     protocols,
@@ -52,7 +71,9 @@ async function openOfflineSession() {
         listWorstScoreFlags(connection, [first, second], protocols),
       ),
     readChains: (animalId: string, limit?: number) =>
-      session.database.read((connection) => listAssessmentChains(connection, [animalId], limit)),
+      session.database.read((connection) =>
+        listAssessmentChains(connection, { animalIds: [animalId] }, limit),
+      ),
   };
 }
 
@@ -128,4 +149,33 @@ test("a page holds the newest assessments of an animal, each with its correction
   expect(chains.map(({ versions }) => versions.map(({ entry }) => entry.id))).toEqual([
     [correction.id, original.id],
   ]);
+});
+
+test("a page includes the author's assessment of an animal outside the list", async () => {
+  const { session, first, second, save } = await openOfflineSession();
+  const assessment = await save({ animalIds: [second] });
+
+  const chains = await session.database.read((connection) =>
+    listAssessmentChains(connection, { animalIds: [first], authorId: session.userId }),
+  );
+
+  expect(chains.map(({ id }) => id)).toEqual([assessment.id]);
+});
+
+test("a correction draft is listed while its assessment exists", async () => {
+  const { save, saveCorrectionDraft, readDrafts } = await openOfflineSession();
+
+  await saveCorrectionDraft(await save({}));
+
+  expect(await readDrafts()).toHaveLength(1);
+});
+
+test("a correction draft is not listed once its assessment is deleted", async () => {
+  const { session, save, saveCorrectionDraft, readDrafts } = await openOfflineSession();
+  const assessment = await save({});
+  await saveCorrectionDraft(assessment);
+
+  await session.deleteEntry(assessment.id);
+
+  expect(await readDrafts()).toEqual([]);
 });

@@ -3,89 +3,24 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { GridButtonCell } from "@/components/ui/grid/grid-button-cell";
 import { MAX_GRID_FONT_SCALE } from "@/components/ui/grid/use-grid-layout";
-import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
-import { toneColorNames, type Tone } from "@/constants/color-tokens";
 import { spacing } from "@/constants/layout";
 import type { WelfareCriterion } from "@/domain/reference";
-import { getWorstScore, listScores } from "@/domain/welfare/scale";
-import type { ScoreCell } from "@/domain/welfare/score-sheet";
 import { useReference } from "@/hooks/session/use-reference";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
-import { useAnimalTotal, useScoreCell } from "@/hooks/welfare/use-score-cell";
+import { useAnimalTotal } from "@/hooks/welfare/use-score-cell";
 import type { WelfareText } from "@/hooks/welfare/use-welfare-text";
 
-interface ScoreGridCellProps {
+interface AnimalRowHeaderProps {
   form: AssessmentForm;
-  cell: ScoreCell;
-  /** Passed in, because hundreds of cells would each build their own. */
+  animalId: string;
   text: WelfareText;
-  onScore: (cell: ScoreCell, score: number) => void;
 }
 
-function getCellTone(
-  cell: Record<"isMissing" | "isWorst" | "isException", boolean>,
-): Tone | undefined {
-  if (cell.isMissing) return "danger";
-  if (cell.isWorst) return "warning";
-  return cell.isException ? "accent" : undefined;
-}
-
-export function ScoreGridCell({ form, cell, text, onScore }: ScoreGridCellProps): ReactElement {
-  const { t } = useTranslation();
-  const { protocol } = form;
-  const { score, hasComment, isException } = useScoreCell(form, cell);
-  const isMissing = form.showsUnscored && score === undefined;
-  const isWorst = score === getWorstScore(protocol);
-  const tone = getCellTone({ isMissing, isWorst, isException });
-  const color = tone && toneColorNames[tone].foreground;
-  const scoreLabel =
-    score === undefined ? t("welfare.group.notScored") : text.describeScore(protocol, score);
-
-  function handleKey(key: string): void {
-    const typedScore = listScores(protocol).find((candidate) => String(candidate) === key);
-    if (typedScore !== undefined) onScore(cell, typedScore);
-  }
-
-  return (
-    <GridButtonCell
-      valueLabel={hasComment ? `${scoreLabel}, ${t("welfare.group.hasComment")}` : scoreLabel}
-      tone={tone}
-      onKey={handleKey}
-    >
-      {score === undefined ? (
-        <Icon
-          name={isMissing ? "alert-circle" : "minus"}
-          size={18}
-          color={color ?? "textSecondary"}
-        />
-      ) : (
-        <AppText variant="valueLarge" color={color}>
-          {score}
-        </AppText>
-      )}
-      {isWorst && <Icon name="alert" size={16} color={color} />}
-      {hasComment && (
-        <Icon
-          name="message-text"
-          size={13}
-          color={color ?? "textSecondary"}
-          style={styles.commentMark}
-        />
-      )}
-    </GridButtonCell>
-  );
-}
-
-export function AnimalRowHeader({
-  form,
-  animalId,
-  text,
-}: Omit<ScoreGridCellProps, "cell" | "onScore"> & { animalId: string }): ReactElement {
+export function AnimalRowHeader({ form, animalId, text }: AnimalRowHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const animal = useReference().animalsById.get(animalId);
@@ -173,7 +108,6 @@ export function CriterionHeader({
 }
 
 const styles = StyleSheet.create({
-  commentMark: { position: "absolute", top: 6, right: 6 },
   rowHeader: {
     flex: 1,
     flexDirection: "row",

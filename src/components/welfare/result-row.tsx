@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { ListRow } from "@/components/ui/list-row";
+import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
+import { ResultDetails } from "@/components/welfare/result-details";
+import { TotalChange } from "@/components/welfare/total-change";
+import type { WelfareProtocol } from "@/domain/reference";
+import type { AnimalResult } from "@/domain/welfare/results";
+import { useReference } from "@/hooks/session/use-reference";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+interface ResultRowProps {
+  protocol: WelfareProtocol;
+  result: AnimalResult;
+  previousTotal: number | undefined;
+  hasDetails: boolean;
+  onPress: () => void;
+}
+
+export function ResultRow({
+  protocol,
+  result,
+  previousTotal,
+  hasDetails,
+  onPress,
+}: ResultRowProps): ReactElement {
+  const { describeSpecies, formatTotal, getIdentifier } = useWelfareText();
+  const animal = useReference().animalsById.get(result.animalId);
+  return (
+    <ListRow
+      title={getIdentifier(result.animalId)}
+      subtitle={animal && describeSpecies(animal)}
+      leading={<AnimalThumbnail animalId={result.animalId} size={38} />}
+      trailing={
+        <View style={styles.total}>
+          <AppText variant="valueLarge">{formatTotal(result.total)}</AppText>
+          {previousTotal !== undefined && (
+            <TotalChange protocol={protocol} total={result.total} previousTotal={previousTotal} />
+          )}
+        </View>
+      }
+      onPress={onPress}
+    >
+      {hasDetails && <ResultDetails protocol={protocol} result={result} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ total: { alignItems: "flex-end" } });
