@@ -2,8 +2,10 @@ import { registerApp } from "@/register-app";
 
 import { createPreviewDeviceServices } from "./stand-ins/create-preview-device-services";
 import { installBarcodeDetector } from "./stand-ins/install-barcode-detector";
+import { installFontScale } from "./stand-ins/install-font-scale";
 import { loadSystemFont } from "./stand-ins/load-system-font";
 
 installBarcodeDetector();
+installFontScale();
 loadSystemFont();
 registerApp(createPreviewDeviceServices());

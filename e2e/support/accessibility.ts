@@ -1,6 +1,10 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+import { MIN_TOUCH_TARGET } from "@/constants/layout";
+
+const CONTROL_SELECTOR =
+  "[role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], input, textarea";
 const REPORTED_IMPACTS = ["serious", "critical"];
 // A phone's screen reader scrolls any scroll view; only a desktop keyboard needs a focus target.
 const DESKTOP_ONLY_RULES = ["scrollable-region-focusable"];
@@ -21,4 +25,19 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
         return `${id}: ${reason} in ${node.html.replace(/ (class|style)="[^"]*"/g, "")}`;
       }),
     );
+}
+
+/** Returns the name and size of each displayed control that is narrower or lower than 48. */
+export function findSmallTouchTargets(page: Page): Promise<string[]> {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls
+        .filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+        .map(
+          ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+            `${ariaLabel ?? textContent}: ${offsetWidth}x${offsetHeight}`,
+        ),
+    MIN_TOUCH_TARGET,
+  );
 }

@@ -2,6 +2,7 @@ import type { Browser, BrowserContextOptions, ConsoleMessage } from "@playwright
 
 import { createI18n, selectLanguage } from "@/i18n/create-i18n";
 
+import { FONT_SCALE_STORAGE_KEY } from "../../dev/stand-ins/font-scale-key";
 import { API_URL } from "./addresses";
 import { Device, OFFLINE_STORAGE_KEY } from "./device";
 import type { TestFacility } from "./test-facility";
@@ -17,6 +18,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   size?: keyof typeof VIEWPORTS;
   /** The route at which the app starts. */
   path?: string;
+  /** The system's font size: 2 is 200% text. */
+  fontScale?: number;
 }
 
 export interface DevicePool {
@@ -40,13 +43,19 @@ function installNetworkStatusSwitch(storageKey: string): void {
   });
 }
 
+function storeFontScale([storageKey, fontScale]: readonly [string, number]): void {
+  if (isSecureContext) localStorage.setItem(storageKey, String(fontScale));
+}
+
 /** The headless shell cannot prompt, and grants every capture request. This denies by default. */
 function installCapturePermissionCheck(): void {
   if (!isSecureContext) return;
   const { mediaDevices, permissions } = navigator;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
   mediaDevices.getUserMedia = async (constraints) => {
-    const { state } = await permissions.query({ name: constraints?.video ? "camera" : "microphone" });
+    const { state } = await permissions.query({
+      name: constraints?.video ? "camera" : "microphone",
+    });
     if (state !== "granted") throw new DOMException("Permission denied", "NotAllowedError");
     return getUserMedia(constraints);
   };
@@ -57,7 +66,13 @@ export function createDevicePool(browser: Browser, facility: TestFacility): Devi
   const errors: string[] = [];
 
   return {
-    async openDevice({ size = "phone", path = "/", locale = "en-US", ...options } = {}) {
+    async openDevice({
+      size = "phone",
+      path = "/",
+      locale = "en-US",
+      fontScale = 1,
+      ...options
+    } = {}) {
       const context = await browser.newContext({
         viewport: VIEWPORTS[size],
         locale,
@@ -72,6 +87,7 @@ export function createDevicePool(browser: Browser, facility: TestFacility): Devi
         }
       });
       await context.addInitScript(installNetworkStatusSwitch, OFFLINE_STORAGE_KEY);
+      await context.addInitScript(storeFontScale, [FONT_SCALE_STORAGE_KEY, fontScale] as const);
       await context.addInitScript(installCapturePermissionCheck);
 
       const { t } = createI18n(selectLanguage("system", [new Intl.Locale(locale).language]));

@@ -6,7 +6,7 @@ import type { TFunction } from "i18next";
 
 import type { DemoUsername } from "../../dev/demo/accounts";
 import { ROOT_DIRECTORY } from "../../dev/tooling/paths";
-import { findAccessibilityViolations } from "./accessibility";
+import { findAccessibilityViolations, findSmallTouchTargets } from "./accessibility";
 import type { Device } from "./device";
 import { createDevicePool, type DeviceOptions } from "./device-pool";
 import { test as base, expect } from "./fixtures";
@@ -21,6 +21,7 @@ const VARIANTS = {
   "390": {},
   dark: { colorScheme: "dark" },
   spanish: { locale: "es-ES" },
+  "large-text": { fontScale: 2 },
   "320": { size: "smallPhone" },
   "820": { size: "tabletPortrait" },
   "1180": { size: "tablet" },
@@ -93,6 +94,7 @@ function defineCapture(feature: string, scene: Scene, variant: Variant): void {
         await captureStablePicture(page),
       );
       expect(await findAccessibilityViolations(page), "accessibility findings").toEqual([]);
+      expect(await findSmallTouchTargets(device.page), "small touch targets").toEqual([]);
     } finally {
       expect.soft(await pool.close(), "console errors").toEqual([]);
     }

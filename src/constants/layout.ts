@@ -10,3 +10,6 @@ export const ANIMATION_DURATION_MS = 200;
 
 /** From this system font scale on, rows stack their parts vertically. */
 export const LARGE_FONT_SCALE = 1.4;
+
+/** For `maintainVisibleContentPosition`. By default FlashList scrolls past a row inserted at the top. */
+export const FIXED_CONTENT_POSITION = { disabled: true };

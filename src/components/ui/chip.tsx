@@ -42,6 +42,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", minHeight: MIN_TOUCH_TARGET, maxWidth: "100%" },
+  target: {
+    justifyContent: "center",
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    maxWidth: "100%",
+  },
   disabled: { opacity: 0.5 },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NumberPadBar } from "@/components/ui/number-pad-bar";
@@ -10,6 +10,7 @@ import { StackHeader, type StackHeaderProps } from "@/components/ui/stack-header
 import { useContentStyle } from "@/components/ui/use-content-style";
 import { spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
 interface FormScreenProps extends StackHeaderProps, ScreenBodyProps {
   /** Holds Save. It stays above the keyboard. */
@@ -19,8 +20,33 @@ interface FormScreenProps extends StackHeaderProps, ScreenBodyProps {
 /** Shortens a body that does not scroll by the part of the screen that the keyboard covers. */
 function KeyboardSpacer(): ReactElement {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   return <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) }} />;
+}
+
+/** Below this height above the keyboard, the header and the footer would cover the focused input. */
+const MIN_HEIGHT_FOR_FOOTER = 280;
+
+/** On a phone in landscape it gives way to the keyboard, and stays mounted for its sheets. */
+function Footer({ isWide, children }: { isWide?: boolean; children: ReactNode }): ReactElement {
+  const colors = useColorTokens();
+  const contentStyle = useContentStyle(isWide);
+  const keyboardHeight = useKeyboardHeight();
+  const { width, height } = useWindowDimensions();
+  const isHidden =
+    keyboardHeight > 0 && width > height && height - keyboardHeight < MIN_HEIGHT_FOR_FOOTER;
+  return (
+    <View
+      style={[
+        styles.footer,
+        contentStyle,
+        { borderColor: colors.border },
+        isHidden && styles.hidden,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** A pushed screen with a fixed footer, and the accessory bar for its number inputs. */
@@ -34,7 +60,6 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
-  const contentStyle = useContentStyle(bodyProps.isWide);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <NumberPadProvider>
@@ -56,11 +81,7 @@ export function FormScreen({
           }}
         >
           <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-            {footer ? (
-              <View style={[styles.footer, contentStyle, { borderColor: colors.border }]}>
-                {footer}
-              </View>
-            ) : null}
+            {footer ? <Footer isWide={bodyProps.isWide}>{footer}</Footer> : null}
             <NumberPadBar />
           </View>
         </KeyboardStickyView>
@@ -72,4 +93,5 @@ export function FormScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, borderTopWidth: 1 },
+  hidden: { display: "none" },
 });

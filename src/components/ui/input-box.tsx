@@ -1,11 +1,4 @@
-import {
-  use,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from "react";
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   StyleSheet,
   TextInput,
@@ -16,10 +9,11 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { useInputAppearance } from "@/components/ui/use-input-appearance";
 import { useInputText } from "@/components/ui/use-input-text";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { getMaxFontScale } from "@/constants/text-variants";
-import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
+import { useColorTokens } from "@/hooks/use-color-tokens";
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -47,7 +41,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactElement {
   const colors = useColorTokens();
-  const colorScheme = use(ColorSchemeContext);
+  const appearanceProps = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const textProps = useInputText(inputProps);
   return (
@@ -63,10 +57,7 @@ export function InputBox({
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={getMaxFontScale("valueLarge")}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        maxFontSizeMultiplier={getMaxFontScale("body")}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -81,6 +72,7 @@ export function InputBox({
           inputProps.multiline && styles.multiline,
           inputStyle,
         ]}
+        {...appearanceProps}
         {...inputProps}
         {...textProps}
       />
@@ -103,13 +95,10 @@ const styles = StyleSheet.create({
   // The box draws the focus ring, and the input extends over its border to be a full touch target.
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     marginVertical: -BORDER_WIDTH,
     padding: 0,
     fontSize: 16,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: "top" },
 });

@@ -5,8 +5,9 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { AppText } from "@/components/ui/app-text";
 import { InputBox, type InputBoxProps } from "@/components/ui/input-box";
 import { useNumberPadTarget } from "@/components/ui/number-pad-context";
-import { fontFamilies } from "@/constants/text-variants";
+import { fontFamilies, getMaxFontScale } from "@/constants/text-variants";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { applyNumberPadKey } from "@/utils/number-pad-keys";
 
 interface NumberFieldProps extends InputBoxProps {
@@ -21,6 +22,8 @@ interface NumberFieldProps extends InputBoxProps {
 }
 
 const MAX_SHORT_UNIT_LENGTH = 5;
+const BOX_WIDTH = { shortUnit: 132, longUnit: 156 };
+const MAX_FONT_SCALE = getMaxFontScale("valueLarge");
 
 function focusNextInput(): void {
   KeyboardController.setFocusTo("next");
@@ -38,6 +41,7 @@ export function NumberField({
   const colors = useColorTokens();
   const [isFocused, setIsFocused] = useState(false);
   const hasLongUnit = (unit?.length ?? 0) > MAX_SHORT_UNIT_LENGTH;
+  const width = BOX_WIDTH[hasLongUnit ? "longUnit" : "shortUnit"] * useFontScale(MAX_FONT_SCALE);
   useNumberPadTarget(isFocused, {
     hasQualifierKeys,
     onKey: (key) => inputProps.onChangeText(applyNumberPadKey(inputProps.value, key)),
@@ -48,6 +52,7 @@ export function NumberField({
       inputMode="decimal"
       autoComplete="off"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       submitBehavior="submit"
       onSubmitEditing={() => onNext()}
       onFocus={(event) => {
@@ -64,13 +69,14 @@ export function NumberField({
             variant="caption"
             color={inputProps.isInvalid ? "danger" : "textSecondary"}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.unit, hasLongUnit && styles.longUnit]}
           >
             {unit}
           </AppText>
         ) : null
       }
-      style={[styles.box, hasLongUnit && styles.wideBox, style]}
+      style={[{ width }, style]}
       inputStyle={[styles.input, inputProps.isInvalid && { color: colors.danger }]}
       {...inputProps}
     />
@@ -78,9 +84,7 @@ export function NumberField({
 }
 
 const styles = StyleSheet.create({
-  box: { width: 132 },
   input: { fontFamily: fontFamilies.value, fontSize: 20, textAlign: "right" },
-  wideBox: { width: 156 },
   unit: { maxWidth: "45%" },
   longUnit: { fontSize: 11, lineHeight: 14 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GroupedRow } from "@/components/ui/row-group";
-import { spacing } from "@/constants/layout";
+import { FIXED_CONTENT_POSITION, spacing } from "@/constants/layout";
 
 export interface RowSection<Item> {
   key: string;
@@ -27,8 +27,6 @@ interface RowListProps<Item> {
 type Line<Item> =
   | { type: "header"; key: string; header: ReactNode }
   | { type: "item"; key: string; item: Item; isFirst: boolean; isLast: boolean };
-
-const FIXED_CONTENT_POSITION = { disabled: true };
 
 /** A virtualized list of row groups, for a screen with `isScrollable={false}`. */
 export function RowList<Item>({

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
+import { LARGE_FONT_SCALE, MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 interface SegmentedControlProps<Value> {
@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, !isCompact && styles.equalWidth]}
+            style={[styles.target, !isCompact && styles.growing]}
           >
             <View
               style={[
@@ -52,7 +52,8 @@ export function SegmentedControl<Value extends string>({
                 variant="captionStrong"
                 color={isSelected ? "text" : "textSecondary"}
                 align="center"
-                style={styles.label}
+                maxFontSizeMultiplier={LARGE_FONT_SCALE}
+                style={[styles.label, isCompact && styles.compactLabel]}
               >
                 {option.label}
               </AppText>
@@ -66,15 +67,16 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: radii.input },
-  target: { minHeight: MIN_TOUCH_TARGET, padding: 3 },
-  equalWidth: { flex: 1 },
+  target: { flexShrink: 1, minHeight: MIN_TOUCH_TARGET, padding: 3 },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.input - 3,
     borderWidth: 1,
     borderColor: "transparent",
   },
   label: { fontSize: 14 },
+  compactLabel: { paddingHorizontal: spacing.xs },
 });

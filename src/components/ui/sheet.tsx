@@ -15,7 +15,6 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -24,6 +23,7 @@ import { useSheetRegistration } from "@/components/ui/sheet-host";
 import { IsInSheetContext } from "@/components/ui/use-input-text";
 import { ANIMATION_DURATION_MS, radii, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -85,7 +85,9 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // Padding lifts the content over the keyboard. The library's `bottomInset` cannot: an open sheet
+  // ignores a change of it.
+  const paddingBottom = spacing.lg + Math.max(useKeyboardHeight(), insets.bottom);
   const modalRef = useRef<BottomSheetModal>(null);
   useSheetRegistration();
   useAndroidBackButton(onClose);
@@ -106,7 +108,8 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
       {...NO_ACCESSIBILITY_ROLE}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
-      bottomInset={keyboardHeight}
+      // Dragging the content would take the gesture from a date wheel or a horizontal list.
+      enableContentPanningGesture={false}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
@@ -120,10 +123,7 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: spacing.lg + (keyboardHeight > 0 ? 0 : insets.bottom) },
-          ]}
+          style={[styles.content, { paddingBottom }]}
         >
           <View>
             <View style={styles.titleRow}>

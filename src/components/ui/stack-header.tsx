@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -23,8 +23,10 @@ export interface StackHeaderProps {
   isWide?: boolean;
 }
 
-// The native header has a fixed height.
-const MAX_FONT_SCALE = 1.15;
+// The native header has a fixed height: 56 on Android and 44 on iOS, and less in landscape.
+const MAX_FONT_SCALE = Platform.OS === "ios" ? 1 : 1.25;
+// iOS centers the title whatever `headerTitleAlign` says.
+const TITLE_ALIGNMENT = Platform.OS === "ios" ? "center" : "left";
 /** The back button and the margins around the title. */
 const TITLE_INSET = 72;
 
@@ -72,11 +74,36 @@ function TabletHeader({
   );
 }
 
+interface NativeTitleProps extends Pick<StackHeaderProps, "title" | "subtitle"> {
+  actionsWidth: number;
+}
+
+function NativeTitle({ title, subtitle, actionsWidth }: NativeTitleProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  // The header does not shrink a custom title view, which would then run under the actions.
+  const maxWidth = width - TITLE_INSET - actionsWidth;
+  const textProps = {
+    align: TITLE_ALIGNMENT,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+  return (
+    <View style={[styles.titles, { maxWidth }, width > height && styles.singleLine]}>
+      <AppText role="heading" variant="title" style={styles.titles} {...textProps}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" color="textSecondary" style={styles.titles} {...textProps}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
 function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): ReactElement {
   const colors = useColorTokens();
   const [actionsWidth, setActionsWidth] = useState(0);
-  // The header does not shrink a custom title view, which would then run under the actions.
-  const maxWidth = useWindowDimensions().width - TITLE_INSET - (actions ? actionsWidth : 0);
   return (
     <Stack.Screen
       options={{
@@ -89,26 +116,11 @@ function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): R
         headerBackVisible: false,
         headerLeft: () => <BackButton onBack={onBack} />,
         headerTitle: () => (
-          <View style={[styles.titles, { maxWidth }]}>
-            <AppText
-              role="heading"
-              variant="title"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {subtitle}
-              </AppText>
-            ) : null}
-          </View>
+          <NativeTitle
+            title={title}
+            subtitle={subtitle}
+            actionsWidth={actions ? actionsWidth : 0}
+          />
         ),
         headerRight: actions
           ? () => (
@@ -154,6 +166,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   titles: { flexShrink: 1 },
+  singleLine: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
   actions: {
     flexDirection: "row",
     alignItems: "center",

@@ -24,7 +24,7 @@ export function TextField({
           {inputProps.label}
         </AppText>
       )}
-      <InputBox isInvalid={Boolean(error)} {...inputProps} />
+      <InputBox isInvalid={Boolean(error)} accessibilityHint={error ?? undefined} {...inputProps} />
       {error ? <FieldError message={error} /> : null}
     </View>
   );

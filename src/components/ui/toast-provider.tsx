@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -11,6 +10,7 @@ import { toneColorNames } from "@/constants/color-tokens";
 import { MIN_TOUCH_TARGET, radii, SCREEN_GUTTER, spacing } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { ToastContext, type Toast } from "@/hooks/use-toast";
 
 const SHORT_DURATION_MS = 3500;
@@ -22,7 +22,7 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
   const { message, detail, tone = "success", action } = toast;
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(detail ? `${message}. ${detail}` : message);
   return (
     <View

@@ -1,13 +1,15 @@
-import type { ReactElement } from "react";
+import type { ComponentRef, ReactElement, Ref } from "react";
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
+  ref?: Ref<ComponentRef<typeof View>>;
   style?: StyleProp<ViewStyle>;
 }
 

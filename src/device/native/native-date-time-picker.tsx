@@ -53,7 +53,8 @@ function AndroidDateTimePicker({
   onChange,
 }: DateTimePickerProps): ReactElement {
   const appearance = usePickerAppearance();
-  const [openMode, setOpenMode] = useState<"date" | "time" | null>(null);
+  // With only a date to pick, its dialog opens at once.
+  const [openMode, setOpenMode] = useState<"date" | "time" | null>(mode === "date" ? mode : null);
   const deviceDate = convertToDeviceDate(value, timeZone);
   const dateLabel = deviceDate.toLocaleDateString(appearance.locale, { dateStyle: "medium" });
   const timeLabel = deviceDate.toLocaleTimeString(appearance.locale, { timeStyle: "short" });

@@ -13,14 +13,13 @@ import { GridColumnHeader } from "@/components/ui/grid/grid-headers";
 import { GridLine } from "@/components/ui/grid/grid-line";
 import type { DataGridProps, GridColumn, GridRow } from "@/components/ui/grid/grid-types";
 import { GridNavigationContext, type GridNavigation } from "@/components/ui/grid/use-grid-cell";
-import { useGridLayout } from "@/components/ui/grid/use-grid-layout";
-import { radii, spacing } from "@/constants/layout";
+import { MAX_GRID_FONT_SCALE, useGridLayout } from "@/components/ui/grid/use-grid-layout";
+import { FIXED_CONTENT_POSITION, radii, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { findNextCell, getRevealOffset } from "@/utils/grid-navigation";
 
 const isAlwaysEnabled = (): boolean => true;
 const getRowKey = (row: GridRow): string => row.id;
-const FIXED_CONTENT_POSITION = { disabled: true };
 const BORDER_WIDTH = 1;
 
 /**
@@ -146,6 +145,7 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
                   variant="label"
                   color="textSecondary"
                   numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
                   style={styles.cornerLabel}
                 >
                   {cornerLabel}

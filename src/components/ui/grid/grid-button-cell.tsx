@@ -1,8 +1,9 @@
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from "react";
-import { Pressable, StyleSheet, type View } from "react-native";
+import { StyleSheet, type View } from "react-native";
 
 import { GridCellFrame } from "@/components/ui/grid/grid-cell-frame";
 import { useGridCell } from "@/components/ui/grid/use-grid-cell";
+import { Touchable } from "@/components/ui/touchable";
 import type { Tone } from "@/constants/color-tokens";
 import { spacing } from "@/constants/layout";
 
@@ -12,8 +13,6 @@ interface GridButtonCellProps {
   tone?: Tone;
   /** Runs after the cell has become the active one. */
   onPress?: () => void;
-  /** Receives the keys of a hardware keyboard. */
-  onKey?: (key: string) => void;
   children: ReactNode;
 }
 
@@ -22,29 +21,24 @@ export function GridButtonCell({
   valueLabel,
   tone,
   onPress,
-  onKey,
   children,
 }: GridButtonCellProps): ReactElement {
   const buttonRef = useRef<ComponentRef<typeof View>>(null);
   const cell = useGridCell(buttonRef);
   return (
     <GridCellFrame isActive={cell.isActive} tone={tone}>
-      <Pressable
+      <Touchable
         ref={buttonRef}
-        role="button"
         aria-label={`${cell.label}, ${valueLabel}`}
-        onKeyDown={(event) => {
-          cell.handleTabKey(event);
-          onKey?.(event.nativeEvent.key);
-        }}
+        onKeyDown={cell.handleTabKey}
         onPress={() => {
           cell.select();
           onPress?.();
         }}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={styles.button}
       >
         {children}
-      </Pressable>
+      </Touchable>
     </GridCellFrame>
   );
 }
@@ -57,7 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    outlineOffset: -2,
   },
-  pressed: { opacity: 0.6 },
 });

@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, TextInput, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -8,11 +8,12 @@ import { MAX_GRID_FONT_SCALE } from "@/components/ui/grid/use-grid-layout";
 import { Icon } from "@/components/ui/icon";
 import type { TextInputHandle } from "@/components/ui/input-box";
 import { useNumberPadTarget } from "@/components/ui/number-pad-context";
+import { useInputAppearance } from "@/components/ui/use-input-appearance";
 import { toneColorNames, type Tone } from "@/constants/color-tokens";
 import type { IconName } from "@/constants/icons";
 import { spacing } from "@/constants/layout";
 import { fontFamilies } from "@/constants/text-variants";
-import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
+import { useColorTokens } from "@/hooks/use-color-tokens";
 import { applyNumberPadKey } from "@/utils/number-pad-keys";
 
 interface GridInputCellProps {
@@ -47,7 +48,7 @@ export function GridInputCell({
   ...inputProps
 }: GridInputCellProps): ReactElement {
   const colors = useColorTokens();
-  const colorScheme = use(ColorSchemeContext);
+  const appearanceProps = useInputAppearance();
   const inputRef = useRef<TextInputHandle>(null);
   const cell = useGridCell(inputRef);
   const [isFocused, setIsFocused] = useState(false);
@@ -90,9 +91,7 @@ export function GridInputCell({
         enterKeyHint={isNumber ? undefined : "next"}
         autoComplete="off"
         autoCorrect={!isNumber}
-        keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        selectionColor={colors.accent}
         submitBehavior="submit"
         onSubmitEditing={handleNext}
         onKeyPress={cell.handleTabKey}
@@ -110,6 +109,7 @@ export function GridInputCell({
           Boolean(icon ?? leading) && styles.afterIcon,
           { color: colors[color] },
         ]}
+        {...appearanceProps}
         {...inputProps}
       />
     </GridCellFrame>
@@ -127,12 +127,9 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     paddingHorizontal: spacing.md,
     paddingVertical: 0,
     fontSize: 15,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   number: { fontFamily: fontFamilies.value, fontSize: 16, textAlign: "right" },
   afterIcon: { paddingLeft: 0 },

@@ -1,6 +1,5 @@
-import { useWindowDimensions } from "react-native";
-
 import type { GridColumn } from "@/components/ui/grid/grid-types";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 
 export interface GridLayout {
@@ -34,8 +33,10 @@ function estimateColumnWidth(label: string): number {
 /** Every size is known before layout, so a cell that is not mounted can be scrolled to. */
 export function useGridLayout({ columns, viewportWidth, ...sizes }: GridLayoutOptions): GridLayout {
   const isTablet = useIsTablet();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_GRID_FONT_SCALE);
-  const rowHeaderWidth = sizes.rowHeaderWidth ?? ROW_HEADER_WIDTH[isTablet ? "tablet" : "phone"];
+  const scale = useFontScale(MAX_GRID_FONT_SCALE);
+  const baseWidth = sizes.rowHeaderWidth ?? ROW_HEADER_WIDTH[isTablet ? "tablet" : "phone"];
+  // The frozen column grows with its text only up to half of the grid.
+  const rowHeaderWidth = Math.max(baseWidth, Math.min(baseWidth * scale, viewportWidth / 2));
   const minWidths = columns.map(
     ({ label, minWidth = estimateColumnWidth(label) }) => minWidth * scale,
   );
