@@ -143,6 +143,14 @@ input {
   color: inherit;
 }
 
+input[readonly] {
+  min-height: 0;
+  padding: 0;
+  border-radius: 0;
+  background: none;
+  font-weight: 600;
+}
+
 button {
   font-weight: 600;
   cursor: pointer;

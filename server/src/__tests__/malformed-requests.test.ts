@@ -4,6 +4,8 @@ import { expect, test } from "vitest";
 import { setUpFacility } from "../../test/entries.js";
 import { setUpOAuthClient } from "../../test/oauth.js";
 import { routes } from "../../test/routes.js";
+import { EXPORT_KINDS } from "../export/schemas.js";
+import { setUpMedia } from "../media/__tests__/media-fixture.js";
 import { createOpenApiDocument } from "../openapi/document.js";
 
 const SEED = 20_270_110;
@@ -95,6 +97,23 @@ test("an assessment gives no 5xx for a score with one arbitrary field", async ()
   }));
 
   await expectNoServerError(fc.array(assessment, { minLength: 100, maxLength: 100 }), 5, postBatch);
+});
+
+test("a media registration gives no 5xx for one arbitrary field", async () => {
+  const { attachment, register } = await setUpMedia();
+  const fields = fc.uuid().chain((id) => replaceOneField({ ...attachment, id }));
+
+  await expectNoServerError(fields, 100, (input) => register(input));
+});
+
+test.each(EXPORT_KINDS)("the %s export gives no 5xx for one arbitrary parameter", async (kind) => {
+  const { api, enclosure } = await setUpFacility();
+  const period = { from: "2027-01-01", to: "2027-01-31" };
+  const fields = replaceOneField({ ...period, enclosureIds: enclosure.id, delimiter: "comma" });
+
+  await expectNoServerError(fields, 30, (input) =>
+    api.get(`/exports/${kind}?${encodeFields(input)}`),
+  );
 });
 
 test("the sign-in page gives no 5xx for one arbitrary parameter", async () => {

@@ -11,7 +11,7 @@ import type { SignInFailure } from "./credential-verifier.js";
 
 const ENGLISH_TEXT = {
   title: "Sign in",
-  introduction: "Use the account you already have at work.",
+  introduction: "Use your Tidefern username and password.",
   username: "Username",
   password: "Password",
   forgotPassword: "Forgot your password? Ask your administrator for a new link.",
@@ -26,7 +26,7 @@ const TEXT: Record<Language, typeof ENGLISH_TEXT> = {
   en: ENGLISH_TEXT,
   es: {
     title: "Iniciar sesión",
-    introduction: "Usa la cuenta que ya tienes en el trabajo.",
+    introduction: "Usa tu usuario y tu contraseña de Tidefern.",
     username: "Usuario",
     password: "Contraseña",
     forgotPassword: "¿Olvidaste tu contraseña? Pide un enlace nuevo a tu administrador.",

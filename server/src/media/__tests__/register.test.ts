@@ -91,9 +91,9 @@ test("refuses an attachment on a colleague's entry", async () => {
 
 test("treats another facility's entry as unknown", async () => {
   const { register, app } = await setUpMedia();
-  const outsider = await app.signIn();
+  const otherFacility = await app.signIn();
 
-  const response = await register({ userId: outsider.user.id }, outsider.api);
+  const response = await register({ userId: otherFacility.user.id }, otherFacility.api);
 
   expect(response.body.code).toBe("unknown_reference");
 });

@@ -92,11 +92,11 @@ test("shows the username as text", async () => {
 
 test("changes nothing in another facility, whatever token and username come with the link", async () => {
   const { app, user, linkPath } = await setUpLink();
-  const namesake = await createUser({ username: user.username });
-  const { api } = await app.signIn({ facilityId: namesake.facilityId });
-  const form = { username: namesake.username, password: PASSWORD, confirmation: PASSWORD };
+  const otherUser = await createUser({ username: user.username });
+  const { api } = await app.signIn({ facilityId: otherUser.facilityId });
+  const form = { username: otherUser.username, password: PASSWORD, confirmation: PASSWORD };
 
   await api.post(linkPath).type("form").send(form).expect(200);
 
-  expect((await namesake.reload()).passwordHash).toBeNull();
+  expect((await otherUser.reload()).passwordHash).toBeNull();
 });
