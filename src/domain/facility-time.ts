@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "@/domain/zoned-moment";
 
 /** A calendar date as `YYYY-MM-DD`. */
 export type CalendarDate = string;

@@ -1,4 +1,4 @@
-import moment from "moment-timezone";
+import { moment } from "@/domain/zoned-moment";
 
 const WALL_CLOCK_FORMATS = { date: "YYYY-MM-DD", datetime: "YYYY-MM-DDTHH:mm" };
 
