@@ -1,4 +1,5 @@
 import type { components } from "@/api/schema";
+import { groupBy } from "@/domain/group-by";
 
 type Schemas = components["schemas"];
 
@@ -59,16 +60,6 @@ function sortInWalkingOrder(enclosures: Enclosure[]): Enclosure[] {
   );
 }
 
-function groupByEnclosureId(animals: Animal[]): Map<string, Animal[]> {
-  const groups = new Map<string, Animal[]>();
-  for (const animal of animals) {
-    const group = groups.get(animal.enclosureId);
-    if (group) group.push(animal);
-    else groups.set(animal.enclosureId, [animal]);
-  }
-  return groups;
-}
-
 export function indexReference(data: ReferenceData): Reference {
   const enclosures = sortInWalkingOrder(omitArchived(data.enclosures));
   const animals = omitArchived(data.animals);
@@ -81,7 +72,10 @@ export function indexReference(data: ReferenceData): Reference {
       assignedUserIds.includes(data.user.id),
     ),
     animals,
-    templates: omitArchived(data.templates).map((template) => ({ ...template, items: omitArchived(template.items) })),
+    templates: omitArchived(data.templates).map((template) => ({
+      ...template,
+      items: omitArchived(template.items),
+    })),
     parameters: omitArchived(data.parameters),
     protocols: omitArchived(data.protocols),
     colleaguesById: indexById(data.colleagues),
@@ -91,7 +85,7 @@ export function indexReference(data: ReferenceData): Reference {
     checklistItemsById: indexById(data.templates.flatMap((template) => template.items)),
     parametersById: indexById(data.parameters),
     protocolsById: indexById(data.protocols),
-    animalsByEnclosureId: groupByEnclosureId(animals),
+    animalsByEnclosureId: groupBy(animals, ({ enclosureId }) => enclosureId),
   };
 }
 

@@ -14,7 +14,7 @@ interface LargeTitleProps {
   actions?: ReactNode;
 }
 
-export function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement {
+function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement {
   return (
     <View style={styles.titleRow}>
       <View style={styles.fill}>
@@ -32,7 +32,7 @@ export function LargeTitle({ title, overline, actions }: LargeTitleProps): React
   );
 }
 
-/** The root of a tab. Omit `title` when a list draws `LargeTitle` as its own header. */
+/** The root of a tab. */
 export function TabScreen({
   title,
   overline,

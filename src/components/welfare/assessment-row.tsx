@@ -41,14 +41,18 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
   const isGroup = results.length > 1;
   const protocolName = protocol?.name ?? t("welfare.title");
   const byline = `${getAuthorName((versions.at(-1) ?? head).entry.userId)} · ${formatTimestamp(head.occurredAt)}`;
-  const details = [protocolName, isGroup && t("welfare.animalCount", { count: results.length })]
+  const details = [
+    !animalId && protocolName,
+    isGroup && t("welfare.animalCount", { count: results.length }),
+    protocol?.scoreDirection === "lowerIsBetter" && t("welfare.scale.lowerIsBetter"),
+  ]
     .filter(Boolean)
     .join(" · ");
 
   return (
     <ListRow
       title={animalId ? protocolName : describeSubject(entry.animalIds)}
-      subtitle={animalId ? byline : `${details}\n${byline}`}
+      subtitle={animalId ? [byline, details].filter(Boolean).join(" · ") : `${details}\n${byline}`}
       leading={!animalId && <AnimalThumbnail animalId={entry.animalIds[0]} />}
       trailing={
         protocol && (

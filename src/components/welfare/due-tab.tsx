@@ -8,37 +8,19 @@ import { RowList } from "@/components/ui/row-list";
 import { SectionLabel } from "@/components/ui/section-label";
 import { EmptyMessage } from "@/components/ui/status-message";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
+import { groupBy } from "@/domain/group-by";
 import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { DueAssessment } from "@/hooks/welfare/use-due-assessments";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
-interface DueGroup {
-  protocolId: string;
-  enclosureId: string;
-  items: DueAssessment[];
-}
-
-function groupByProtocolAndEnclosure(dueAssessments: DueAssessment[]): Map<string, DueGroup> {
-  const groups = new Map<string, DueGroup>();
-  for (const due of dueAssessments) {
-    const key = `${due.protocol.id}/${due.animal.enclosureId}`;
-    const group = groups.get(key) ?? {
-      protocolId: due.protocol.id,
-      enclosureId: due.animal.enclosureId,
-      items: [],
-    };
-    group.items.push(due);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
-function DueGroupHeader({ protocolId, enclosureId, items }: DueGroup): ReactElement {
+function DueGroupHeader({ items }: { items: [DueAssessment, ...DueAssessment[]] }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { enclosuresById, protocolsById } = useReference();
-  const title = `${enclosuresById.get(enclosureId)?.name} · ${protocolsById.get(protocolId)?.name}`;
+  const { enclosuresById } = useReference();
+  const { protocol, animal } = items[0];
+  const { enclosureId } = animal;
+  const title = `${enclosuresById.get(enclosureId)?.name} · ${protocol.name}`;
   const label = t("welfare.due.scoreAll", { count: items.length });
   return (
     <SectionLabel
@@ -52,7 +34,7 @@ function DueGroupHeader({ protocolId, enclosureId, items }: DueGroup): ReactElem
             onPress={() =>
               router.push({
                 pathname: "/welfare/score",
-                params: { protocolId, enclosureId, members: "due" },
+                params: { protocolId: protocol.id, enclosureId, members: "due" },
               })
             }
           />
@@ -89,10 +71,14 @@ function DueRow({ animal, protocol, lastAssessedAt }: DueAssessment): ReactEleme
 
 export function DueTab({ dueAssessments }: { dueAssessments: DueAssessment[] }): ReactElement {
   const { t } = useTranslation();
-  const sections = [...groupByProtocolAndEnclosure(dueAssessments)].map(([key, group]) => ({
+  const groups = groupBy(
+    dueAssessments,
+    ({ protocol, animal }) => `${protocol.id}/${animal.enclosureId}`,
+  );
+  const sections = [...groups].map(([key, items]) => ({
     key,
-    header: <DueGroupHeader {...group} />,
-    items: group.items,
+    header: <DueGroupHeader items={items} />,
+    items,
   }));
   return (
     <RowList

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -8,13 +8,12 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { CommentField } from "@/components/welfare/comment-field";
 import { ScoreButtons } from "@/components/welfare/score-buttons";
-import { spacing } from "@/constants/layout";
+import { spacing, TABLET_MIN_SHORTEST_SIDE } from "@/constants/layout";
 import { getScoreLabel } from "@/domain/welfare/scale";
 import { getCellKey, type ScoreCell } from "@/domain/welfare/score-sheet";
 import { getSpeciesName } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
 import { useActiveCell, type GridSelection } from "@/hooks/use-grid-selection";
-import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { useScoreCell } from "@/hooks/welfare/use-score-cell";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
@@ -27,7 +26,7 @@ interface PadProps {
 function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): ReactElement {
   const { t } = useTranslation();
   const { describeScale, getIdentifier } = useWelfareText();
-  const isTablet = useIsTablet();
+  const isWide = useWindowDimensions().width >= TABLET_MIN_SHORTEST_SIDE;
   const { score, hasComment } = useScoreCell(form, cell);
   const [isCommentOpen, setIsCommentOpen] = useState(false);
   const { protocol } = form;
@@ -40,8 +39,8 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
     .filter(Boolean)
     .join(" · ");
   return (
-    <View style={isTablet ? styles.tabletPad : styles.phonePad}>
-      <View style={[styles.titleRow, isTablet && styles.fill]}>
+    <View style={isWide ? styles.widePad : styles.narrowPad}>
+      <View style={[styles.titleRow, isWide && styles.fill]}>
         <View style={styles.fill}>
           <AppText variant="heading" numberOfLines={2}>
             {title}
@@ -64,7 +63,7 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
           onPress={() => setIsCommentOpen(true)}
         />
       </View>
-      <View style={isTablet && styles.fill}>
+      <View style={isWide && styles.fill}>
         <ScoreButtons
           protocol={protocol}
           label={title}
@@ -99,8 +98,8 @@ export function ScorePad({
 }
 
 const styles = StyleSheet.create({
-  phonePad: { gap: spacing.xs, marginTop: -spacing.xs, marginBottom: spacing.sm },
-  tabletPad: {
+  narrowPad: { gap: spacing.xs, marginTop: -spacing.xs, marginBottom: spacing.sm },
+  widePad: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

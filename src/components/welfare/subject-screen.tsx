@@ -6,11 +6,13 @@ import { ExhibitScopeControl } from "@/components/exhibits/exhibit-scope-control
 import { ListRow } from "@/components/ui/list-row";
 import { RowList } from "@/components/ui/row-list";
 import { SearchField } from "@/components/ui/search-field";
+import { SectionLabel } from "@/components/ui/section-label";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { EmptyMessage, NotFoundMessage } from "@/components/ui/status-message";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { WelfareGate, WelfareStatusScreen } from "@/components/welfare/welfare-gate";
+import { groupBy } from "@/domain/group-by";
 import type { WelfareProtocol } from "@/domain/reference";
 import { getSpeciesName, type AssessmentTarget } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
@@ -40,12 +42,12 @@ function SubjectRow({
 }: SubjectRowProps): ReactElement {
   const { t } = useTranslation();
   const { enclosuresById } = useReference();
-  const { describeAnimal } = useWelfareText();
+  const { describeSpecies } = useWelfareText();
   const size = t("welfare.animalCount", { count: memberCount });
   const { title, subtitle, target } = {
     animal: {
       title: animal.identifier,
-      subtitle: describeAnimal(animal),
+      subtitle: describeSpecies(animal),
       target: { animalId: animal.id },
     },
     enclosure: {
@@ -83,6 +85,21 @@ function SubjectPicker({
   const { kind, setKind, query, setQuery, subjects } = useSubjectSearch(scope);
   const isSearching = query.trim() !== "";
 
+  const { enclosuresById } = useReference();
+  const sections =
+    kind === "animal"
+      ? [...groupBy(subjects, ({ animal }) => animal.enclosureId)].map(([enclosureId, items]) => ({
+          key: enclosureId,
+          header: (
+            <SectionLabel
+              title={enclosuresById.get(enclosureId)?.name ?? ""}
+              count={items.length}
+            />
+          ),
+          items,
+        }))
+      : [{ key: kind, items: subjects }];
+
   const openForm: SubjectRowProps["onSelect"] = (target) => {
     const enclosureFilter =
       target.taxon && scope.enclosure ? { enclosureId: scope.enclosure.id } : {};
@@ -113,7 +130,7 @@ function SubjectPicker({
       {!isSearching && !scope.enclosure && <ExhibitScopeControl state={scope.exhibitScope} />}
       <RowList
         key={kind}
-        sections={[{ key: kind, items: subjects }]}
+        sections={sections}
         getItemKey={({ key }) => key}
         renderItem={(subject) => <SubjectRow kind={kind} subject={subject} onSelect={openForm} />}
         emptyMessage={

@@ -14,6 +14,7 @@ import { ProtocolTiles } from "@/components/welfare/protocol-tiles";
 import { ReviewTab } from "@/components/welfare/review-tab";
 import { WelfareGate } from "@/components/welfare/welfare-gate";
 import { useReference } from "@/hooks/session/use-reference";
+import { useIsTablet } from "@/hooks/use-is-tablet";
 import { useAnimalScope, type AnimalScope } from "@/hooks/welfare/use-animal-scope";
 import { countDueAnimals, useDueAssessments } from "@/hooks/welfare/use-due-assessments";
 
@@ -59,11 +60,16 @@ function WelfareTabs(): ReactElement {
   const { dueAssessments, isError, refetch } = useDueAssessments(scope.animals);
   const [tab, setTab] = useState<WelfareTab>("assess");
   const dueCount = countDueAnimals(dueAssessments ?? []);
+  const isTablet = useIsTablet();
+  const scopeControl = tab !== "assess" && !scope.enclosure && (
+    <ExhibitScopeControl isCompact={isTablet} state={scope.exhibitScope} />
+  );
   const dueFallback = isError ? <ErrorMessage onRetry={() => void refetch()} /> : <SkeletonList />;
   return (
     <StackScreen
       title={t("welfare.title")}
       subtitle={scope.enclosure?.name}
+      actions={isTablet && scopeControl}
       isScrollable={tab === "assess"}
     >
       <SegmentedControl
@@ -80,7 +86,7 @@ function WelfareTabs(): ReactElement {
         value={tab}
         onChange={setTab}
       />
-      {tab !== "assess" && !scope.enclosure && <ExhibitScopeControl state={scope.exhibitScope} />}
+      {!isTablet && scopeControl}
       {tab === "assess" && <AssessTab scope={scope} />}
       {tab === "due" && (dueAssessments ? <DueTab dueAssessments={dueAssessments} /> : dueFallback)}
       {tab === "review" && <ReviewTab scope={scope} />}

@@ -51,20 +51,6 @@ export function createAnimalSearchText(animal: Animal, { enclosuresById }: Refer
   return createSearchText(identifier, commonName, taxon, enclosuresById.get(enclosureId)?.name);
 }
 
-/** Groups keep the order of their first members. */
-export function groupAnimalsBy(
-  animals: readonly Animal[],
-  field: "enclosureId" | "taxon",
-): Map<string, Animal[]> {
-  const groups = new Map<string, Animal[]>();
-  for (const animal of animals) {
-    const group = groups.get(animal[field]);
-    if (group) group.push(animal);
-    else groups.set(animal[field], [animal]);
-  }
-  return groups;
-}
-
 export function getSpeciesName({ commonName, taxon }: Animal): string {
   return commonName ?? taxon;
 }

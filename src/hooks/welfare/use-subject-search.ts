@@ -1,8 +1,9 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
+import { groupBy } from "@/domain/group-by";
 import type { Animal } from "@/domain/reference";
 import { createSearchMatcher } from "@/domain/search-text";
-import { createAnimalSearchText, groupAnimalsBy, listAnimalsIn } from "@/domain/welfare/subjects";
+import { createAnimalSearchText, listAnimalsIn } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
 import type { AnimalScope } from "@/hooks/welfare/use-animal-scope";
 
@@ -54,11 +55,13 @@ export function useSubjectSearch(scope: AnimalScope): SubjectSearch {
     if (kind === "animal")
       return animals.map((animal) => ({ key: animal.id, animal, memberCount: 1 }));
 
-    const field = kind === "enclosure" ? "enclosureId" : "taxon";
-    const completeGroups = groupAnimalsBy(searchableAnimals, field);
-    return [...groupAnimalsBy(animals, field)].flatMap(([key, [animal]]) =>
-      animal ? { key, animal, memberCount: completeGroups.get(key)?.length ?? 0 } : [],
-    );
+    const getKey = (animal: Animal) => (kind === "enclosure" ? animal.enclosureId : animal.taxon);
+    const completeGroups = groupBy(searchableAnimals, getKey);
+    return [...groupBy(animals, getKey)].map(([key, [animal]]) => ({
+      key,
+      animal,
+      memberCount: completeGroups.get(key)?.length ?? 0,
+    }));
   }, [deferredQuery, isSearching, kind, scope.animals, searchableAnimals, searchTexts]);
 
   return { kind, setKind, query, setQuery, subjects };

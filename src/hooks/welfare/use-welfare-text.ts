@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Animal, WelfareProtocol } from "@/domain/reference";
 import { getScoreLabel, getWorstScore } from "@/domain/welfare/scale";
-import { getSpeciesName, groupAnimalsBy } from "@/domain/welfare/subjects";
+import { getSpeciesName } from "@/domain/welfare/subjects";
 import { TOTAL_DECIMALS } from "@/domain/welfare/total";
 import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -52,8 +52,9 @@ export function useWelfareText(): WelfareText {
     if (!first) return t("welfare.unknownAnimal");
     if (animalIds.length === 1) return first.identifier;
     const enclosure = enclosuresById.get(first.enclosureId);
-    if (enclosure && groupAnimalsBy(animals, "enclosureId").size === 1) return enclosure.name;
-    return groupAnimalsBy(animals, "taxon").size === 1
+    if (enclosure && animals.every(({ enclosureId }) => enclosureId === enclosure.id))
+      return enclosure.name;
+    return animals.every(({ taxon }) => taxon === first.taxon)
       ? getSpeciesName(first)
       : t("welfare.mixedGroup");
   }
