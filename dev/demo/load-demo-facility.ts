@@ -20,12 +20,11 @@ interface Batch {
   receivedAt: Date;
 }
 
-/** Imports `configuration` with the admin CLI, and gives every user the demo password. */
-export async function loadDemoConfiguration(
+export async function importConfiguration(
   backend: Backend,
   configuration: FacilityConfiguration,
   importFlags: string[] = [],
-): Promise<FacilityDefinitions> {
+): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), "tidefern-demo-"));
   try {
     const filePath = path.join(directory, "facility.json");
@@ -34,7 +33,15 @@ export async function loadDemoConfiguration(
   } finally {
     await rm(directory, { recursive: true });
   }
+}
 
+/** Imports `configuration` with the admin CLI, and gives every user the demo password. */
+export async function loadDemoConfiguration(
+  backend: Backend,
+  configuration: FacilityConfiguration,
+  importFlags: string[] = [],
+): Promise<FacilityDefinitions> {
+  await importConfiguration(backend, configuration, importFlags);
   const facilityName = configuration.facility.name;
   const usernames = configuration.users.map(({ username }) => username);
   await backend.runAdminCommand(
@@ -56,6 +63,20 @@ function groupIntoBatches(entries: Schemas["Entry"][]): Batch[] {
   return [...batches.values()].sort((first, second) => +first.receivedAt - +second.receivedAt);
 }
 
+/** Throws on a rejection, unless the server already has the entry or its checklist cell. */
+export async function submitGeneratedEntries(
+  backend: Backend,
+  author: Schemas["CurrentUser"],
+  entries: Schemas["Entry"][],
+  receivedAt: Date,
+): Promise<void> {
+  for (const { id, problem } of await backend.submitEntries(author, entries, receivedAt)) {
+    if (problem && !ALREADY_RECORDED_CODES.includes(problem.code)) {
+      throw new Error(`Generated entry ${id} was rejected: ${problem.detail}`);
+    }
+  }
+}
+
 /** Stores the demo entries that the facility lacks. It changes no stored entry. */
 export async function loadDemoHistory(
   backend: Backend,
@@ -66,10 +87,6 @@ export async function loadDemoHistory(
   for (const { userId, entries, receivedAt } of batches) {
     const author = definitions.users.find(({ id }) => id === userId);
     if (!author) throw new Error(`Demo author ${userId} is not a user of the facility`);
-    for (const { id, problem } of await backend.submitEntries(author, entries, receivedAt)) {
-      if (problem && !ALREADY_RECORDED_CODES.includes(problem.code)) {
-        throw new Error(`Demo entry ${id} was rejected: ${problem.detail}`);
-      }
-    }
+    await submitGeneratedEntries(backend, author, entries, receivedAt);
   }
 }

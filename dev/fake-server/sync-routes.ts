@@ -82,7 +82,10 @@ export function createSyncRoutes(state: FakeState): Hono<AuthenticatedEnvironmen
       return problem ? createProblemResponse(problem) : context.json(acknowledgement, 201);
     })
     .post("/entries/batch", async (context) => {
-      const { entries } = await readJsonBody<Schemas["BatchRequest"]>(context.req);
+      const { entries, predecessorId } = await readJsonBody<Schemas["BatchRequest"]>(context.req);
+      if (predecessorId && !state.changes.some(({ id }) => id === predecessorId)) {
+        return rejectRequest(409, "predecessor_missing");
+      }
       const results = entries.map((entry) => submitEntry(state, context.var.user, entry));
       return context.json({ results });
     })

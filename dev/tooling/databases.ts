@@ -19,7 +19,7 @@ export function getDevelopmentDatabaseUrl(): string {
   return url;
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: name }).href;
 }
 
@@ -81,6 +81,19 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     url,
     async drop() {
       await queryServer(url, `DROP DATABASE ${name} WITH (FORCE)`);
+    },
+  };
+}
+
+/** A copy with the default durability settings. Nothing may be connected to the source. */
+export async function copyDatabase(sourceUrl: string): Promise<TemporaryDatabase> {
+  const sourceName = new URL(sourceUrl).pathname.slice(1);
+  const name = `${sourceName}_${randomBytes(6).toString("hex")}`;
+  await queryServer(sourceUrl, `CREATE DATABASE ${name} TEMPLATE ${sourceName} STRATEGY FILE_COPY`);
+  return {
+    url: replaceDatabaseName(sourceUrl, name),
+    async drop() {
+      await queryServer(sourceUrl, `DROP DATABASE ${name} WITH (FORCE)`);
     },
   };
 }

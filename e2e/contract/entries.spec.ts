@@ -38,7 +38,11 @@ test("refuses other content under a stored id", async ({ api, target }) => {
 });
 
 test("refuses another user's entry", async ({ api, target }) => {
-  const body = buildNote(target.definitions, { user: "keeper", enclosure: "Coral Reef", text: "Fed" });
+  const body = buildNote(target.definitions, {
+    user: "keeper",
+    enclosure: "Coral Reef",
+    text: "Fed",
+  });
 
   const { error } = await api.POST("/enclosure-notes", { body });
 
@@ -100,7 +104,11 @@ test.describe("a checklist cell at version 1", () => {
   });
 
   test("accepts a follow-up to its current entry", async ({ api, target }) => {
-    const body = buildAnswer(target.definitions, { ...PUMPS, value: false, supersedesId: FIRST_ID });
+    const body = buildAnswer(target.definitions, {
+      ...PUMPS,
+      value: false,
+      supersedesId: FIRST_ID,
+    });
 
     expect((await api.POST("/checklist-entries", { body })).data).toMatchObject({ version: 2 });
   });
@@ -114,4 +122,13 @@ test.describe("a checklist cell at version 1", () => {
       current: { id: FIRST_ID, value: true, version: 1 },
     });
   });
+});
+
+test("refuses a batch whose predecessor is not stored", async ({ api, target }) => {
+  const predecessor = buildReading(target.definitions, PH);
+  const body = { entries: [buildReading(target.definitions, PH)], predecessorId: predecessor.id };
+
+  const { error } = await api.POST("/entries/batch", { body });
+
+  expect(error).toMatchObject({ status: 409, code: "predecessor_missing" });
 });

@@ -40,9 +40,10 @@ export async function authorizeUser(
   serverUrl: string,
   username: string,
   password = DEMO_PASSWORD,
+  facilityName = DEMO_FACILITY_NAME,
 ): Promise<Authorization> {
   const { data: facility, error } = await createApiClient(serverUrl).GET("/facilities/resolve", {
-    params: { query: { name: DEMO_FACILITY_NAME } },
+    params: { query: { name: facilityName } },
   });
   if (!facility) throw new Error(`GET /facilities/resolve failed: ${JSON.stringify(error)}`);
 
@@ -75,8 +76,12 @@ export function exchangeCode(serverUrl: string, authorization: Authorization): P
 export async function requestTokens(
   serverUrl: string,
   username: string,
+  facilityName = DEMO_FACILITY_NAME,
 ): Promise<Schemas["TokenResponse"]> {
-  const response = await exchangeCode(serverUrl, await authorizeUser(serverUrl, username));
+  const response = await exchangeCode(
+    serverUrl,
+    await authorizeUser(serverUrl, username, DEMO_PASSWORD, facilityName),
+  );
   if (!response.ok) throw new Error(`Sign-in of "${username}" failed: ${await response.text()}`);
   return (await response.json()) as Schemas["TokenResponse"];
 }

@@ -7,7 +7,7 @@ import { API_URL } from "./addresses";
 import { Device, OFFLINE_STORAGE_KEY } from "./device";
 import type { TestFacility } from "./test-facility";
 
-const VIEWPORTS = {
+export const VIEWPORTS = {
   smallPhone: { width: 320, height: 640 },
   phone: { width: 390, height: 844 },
   tabletPortrait: { width: 820, height: 1180 },

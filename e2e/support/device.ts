@@ -24,7 +24,7 @@ export class Device {
     readonly page: Page,
     /** Translates a key into the device's language. */
     readonly t: TFunction,
-    private readonly facility: TestFacility,
+    private readonly facility: Pick<TestFacility, "definitions">,
   ) {
     this.context = page.context();
     page.on("requestfinished", (request) => {

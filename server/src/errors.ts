@@ -14,6 +14,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   not_found: 404,
   facility_not_found: 404,
   version_conflict: 409,
+  predecessor_missing: 409,
   cursor_unknown: 410,
   upload_url_expired: 410,
   payload_too_large: 413,

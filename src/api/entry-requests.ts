@@ -41,16 +41,20 @@ export async function postEntry(api: ApiClient, entry: Entry): Promise<PostResul
   }
 }
 
-/** Resolves with one result per entry, or with the error of the request as a whole. */
+/**
+ * Resolves with one result per entry, or with the error of the request as a whole. The server
+ * refuses the request if `predecessorId` names an entry that it does not have.
+ */
 export async function postBatch(
   api: ApiClient,
   entries: Entry[],
+  predecessorId?: string,
 ): Promise<PostResult[] | ApiError> {
   try {
     const response = await api.request(
       (client) =>
         client.POST("/entries/batch", {
-          body: { entries },
+          body: { entries, predecessorId },
           headers: { "Content-Encoding": "gzip" },
         }),
       { timeoutMs: BATCH_TIMEOUT_MS },

@@ -24,6 +24,11 @@ interface BatchOutcome {
   failure: ApiError | null;
 }
 
+interface SentBatch {
+  lastEntryId: string | undefined;
+  outcome: Promise<BatchOutcome>;
+}
+
 function isTemporaryFailure(result: PostResult): result is ApiError {
   return result instanceof ApiError && !result.isRejection;
 }
@@ -47,8 +52,30 @@ async function postEntries(api: ApiClient, batch: Entry[]): Promise<PostResult[]
   return response.isRejection ? postSingly(api, batch) : [response];
 }
 
-async function sendBatch(api: ApiClient, batch: Entry[]): Promise<BatchOutcome> {
-  const results = await postEntries(api, batch);
+/**
+ * Posts `batch` without waiting for the answer to `previous`. The server refuses it if it would
+ * overtake `previous`, and it is then posted again once `previous` is answered.
+ */
+async function postEntriesAfter(
+  api: ApiClient,
+  batch: Entry[],
+  previous: SentBatch,
+): Promise<PostResult[]> {
+  const response = await postBatch(api, batch, previous.lastEntryId);
+  if (!(response instanceof ApiError)) return response;
+  if (!response.isRejection) return [response];
+  const { failure } = await previous.outcome;
+  return failure ? [failure] : postEntries(api, batch);
+}
+
+async function sendBatch(
+  api: ApiClient,
+  batch: Entry[],
+  previous?: SentBatch,
+): Promise<BatchOutcome> {
+  const results = await (previous
+    ? postEntriesAfter(api, batch, previous)
+    : postEntries(api, batch));
   const outcome: BatchOutcome = { accepted: [], rejected: [], failure: null };
   for (const [index, entry] of batch.entries()) {
     const result = results[index];
@@ -77,32 +104,31 @@ async function storeOutcome({ database, clock, userId }: SyncContext, outcome: B
  * If any of the user's entries is due, sends all that are not rejected, in order. Resolves with the
  * number of rejections, or rejects with the `ApiError` that interrupted the push.
  *
- * One request is in flight at a time, which keeps the order. Meanwhile the previous batch's results
- * are stored and the next batch is claimed.
+ * Two batches are in flight at a time, so that round trips overlap the server's work and the
+ * device's. Results are stored in order. After a failure, those of the later batch are dropped.
  */
 export async function pushEntries(context: SyncContext): Promise<number> {
   const { database, api, clock, userId } = context;
-  if (!(await database.read((connection) => hasDueEntry(connection, userId, clock.now())))) return 0;
+  if (!(await database.read((connection) => hasDueEntry(connection, userId, clock.now()))))
+    return 0;
 
-  const claimNextBatch = () =>
-    database.write((transaction) => claimBatch(transaction, userId, BATCH_LIMITS));
-  let batch = await claimNextBatch();
-  let previousWrite = Promise.resolve();
-  let rejectionCount = 0;
-
-  while (batch.length > 0) {
-    const [outcome, nextBatch] = await Promise.all([
-      sendBatch(api, batch),
-      previousWrite.then(claimNextBatch),
-    ]);
-    rejectionCount += outcome.rejected.length;
-    previousWrite = storeOutcome(context, outcome);
-    if (outcome.failure) {
-      await previousWrite;
-      throw outcome.failure;
-    }
-    batch = nextBatch;
+  async function sendNextBatch(previous?: SentBatch): Promise<SentBatch | null> {
+    const batch = await database.write((transaction) =>
+      claimBatch(transaction, userId, BATCH_LIMITS),
+    );
+    if (batch.length === 0) return null;
+    return { lastEntryId: batch.at(-1)?.id, outcome: sendBatch(api, batch, previous) };
   }
-  await previousWrite;
+
+  let rejectionCount = 0;
+  let current = await sendNextBatch();
+  while (current) {
+    const next = await sendNextBatch(current);
+    const outcome = await current.outcome;
+    await storeOutcome(context, outcome);
+    if (outcome.failure) throw outcome.failure;
+    rejectionCount += outcome.rejected.length;
+    current = next;
+  }
   return rejectionCount;
 }

@@ -2,15 +2,20 @@ import { z } from "zod";
 
 import { MAX_BATCH_ENTRY_COUNT } from "../limits.js";
 import { problemSchema } from "../openapi/problem-schema.js";
-import { createBoundedArraySchema } from "../validation/scalars.js";
+import { createBoundedArraySchema, uuidSchema } from "../validation/scalars.js";
 import { acknowledgementSchema, entrySchema } from "./schemas.js";
 
 export const batchRequestSchema = z
-  .object({ entries: createBoundedArraySchema(entrySchema, MAX_BATCH_ENTRY_COUNT) })
+  .object({
+    entries: createBoundedArraySchema(entrySchema, MAX_BATCH_ENTRY_COUNT),
+    predecessorId: uuidSchema
+      .optional()
+      .describe("The batch gets 409 unless the entry with this id is stored."),
+  })
   .meta({ id: "BatchRequest" });
 
 /** The route validates only the envelope, so that an invalid entry fails alone. */
-export const batchEnvelopeSchema = z.object({
+export const batchEnvelopeSchema = batchRequestSchema.extend({
   entries: createBoundedArraySchema(z.unknown(), MAX_BATCH_ENTRY_COUNT),
 });
 

@@ -39,7 +39,7 @@ export const entryPaths: RouteConfig[] = [
     request: { body: describeJsonBody(batchRequestSchema) },
     responses: {
       200: describeJsonResponse("Every accepted entry is committed.", batchResponseSchema),
-      ...describeProblems(400, 401, 403, 413, 415, 422, 429),
+      ...describeProblems(400, 401, 403, 409, 413, 415, 422, 429),
     },
   },
 ];

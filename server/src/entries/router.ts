@@ -16,8 +16,14 @@ export function createEntriesRouter({ database }: Dependencies): Router {
   const parseBody = createJsonParser(MAX_ENTRY_BODY_BYTES);
 
   router.post("/entries/batch", parseBody, async (request, response) => {
-    const { entries } = parseInput(batchEnvelopeSchema, request.body);
-    const results = await submitEntries(database, getUser(request), entries, new Date());
+    const { entries, predecessorId } = parseInput(batchEnvelopeSchema, request.body);
+    const results = await submitEntries(
+      database,
+      getUser(request),
+      entries,
+      new Date(),
+      predecessorId,
+    );
     response.json({ results });
   });
 

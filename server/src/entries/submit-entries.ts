@@ -3,6 +3,7 @@ import { z } from "zod";
 import { appendChanges, findChanges, lockChangeLog } from "../changes/change-log.js";
 import type { Change } from "../changes/schemas.js";
 import type { Database } from "../database/connect.js";
+import { ProblemError } from "../errors.js";
 import type { AuthenticatedUser } from "../middleware/authentication.js";
 import type { Problem } from "../openapi/problem-schema.js";
 import { createValidationProblem } from "../validation/parse-input.js";
@@ -39,17 +40,22 @@ function listNamedIds(entry: Entry): string[] {
 /**
  * Validates `inputs` in order and commits the acceptable ones in one transaction. Returns one result
  * per input. The number of queries does not depend on the number of inputs.
+ *
+ * A device that sends a batch before the previous one is answered names that batch's last entry as
+ * `predecessorId`. If the two requests change places, the later batch is refused as a whole.
  */
 export async function submitEntries(
   database: Database,
   user: AuthenticatedUser,
   inputs: unknown[],
   receivedAt: Date,
+  predecessorId?: string,
 ): Promise<EntryResult[]> {
   const { facilityId } = user;
   const parseResults = inputs.map((input) => entrySchema.safeParse(input));
   const entries = parseResults.flatMap((result) => result.data ?? []);
   const checklistEntries = entries.filter((entry) => entry.kind === "checklist");
+  const namedIds = entries.flatMap(listNamedIds).concat(predecessorId ?? []);
   // Definitions are never deleted, so they can be read before the lock is taken.
   const definitions = await loadDefinitions(database, facilityId, entries);
 
@@ -58,9 +64,15 @@ export async function submitEntries(
     const context: DecisionContext = {
       user,
       definitions,
-      changes: await findChanges(database, facilityId, entries.flatMap(listNamedIds), transaction),
+      changes: await findChanges(database, facilityId, namedIds, transaction),
       cells: await loadCells(database, facilityId, checklistEntries, transaction),
     };
+    if (predecessorId && !context.changes.has(predecessorId)) {
+      throw new ProblemError(
+        "predecessor_missing",
+        `predecessorId (${predecessorId}) is not stored.`,
+      );
+    }
     const receipt = { sequence: lastSequence + 1, receivedAt: receivedAt.toISOString() };
     const acceptedChanges: Change[] = [];
 

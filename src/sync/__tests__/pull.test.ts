@@ -1,6 +1,16 @@
 import { findByName } from "../../../dev/demo/facility-definitions";
-import { interceptRequests, recordRequestPaths, resetConnection } from "../../../test/fixtures/network-faults";
-import { getIds, getServerIds, readAllEntries, readEntry, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import {
+  interceptRequests,
+  recordRequestPaths,
+  resetConnection,
+} from "../../../test/fixtures/network-faults";
+import {
+  getIds,
+  getServerIds,
+  readAllEntries,
+  readEntry,
+  saveAndSettle,
+} from "../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestFacility } from "../../../test/fixtures/test-facility";
 
 const DAY_MS = 86_400_000;
@@ -77,8 +87,24 @@ describe("pulling changes", () => {
     interceptRequests(device, /changes/, (_, url) => {
       if (++requestCount === 2) url.searchParams.set("limit", "400");
       const { access_token } = facility.server.issueTokens(session.userId);
-      return facility.server.fetch(url.href, { headers: { Authorization: `Bearer ${access_token}` } });
+      return facility.server.fetch(url.href, {
+        headers: { Authorization: `Bearer ${access_token}` },
+      });
     });
+
+    await session.syncNow();
+
+    expect(await readAllEntries(session)).toHaveLength(3500);
+  });
+
+  it("skips nothing when a prefetch fails", async () => {
+    const facility = createTestFacility();
+    const { session, device } = await facility.openSession();
+    commitReadings(facility, 3500);
+    let requestCount = 0;
+    interceptRequests(device, /changes/, (forward, url) =>
+      ++requestCount === 3 ? resetConnection(forward, url) : forward(),
+    );
 
     await session.syncNow();
 
@@ -88,7 +114,9 @@ describe("pulling changes", () => {
   it("caps a reading's time at the server's receipt time", async () => {
     const facility = createTestFacility();
     const sampledAt = new Date(Date.now() + DAY_MS).toISOString();
-    const change = facility.server.commitEntry(facility.getEntryFactory("keeper").buildReading({ sampledAt }));
+    const change = facility.server.commitEntry(
+      facility.getEntryFactory("keeper").buildReading({ sampledAt }),
+    );
 
     const { session } = await facility.openSession();
 

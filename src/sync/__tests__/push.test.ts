@@ -6,12 +6,20 @@ import {
   recordRequestPaths,
   resetConnection,
 } from "../../../test/fixtures/network-faults";
-import { getIds, getServerIds, readEntry, readQueue, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import {
+  getIds,
+  getServerIds,
+  readEntry,
+  readQueue,
+  saveAndSettle,
+} from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
 describe("pushing entries", () => {
   it("keeps an entry local, and sends no request, while offline", async () => {
-    const { session, device, buildReading } = await createTestFacility().openSession({ isOnline: false });
+    const { session, device, buildReading } = await createTestFacility().openSession({
+      isOnline: false,
+    });
     const paths = recordRequestPaths(device);
 
     await saveAndSettle(session, buildReading());
@@ -24,7 +32,12 @@ describe("pushing entries", () => {
   it("sends entries of every kind in one batch, in order, on reconnect", async () => {
     const facility = createTestFacility();
     const { session, setOnline, ...factory } = await facility.openSession({ isOnline: false });
-    const entries = [factory.buildNote(), factory.buildAnswer(), factory.buildAssessment(), factory.buildReading()];
+    const entries = [
+      factory.buildNote(),
+      factory.buildAnswer(),
+      factory.buildAssessment(),
+      factory.buildReading(),
+    ];
     await saveAndSettle(session, ...entries);
 
     setOnline(true);
@@ -61,6 +74,56 @@ describe("pushing entries", () => {
     expect(getServerIds(facility.server)).toEqual(getIds(readings));
   });
 
+  it("keeps the order when a batch overtakes the previous one", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession();
+    const readings = Array.from({ length: 1500 }, () => buildReading());
+    let releaseFirstBatch: (() => void) | undefined;
+    interceptRequests(device, /batch/, (forward) => {
+      if (releaseFirstBatch) return forward().finally(releaseFirstBatch);
+      return new Promise<void>((resolve) => (releaseFirstBatch = resolve)).then(forward);
+    });
+
+    await saveAndSettle(session, ...readings);
+
+    expect(getServerIds(facility.server)).toEqual(getIds(readings));
+  });
+
+  it.each([
+    ["request", resetConnection],
+    ["response", loseResponse],
+  ])(
+    "stores each entry once, in order, after the first of two batches loses its %s",
+    async (_, fault) => {
+      const facility = createTestFacility();
+      const { session, device, buildReading } = await facility.openSession();
+      const readings = Array.from({ length: 1500 }, () => buildReading());
+      let requestCount = 0;
+      interceptRequests(device, /batch/, (forward, url) =>
+        ++requestCount === 1 ? fault(forward, url) : forward(),
+      );
+      await saveAndSettle(session, ...readings);
+
+      await session.syncNow();
+
+      expect(getServerIds(facility.server)).toEqual(getIds(readings));
+      expect(await readQueue(session)).toEqual([]);
+    },
+  );
+
+  it("sends the second batch when the first is rejected", async () => {
+    const facility = createTestFacility();
+    const { session, buildReading, buildNote } = await facility.openSession();
+    const author = facility.server.state.users.find(({ id }) => id === session.userId)!;
+    author.permissions = ["field.access", "note.write"];
+    const readings = Array.from({ length: 1000 }, () => buildReading());
+    const note = buildNote();
+
+    await saveAndSettle(session, ...readings, note);
+
+    expect(getServerIds(facility.server)).toEqual([note.id]);
+  });
+
   it("failure scenario 1: keeps a reading through a 500, a portal page and a reset, then syncs it once", async () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession({ isOnline: false });
@@ -69,7 +132,11 @@ describe("pushing entries", () => {
     device.fetch = facility.server.fetch;
 
     const errorCodes = [];
-    for (const fault of [answerWithProblem(500, "internal_error"), answerWithPortalPage, resetConnection]) {
+    for (const fault of [
+      answerWithProblem(500, "internal_error"),
+      answerWithPortalPage,
+      resetConnection,
+    ]) {
       const removeFault = interceptRequests(device, /water-readings/, fault);
       await session.syncNow();
       errorCodes.push((await readQueue(session))[0]?.lastError);
@@ -124,7 +191,12 @@ describe("pushing entries", () => {
   it("failure scenario 19: syncs the other four entries when one causes a 422 for its batch", async () => {
     const facility = createTestFacility();
     const { session, device, buildReading, buildNote } = await facility.openSession();
-    const [first, second, third, fourth] = [buildReading(), buildReading(), buildReading(), buildReading()];
+    const [first, second, third, fourth] = [
+      buildReading(),
+      buildReading(),
+      buildReading(),
+      buildReading(),
+    ];
     const note = buildNote();
     interceptRequests(device, /batch|enclosure-notes/, answerWithProblem(422, "validation_failed"));
 
@@ -132,7 +204,12 @@ describe("pushing entries", () => {
 
     expect(getServerIds(facility.server)).toEqual(getIds([first, second, third, fourth]));
     expect(await readQueue(session)).toMatchObject([
-      { entry: note, syncState: "failed", errorDetail: "detail of validation_failed", nextAttemptAt: null },
+      {
+        entry: note,
+        syncState: "failed",
+        errorDetail: "detail of validation_failed",
+        nextAttemptAt: null,
+      },
     ]);
   });
 

@@ -5,11 +5,15 @@ import { describe, expect, test, vi } from "vitest";
 import { database } from "../../../test/database.js";
 import { setUpFacility } from "../../../test/entries.js";
 import { batchResponseSchema } from "../batch-schemas.js";
-import { WRITE_PERMISSION_BY_KIND } from "../decide-entry.js";
 
 const { models } = database;
 
-describe.each(["checklist", "reading", "welfare", "note"] as const)("a %s entry", (kind) => {
+describe.each([
+  ["checklist", "checklist.write"],
+  ["reading", "water.write"],
+  ["welfare", "welfare.write"],
+  ["note", "note.write"],
+] as const)("a %s entry", (kind, permission) => {
   test("reaches the feed unchanged, with its acknowledgement's receipt", async () => {
     const { buildEntry, postEntry, listChanges } = await setUpFacility();
     const entry = buildEntry(kind);
@@ -35,7 +39,7 @@ describe.each(["checklist", "reading", "welfare", "note"] as const)("a %s entry"
 
   test("is forbidden without its write permission", async () => {
     const { user, buildEntry, postEntry } = await setUpFacility();
-    const permissions = user.permissions.filter((name) => name !== WRITE_PERMISSION_BY_KIND[kind]);
+    const permissions = user.permissions.filter((name) => name !== permission);
     await user.update({ permissions });
 
     const response = await postEntry(buildEntry(kind));
@@ -179,4 +183,28 @@ test("a route refuses an entry of another kind", async () => {
   const response = await api.post("/water-readings").send(buildNote());
 
   expect(response.body).toMatchObject({ status: 422, errors: [{ field: "kind" }] });
+});
+
+describe("a batch that names a predecessor", () => {
+  test("is stored after it", async () => {
+    const { api, buildReading, postEntry, listChanges } = await setUpFacility();
+    const [first, second] = [buildReading(), buildReading()];
+    await postEntry(first);
+
+    await api.post("/entries/batch").send({ entries: [second], predecessorId: first.id });
+
+    expect(await listChanges()).toMatchObject([first, second]);
+  });
+
+  test("is refused as a whole while the predecessor is not stored", async () => {
+    const { api, buildReading, listChanges } = await setUpFacility();
+    const [first, second] = [buildReading(), buildReading()];
+
+    const response = await api
+      .post("/entries/batch")
+      .send({ entries: [second], predecessorId: first.id });
+
+    expect(response.body).toMatchObject({ status: 409, code: "predecessor_missing" });
+    expect(await listChanges()).toEqual([]);
+  });
 });

@@ -133,10 +133,20 @@ test("has the finished uploads of an original and of its correction", async () =
   const uploads = await database.sequelize.transaction(async (transaction) => {
     const lastSequence = await lockChangeLog(database, facilityId, transaction);
     const changes = notes.map(({ id: parentId, recordedAt }, index) => ({
-      ...({ kind: "media", parentType: "note", mediaKind: "photo" } as const),
-      ...{ id: randomUUID(), userId: user.id, parentId, recordedAt, receivedAt: recordedAt },
-      ...{ mimeType: "image/jpeg", bytes: 1, sha256: "0".repeat(64), durationMs: null },
-      ...{ remoteKey: "key", sequence: lastSequence + index + 1 },
+      kind: "media" as const,
+      parentType: "note" as const,
+      mediaKind: "photo" as const,
+      id: randomUUID(),
+      userId: user.id,
+      parentId,
+      recordedAt,
+      receivedAt: recordedAt,
+      mimeType: "image/jpeg",
+      bytes: 1,
+      sha256: "0".repeat(64),
+      durationMs: null,
+      remoteKey: "key",
+      sequence: lastSequence + index + 1,
     }));
     await appendChanges(database, facilityId, changes, transaction);
     return changes;
