@@ -1,3 +1,4 @@
+import { DEMO_FACILITY_NAME } from "../../dev/demo/accounts";
 import {
   enterWrongPins,
   getAccountRow,
@@ -32,9 +33,27 @@ defineScenes("accounts", [
     },
   },
   {
+    name: "sign-in-offline",
+    user: null,
+    async show({ device, page, t }) {
+      await device.goOffline();
+      await page.getByRole("textbox").fill(DEMO_FACILITY_NAME);
+      await getButton(device, t("auth.continue")).click();
+      await page.getByText(t("auth.errors.offline")).waitFor();
+    },
+  },
+  {
+    name: "sign-in-no-access",
+    user: null,
+    async show({ device, page, t }) {
+      await device.submitCredentials("registrar");
+      await page.getByText(t("auth.errors.noFieldAccess")).waitFor();
+    },
+  },
+  {
     name: "choose-pin",
     user: null,
-    variants: ["390", "320"],
+    variants: "all",
     async show({ device, page, t }) {
       await device.submitCredentials("keeper");
       await page.getByText(t("auth.pin.chooseTitle")).waitFor();
@@ -44,7 +63,7 @@ defineScenes("accounts", [
   {
     name: "sign-in-accounts",
     user: "curator",
-    variants: ["390", "dark", "320", "820"],
+    variants: ["390", "dark", "320", "820", "1180"],
     async show({ device, page, isTablet }) {
       await switchUser(device, "curator");
       await device.submitCredentials("aquarist");
@@ -82,6 +101,7 @@ defineScenes("accounts", [
   },
   {
     name: "switch-user-synced",
+    variants: "all",
     path: "/switch-user",
     show: ({ page, t }) => page.getByText(t("auth.switch.syncedTitle")).waitFor(),
   },
@@ -101,6 +121,7 @@ defineScenes("accounts", [
   },
   {
     name: "change-pin",
+    variants: "all",
     path: "/change-pin",
     show: ({ page, t }) => page.getByText(t("auth.pin.currentTitle")).waitFor(),
   },

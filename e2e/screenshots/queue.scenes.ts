@@ -57,6 +57,7 @@ defineScenes("queue", [
   },
   {
     name: "conflict",
+    variants: ["390", "dark", "320"],
     hasHistory: false,
     configure: () => {},
     async show(context) {

@@ -19,11 +19,12 @@ defineScenes("settings", [
   {
     name: "about",
     path: "/about",
-    variants: ["390", "dark"],
+    variants: "all",
     show: ({ page, t }) => page.getByText(t("auth.tagline")).waitFor(),
   },
   {
     name: "licenses",
+    variants: "all",
     path: "/licenses",
     show: ({ page }) => page.getByText("@babel/runtime").waitFor(),
   },

@@ -1,10 +1,10 @@
 import type { Account } from "@/auth/account-registry";
 import type { LoginRejection } from "@/auth/auth-state";
 
-export const OFFLINE_LOGIN_DURATION_MS = 7 * 24 * 60 * 60 * 1000;
+const OFFLINE_LOGIN_DURATION_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Network time corrections move a clock backwards by seconds, which must lock nobody out. */
-export const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60 * 1000;
+const CLOCK_ROLLBACK_TOLERANCE_MS = 5 * 60 * 1000;
 
 /** Why an account needs the institution's sign-in page instead of its PIN. */
 export type PinRefusal = LoginRejection | "tooManyAttempts" | "offlinePeriodEnded" | "clockSetBack";

@@ -6,7 +6,7 @@ import { Mutex } from "async-mutex";
 import { createSecretStore, type SecretStoreDevice } from "@/auth/secret-store";
 
 export const PIN_LENGTH = 6;
-export const MAX_PIN_ATTEMPT_COUNT = 5;
+const MAX_PIN_ATTEMPT_COUNT = 5;
 
 const PIN_PATTERN = new RegExp(`^[0-9]{${PIN_LENGTH}}$`);
 const SALT_BYTE_COUNT = 16;

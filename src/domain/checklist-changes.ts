@@ -1,10 +1,10 @@
-import type { ChecklistAnswers, ChecklistValue } from "@/domain/checklist";
+import type { ChecklistAnswers } from "@/domain/checklist";
 import {
   getDisplayedValue,
   type ChecklistCellAddress,
   type ChecklistDraft,
 } from "@/domain/checklist-draft";
-import { getChecklistBase } from "@/domain/entries";
+import { getChecklistBase, type ChecklistValue } from "@/domain/entries";
 import type { DecimalSeparator } from "@/domain/number-input";
 
 /** What Save would write for one cell. */

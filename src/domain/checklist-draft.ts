@@ -1,5 +1,5 @@
-import type { ChecklistAnswer, ChecklistValue } from "@/domain/checklist";
-import { getChecklistBase } from "@/domain/entries";
+import type { ChecklistAnswer } from "@/domain/checklist";
+import { getChecklistBase, type ChecklistValue } from "@/domain/entries";
 import type { CalendarDate } from "@/domain/facility-time";
 import {
   parseNumberInput,

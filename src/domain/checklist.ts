@@ -1,10 +1,7 @@
-import type { ChecklistEntry, StoredEntry } from "@/domain/entries";
+import type { ChecklistEntry, ChecklistValue, StoredEntry } from "@/domain/entries";
 import { getIsoWeekday, type CalendarDate } from "@/domain/facility-time";
 import { isOutOfRange } from "@/domain/range";
 import type { ChecklistItem, ChecklistTemplate } from "@/domain/reference";
-
-/** Null is no answer. */
-export type ChecklistValue = ChecklistEntry["value"];
 
 export interface ChecklistAnswer extends StoredEntry<ChecklistEntry> {
   /** The entry's value, or null if the entry was dated in the future and so answers nothing. */

@@ -13,7 +13,8 @@ export type WelfareScore = Schemas["WelfareScore"];
 export type EnclosureNote = EntryOfKind<"note">;
 export type CorrectableEntry = Exclude<Entry, ChecklistEntry>;
 
-export type ChecklistValue = Schemas["ChecklistValue"];
+/** Null is no answer. */
+export type ChecklistValue = ChecklistEntry["value"];
 
 export type Acknowledgement = Schemas["Acknowledgement"];
 export type Change = Schemas["Change"];

@@ -6,7 +6,8 @@ const MINUTE_MS = 60_000;
 
 /**
  * Derives a value from the corrected time, and re-renders only when that value changes. It is
- * checked on each minute and on return to the foreground, because timers pause in the background.
+ * checked on each minute, when the server corrects the clock, and on return to the foreground,
+ * because timers pause in the background.
  */
 export function useClockValue<Value extends string | number>(
   select: (nowMs: number) => Value,
@@ -25,10 +26,10 @@ export function useClockValue<Value extends string | number>(
         notify();
       };
       scheduleTick();
-      const unsubscribe = device.lifecycle.subscribe(handleTick);
+      const subscriptions = [device.lifecycle.subscribe(handleTick), clock.subscribe(handleTick)];
       return () => {
         clearTimeout(timer);
-        unsubscribe();
+        subscriptions.forEach((unsubscribe) => unsubscribe());
       };
     },
     [clock, device],

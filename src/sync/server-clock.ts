@@ -1,14 +1,17 @@
 import type { ServerContact } from "@/api/api-client";
-import type { Clock, CoreServices } from "@/device/core-services";
+import type { Clock, CoreServices, Unsubscribe } from "@/device/core-services";
 
 /** The device's clock, corrected by the offset measured at the last server contact. */
 export interface ServerClock extends Clock {
   /** Server time minus device time. It is 0 until a contact shows otherwise. */
   getOffsetMs(): number;
   recordContact(contact: ServerContact): void;
+  /** Calls `listener` when a contact has changed the offset. */
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export function createServerClock(device: Pick<CoreServices, "clock" | "lifecycle">): ServerClock {
+  const listeners = new Set<() => void>();
   let offsetMs = 0;
 
   // The user may have set the device's clock while the app was in the background.
@@ -25,7 +28,14 @@ export function createServerClock(device: Pick<CoreServices, "clock" | "lifecycl
     recordContact({ sentAt, receivedAt, serverTime }) {
       const minOffsetMs = serverTime - receivedAt;
       const maxOffsetMs = serverTime - sentAt;
+      const previousOffsetMs = offsetMs;
       offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
+      if (offsetMs !== previousOffsetMs) listeners.forEach((listener) => listener());
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
     },
   };
 }

@@ -41,7 +41,7 @@ export function AccountRow({ account, hasFacilityName }: AccountRowProps): React
       subtitleColor={refusal ? "warning" : "textSecondary"}
       leading={<Avatar name={account.displayName} />}
       hasChevron
-      onPress={() => router.push({ pathname: "/enter-pin", params: { accountId: account.id } })}
+      onPress={() => router.navigate({ pathname: "/enter-pin", params: { accountId: account.id } })}
     >
       {waiting ? (
         <AppText variant="captionStrong" color="warning" style={styles.waiting}>

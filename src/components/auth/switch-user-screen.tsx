@@ -30,7 +30,7 @@ function UnsyncedWarning({ entryCount, mediaCount }: UserWorkCounts): ReactEleme
       icon="cloud-alert"
       title={title}
       message={t("auth.switch.unsyncedMessage")}
-      onPress={() => router.push("/sync")}
+      onPress={() => router.navigate("/sync")}
     />
   );
 }

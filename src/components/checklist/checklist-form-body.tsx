@@ -25,20 +25,8 @@ export function ChecklistFormBody({
   onCloseAttachments,
 }: ChecklistFormBodyProps): ReactElement {
   const { t } = useTranslation();
-  const { hasItems, progress, filter, sections, visibleSections } = useChecklistForm(
-    editor,
-    enclosureId,
-  );
+  const { progress, filter, sections, visibleSections } = useChecklistForm(editor, enclosureId);
 
-  if (!hasItems)
-    return (
-      <EmptyMessage
-        habitat="kelp"
-        icon="clipboard-text-off-outline"
-        title={t("checklist.noChecklist")}
-        message={t("checklist.noChecklistMessage")}
-      />
-    );
   return (
     <>
       <ChecklistProgressCard progress={progress} filter={filter} />

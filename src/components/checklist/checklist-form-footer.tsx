@@ -7,7 +7,7 @@ import { findNextUnfinished } from "@/domain/checklist";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
 import { useChecklistSave } from "@/hooks/checklist/use-checklist-save";
-import { useExhibitScope } from "@/hooks/use-exhibit-scope";
+import { useScopeOfEnclosure } from "@/hooks/checklist/use-scope-of-enclosure";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useToast } from "@/hooks/use-toast";
 
@@ -26,7 +26,7 @@ export function ChecklistFormFooter({
   const showToast = useToast();
   const { date, draft } = editor;
   const { label, hint, isDisabled, save } = useChecklistSave(editor);
-  const { rows } = useChecklistRound(useExhibitScope().enclosures, date);
+  const { rows } = useChecklistRound(useScopeOfEnclosure(enclosureId).enclosures, date);
 
   async function saveAndLeave(): Promise<void> {
     if (!(await save())) return;
@@ -37,7 +37,7 @@ export function ChecklistFormFooter({
       action: next && {
         label: t("checklist.next", { name: next.name }),
         onPress: () =>
-          router.push({
+          router.navigate({
             pathname: "/checklists/[enclosureId]",
             params: { enclosureId: next.id, date },
           }),

@@ -5,6 +5,7 @@ import { ChecklistDateChip } from "@/components/checklist/checklist-date-chip";
 import { ChecklistFormBody } from "@/components/checklist/checklist-form-body";
 import { ChecklistFormFooter } from "@/components/checklist/checklist-form-footer";
 import { ChecklistNotice } from "@/components/checklist/checklist-notice";
+import { NoChecklistMessage } from "@/components/checklist/empty-messages";
 import { EnclosureSwitcher } from "@/components/checklist/enclosure-switcher";
 import { FormScreen } from "@/components/ui/form-screen";
 import { IconButton } from "@/components/ui/icon-button";
@@ -14,6 +15,7 @@ import { ErrorMessage, NotFoundMessage } from "@/components/ui/status-message";
 import type { Enclosure } from "@/domain/reference";
 import { useChecklistDate, type ChecklistDate } from "@/hooks/checklist/use-checklist-date";
 import { useChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useHasChecklistItems } from "@/hooks/checklist/use-has-checklist-items";
 import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -29,7 +31,8 @@ function DatedForm({ enclosure, checklistDate, onSwitchEnclosure }: DatedFormPro
   const enclosures = useMemo(() => [enclosure], [enclosure]);
   const editor = useChecklistEditor(enclosures, checklistDate);
   const [isAttaching, setIsAttaching] = useState(false);
-  const isEditable = editor.status === "ready" && editor.readOnlyReason === null;
+  const hasItems = useHasChecklistItems(editor, enclosure.id);
+  const isEditable = editor.status === "ready" && hasItems && editor.readOnlyReason === null;
 
   return (
     <FormScreen
@@ -44,14 +47,19 @@ function DatedForm({ enclosure, checklistDate, onSwitchEnclosure }: DatedFormPro
           />
         )
       }
-      footer={isEditable && <ChecklistFormFooter editor={editor} enclosureId={enclosure.id} />}
+      footer={
+        isEditable && (
+          <ChecklistFormFooter key={enclosure.id} editor={editor} enclosureId={enclosure.id} />
+        )
+      }
     >
       <EnclosureSwitcher enclosureId={enclosure.id} date={editor.date} onSelect={onSwitchEnclosure}>
         <ChecklistDateChip checklistDate={checklistDate} />
       </EnclosureSwitcher>
       {editor.status === "loading" && <SkeletonList rowCount={6} />}
       {editor.status === "error" && <ErrorMessage onRetry={editor.retry} />}
-      {editor.status === "ready" && (
+      {editor.status === "ready" && !hasItems && <NoChecklistMessage />}
+      {editor.status === "ready" && hasItems && (
         <>
           <ChecklistNotice editor={editor} />
           <ChecklistFormBody

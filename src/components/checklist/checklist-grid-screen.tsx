@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 
 import { ChecklistDateChip } from "@/components/checklist/checklist-date-chip";
 import { ChecklistGrid } from "@/components/checklist/checklist-grid";
 import { ChecklistGridFooter } from "@/components/checklist/checklist-grid-footer";
 import { ChecklistNotice } from "@/components/checklist/checklist-notice";
+import { NoChecklistMessage, NoEnclosuresMessage } from "@/components/checklist/empty-messages";
+import { TemplateTabs } from "@/components/checklist/template-tabs";
 import { ExhibitScopeControl } from "@/components/exhibits/exhibit-scope-control";
 import { FormScreen } from "@/components/ui/form-screen";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
+import { ErrorMessage } from "@/components/ui/status-message";
 import { useChecklistDate, type ChecklistDate } from "@/hooks/checklist/use-checklist-date";
 import { useChecklistEditor, type ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistGrid, type ChecklistGridLayout } from "@/hooks/checklist/use-checklist-grid";
@@ -25,43 +25,24 @@ interface GridBodyProps {
 }
 
 function GridBody({ editor, layout, selection }: GridBodyProps): ReactElement {
-  const { t } = useTranslation();
   const { template, templates } = layout;
 
   if (editor.status === "loading") return <SkeletonList rowCount={6} />;
   if (editor.status === "error") return <ErrorMessage onRetry={editor.retry} />;
-  if (editor.enclosures.length === 0)
-    return (
-      <EmptyMessage
-        habitat="kelp"
-        title={t("home.empty.title")}
-        message={t("home.empty.message")}
-      />
-    );
-  if (!template)
-    return (
-      <EmptyMessage
-        habitat="kelp"
-        icon="clipboard-text-off-outline"
-        title={t("checklist.noChecklist")}
-        message={t("checklist.noChecklistMessage")}
-      />
-    );
+  if (editor.enclosures.length === 0) return <NoEnclosuresMessage />;
+  if (!template) return <NoChecklistMessage />;
   return (
     <>
       <ChecklistNotice editor={editor} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.templates}>
-        <SegmentedControl
-          isCompact
-          label={t("checklist.grid.template")}
-          options={templates.map(({ id, name }) => ({ value: id, label: name }))}
-          value={template.id}
-          onChange={(templateId) => {
-            selection.selectCell(null);
-            layout.selectTemplate(templateId);
-          }}
-        />
-      </ScrollView>
+      <TemplateTabs
+        editor={editor}
+        templates={templates}
+        selectedId={template.id}
+        onSelect={(templateId) => {
+          selection.selectCell(null);
+          layout.selectTemplate(templateId);
+        }}
+      />
       <ChecklistGrid
         key={template.id}
         editor={editor}
@@ -113,5 +94,3 @@ export function ChecklistGridScreen(): ReactElement {
   const checklistDate = useChecklistDate();
   return <DatedGrid key={checklistDate.date} scope={scope} checklistDate={checklistDate} />;
 }
-
-const styles = StyleSheet.create({ templates: { flexGrow: 0, flexShrink: 0 } });

@@ -11,12 +11,15 @@ import { useChecklistText } from "@/hooks/checklist/use-checklist-text";
 
 interface ChecklistItemInputProps {
   cell: ChecklistCell;
+  /** The input has a line of its own. */
+  isWide: boolean;
   onChange: (input: ChecklistInput) => void;
   onFocusChange: (isFocused: boolean) => void;
 }
 
 export function ChecklistItemInput({
   cell,
+  isWide,
   onChange,
   onFocusChange,
 }: ChecklistItemInputProps): ReactElement {
@@ -49,7 +52,7 @@ export function ChecklistItemInput({
     <NumberField
       unit={item.unit}
       isInvalid={cell.error !== null}
-      style={styles.number}
+      style={isWide ? styles.wideNumber : styles.number}
       {...textProps}
     />
   ) : (
@@ -63,5 +66,8 @@ export function ChecklistItemInput({
   );
 }
 
-// As wide as a pair of Yes and No buttons, plus room for a unit.
-const styles = StyleSheet.create({ number: { width: 118 } });
+const styles = StyleSheet.create({
+  // As wide as a pair of Yes and No buttons, plus room for a unit.
+  number: { width: 118 },
+  wideNumber: { width: "100%" },
+});

@@ -7,20 +7,31 @@ import { ItemStatusControl } from "@/components/checklist/item-status-control";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { AppText } from "@/components/ui/app-text";
 import { FieldError } from "@/components/ui/field-error";
+import { hasLongUnit } from "@/components/ui/number-field";
 import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import type { ChecklistCellAddress } from "@/domain/checklist-draft";
+import type { ChecklistItem } from "@/domain/reference";
 import { getCellAttachments } from "@/hooks/checklist/cell-attachments";
 import { useChecklistCell } from "@/hooks/checklist/use-checklist-cell";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistText } from "@/hooks/checklist/use-checklist-text";
 import type { OpenOnlyFilter } from "@/hooks/checklist/use-open-only-filter";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 
 interface ChecklistItemRowProps {
   editor: ChecklistEditor;
   address: ChecklistCellAddress;
   isRetired: boolean;
   filter: OpenOnlyFilter;
+}
+
+/** Whether the input needs a line of its own, because the label would be crowded beside it. */
+function useIsInputBelow({ kind, unit }: ChecklistItem): boolean {
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  if (isLargeText || kind === "choice" || kind === "text") return true;
+  return kind === "number" && (isNarrowWindow || hasLongUnit(unit));
 }
 
 export function ChecklistItemRow({
@@ -33,12 +44,13 @@ export function ChecklistItemRow({
   const { describeCell, describeExpectation } = useChecklistText();
   const cell = useChecklistCell(editor, address);
   const { item } = cell;
-  const isInputBelow = useIsLargeText() || item.kind === "choice" || item.kind === "text";
+  const isInputBelow = useIsInputBelow(item);
   const { target, relatedIds } = getCellAttachments(editor, address);
 
   const input = (
     <ChecklistItemInput
       cell={cell}
+      isWide={isInputBelow}
       onChange={(value) => {
         filter.markEdited(item.id);
         cell.setInput(value);

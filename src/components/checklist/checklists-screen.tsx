@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { ChecklistFormScreen } from "@/components/checklist/checklist-form-screen";
 import { ChecklistGridScreen } from "@/components/checklist/checklist-grid-screen";
+import { NoEnclosuresMessage } from "@/components/checklist/empty-messages";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
-import { EmptyMessage, ErrorMessage, NoPermissionMessage } from "@/components/ui/status-message";
+import { ErrorMessage, NoPermissionMessage } from "@/components/ui/status-message";
 import { findNextUnfinished } from "@/domain/checklist";
 import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
 import { usePermission } from "@/hooks/session/use-reference";
@@ -30,13 +31,7 @@ function FirstUnfinishedChecklist(): ReactElement {
     <StackScreen title={t("checklist.title")}>
       {status === "pending" && <SkeletonList />}
       {status === "error" && <ErrorMessage onRetry={retry} />}
-      {status === "success" && (
-        <EmptyMessage
-          habitat="kelp"
-          title={t("home.empty.title")}
-          message={t("home.empty.message")}
-        />
-      )}
+      {status === "success" && <NoEnclosuresMessage />}
     </StackScreen>
   );
 }

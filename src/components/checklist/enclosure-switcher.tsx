@@ -15,8 +15,8 @@ import { spacing } from "@/constants/layout";
 import type { CalendarDate } from "@/domain/facility-time";
 import { createSearchMatcher, createSearchText } from "@/domain/search-text";
 import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
+import { useScopeOfEnclosure } from "@/hooks/checklist/use-scope-of-enclosure";
 import { useUnsavedChecklists } from "@/hooks/checklist/use-unsaved-checklists";
-import { useExhibitScope } from "@/hooks/use-exhibit-scope";
 
 /** A sheet's rows are not virtualized, so a longer list is searched instead. */
 const MAX_ROW_COUNT = 30;
@@ -29,7 +29,7 @@ interface EnclosureOptionsProps {
 
 function EnclosureOptions({ enclosureId, date, onSelect }: EnclosureOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const scope = useExhibitScope();
+  const scope = useScopeOfEnclosure(enclosureId);
   const [query, setQuery] = useState("");
   const matchesQuery = createSearchMatcher(query);
   const matches = scope.enclosures.filter(({ name }) => matchesQuery(createSearchText(name)));

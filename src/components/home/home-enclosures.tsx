@@ -2,11 +2,12 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NoEnclosuresMessage } from "@/components/checklist/empty-messages";
 import { EnclosureProgressRow } from "@/components/checklist/enclosure-progress-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
+import { ErrorMessage } from "@/components/ui/status-message";
 import type { Home } from "@/hooks/home/use-home";
 import { usePermission } from "@/hooks/session/use-reference";
 
@@ -17,28 +18,22 @@ function EnclosureRows({ home }: { home: Home }): ReactElement {
   const { round, draftEnclosureIds, openAlerts } = home;
 
   if (round.status === "pending") return <SkeletonList />;
-  if (round.status === "error") return <ErrorMessage onRetry={round.retry} />;
-  if (round.rows.length === 0)
-    return (
-      <EmptyMessage
-        habitat="kelp"
-        title={t("home.empty.title")}
-        message={t("home.empty.message")}
-      />
-    );
+  if (round.status === "error") return <ErrorMessage onRetry={home.retry} />;
+  if (round.rows.length === 0) return <NoEnclosuresMessage />;
   return (
     <RowGroup>
       {round.rows.map((row) => {
         const enclosureId = row.enclosure.id;
+        const hasDraft = draftEnclosureIds.has(enclosureId);
         return (
           <EnclosureProgressRow
             key={enclosureId}
             row={row}
-            hasDraft={draftEnclosureIds.has(enclosureId)}
+            hasDraft={hasDraft}
             hasAlert={openAlerts.enclosureIds.has(enclosureId)}
             onPress={() =>
-              router.push(
-                row.hasChecklist && canWriteChecklists
+              router.navigate(
+                hasDraft || (row.hasChecklist && canWriteChecklists)
                   ? `/checklists/${enclosureId}`
                   : `/enclosure/${enclosureId}`,
               )

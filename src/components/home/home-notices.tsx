@@ -26,6 +26,14 @@ export function HomeNotices({ home }: { home: Home }): ReactElement {
 
   return (
     <>
+      {home.openAlerts.status === "error" && (
+        <NoticeBanner
+          tone="warning"
+          title={t("home.alertsFailed")}
+          message={t("home.alertsFailedMessage")}
+          onPress={home.retry}
+        />
+      )}
       {alerts.length > 0 && (
         <NoticeBanner
           tone="danger"
@@ -45,7 +53,7 @@ export function HomeNotices({ home }: { home: Home }): ReactElement {
             formatShortDate(firstDraft.date),
           ].join(" · ")}
           onPress={() =>
-            router.push({ pathname: "/checklists/[enclosureId]", params: { ...firstDraft } })
+            router.navigate({ pathname: "/checklists/[enclosureId]", params: { ...firstDraft } })
           }
         />
       )}

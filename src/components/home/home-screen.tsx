@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement {
       actions={
         <Touchable
           aria-label={t("home.switchUser", { name: displayName })}
-          onPress={() => router.push("/switch-user")}
+          onPress={() => router.navigate("/switch-user")}
         >
           <Avatar name={displayName} size={MIN_TOUCH_TARGET} />
         </Touchable>

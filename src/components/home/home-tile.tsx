@@ -8,11 +8,12 @@ import { IconBadge } from "@/components/ui/icon-badge";
 import type { Feature } from "@/constants/color-tokens";
 import { radii, spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 
 interface HomeTileProps {
   feature: Feature;
   title: string;
-  /** Undefined while it loads. */
+  /** Undefined while it loads, or if its read failed. */
   caption: string | undefined;
   href: Href;
 }
@@ -20,18 +21,22 @@ interface HomeTileProps {
 export function HomeTile({ feature, title, caption, href }: HomeTileProps): ReactElement {
   const router = useRouter();
   const isLargeText = useIsLargeText();
+  // In a narrow window, two tiles share a row only with their icons above their text.
+  const isStacked = useIsNarrowWindow() && !isLargeText;
   return (
     <Card
       aria-label={caption ? `${title}, ${caption}` : title}
-      onPress={() => router.push(href)}
-      style={[styles.tile, isLargeText && styles.fullWidth]}
+      onPress={() => router.navigate(href)}
+      style={[styles.tile, isStacked && styles.stacked, isLargeText && styles.fullWidth]}
     >
       <IconBadge feature={feature} />
-      <View style={styles.text}>
+      <View style={!isStacked && styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {caption ?? " "}
-        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        ) : null}
       </View>
     </Card>
   );
@@ -51,6 +56,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.tile,
   },
+  stacked: { flexDirection: "column", alignItems: "flex-start", gap: spacing.sm, minWidth: 0 },
   fullWidth: { flexBasis: "100%" },
   text: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export function SyncBadge(): ReactElement {
     <View style={styles.row}>
       <Chip
         label={t("home.pendingCount", { count: status.pendingCount })}
-        onPress={() => router.push("/sync")}
+        onPress={() => router.navigate("/sync")}
         {...getBadgeAppearance(status)}
       />
       <View style={styles.captions}>

@@ -15,7 +15,7 @@ export function SyncNotices(): ReactElement {
   const { formatTimestamp } = useFormatters();
   const nowMs = useCurrentMinute();
   const { rejectedCount, oldestPendingAt, clockSkewMs } = useSyncStatus();
-  const openQueue = (): void => router.push("/sync");
+  const openQueue = (): void => router.navigate("/sync");
   return (
     <>
       {rejectedCount > 0 && (

@@ -83,7 +83,7 @@ export function QueueEntrySheet({ queueEntry, onClose }: QueueEntrySheetProps): 
         <Button
           variant="secondary"
           label={t(isDeletable ? "queue.open" : "queue.correct")}
-          onPress={() => closeAndRun(() => router.push(getEntryHref(entry)))}
+          onPress={() => closeAndRun(() => router.navigate(getEntryHref(entry)))}
         />
       )}
       {isDeletable && (

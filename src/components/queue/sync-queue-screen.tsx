@@ -19,6 +19,18 @@ import { useSyncCaption } from "@/hooks/queue/use-sync-caption";
 import { useSyncQueue } from "@/hooks/queue/use-sync-queue";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 
+function SyncedMessage(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyMessage
+      habitat="kelp"
+      icon="cloud-check"
+      title={t("queue.empty.title")}
+      message={t("queue.empty.message")}
+    />
+  );
+}
+
 function QueueHeader(): ReactElement {
   const { t } = useTranslation();
   const describeEntry = useEntryDescription();
@@ -29,16 +41,7 @@ function QueueHeader(): ReactElement {
     return `${title} · ${subject}`;
   }
 
-  if (pendingCount + pendingMediaCount === 0) {
-    return (
-      <EmptyMessage
-        habitat="kelp"
-        icon="cloud-check"
-        title={t("queue.empty.title")}
-        message={t("queue.empty.message")}
-      />
-    );
-  }
+  if (pendingCount + pendingMediaCount === 0) return <SyncedMessage />;
   return (
     <>
       {!isOnline && (
@@ -57,12 +60,14 @@ function QueueHeader(): ReactElement {
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const syncCaption = useSyncCaption();
-  const { isSyncing } = useSyncStatus();
+  const { isSyncing, pendingMediaCount } = useSyncStatus();
   const { syncNow } = useQueueActions();
   const queue = useSyncQueue();
   // The id, not the entry: an open sheet then follows the entry's state as it changes.
   const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
   const selectedEntry = queue.findEntry(selectedEntryId);
+  const isEmpty =
+    pendingMediaCount === 0 && queue.sections.every(({ entries }) => entries.length === 0);
   const closeSheet = (): void => setSelectedEntryId(null);
 
   return (
@@ -74,12 +79,18 @@ export function SyncQueueScreen(): ReactElement {
     >
       {queue.status === "pending" && <SkeletonList />}
       {queue.status === "error" && <ErrorMessage onRetry={queue.retry} />}
-      {queue.status === "success" && (
+      {queue.status === "success" && isEmpty && <SyncedMessage />}
+      {queue.status === "success" && !isEmpty && (
         <RowList
           header={<QueueHeader />}
           sections={queue.sections.map(({ name, entries }) => ({
             key: name,
-            header: <SectionLabel title={t(`queue.sections.${name}`)} count={entries.length} />,
+            header: (
+              <SectionLabel
+                title={t(`queue.sections.${name}`)} // The synced section is capped, so its length is no count of anything.
+                count={name === "synced" ? undefined : entries.length}
+              />
+            ),
             items: entries,
           }))}
           getItemKey={({ entry }) => entry.id}

@@ -20,7 +20,7 @@ export function SettingsLink({ href, icon, title, subtitle }: SettingsLinkProps)
       subtitle={subtitle}
       leading={<IconBadge tone="accent" icon={icon} />}
       hasChevron
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   compact: { minWidth: 52, paddingHorizontal: spacing.sm },
-  fill: { flexGrow: 1, minWidth: 72, maxWidth: "100%", paddingHorizontal: spacing.md },
+  fill: { flexGrow: 1, minWidth: 64, maxWidth: "100%", paddingHorizontal: spacing.sm },
   score: { flexGrow: 1 },
   caption: { paddingHorizontal: spacing.xs, paddingBottom: 2 },
   disabled: { opacity: 0.5 },

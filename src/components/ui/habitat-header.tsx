@@ -38,6 +38,10 @@ interface HabitatHeaderProps {
   actions?: HeaderAction[];
 }
 
+const DEFAULT_HEIGHT = 240;
+const MAX_GLYPH_SCALE = 1.6;
+
+/** For a header of the default height. A taller one scales them. */
 const GLYPH_STYLES = [
   { fontSize: 116, right: "14%", top: 24 },
   { fontSize: 46, right: "56%", top: 30, opacity: 0.5 },
@@ -58,7 +62,7 @@ export function HabitatHeader({
   enclosure,
   title,
   subtitle,
-  height = 240,
+  height = DEFAULT_HEIGHT,
   onBack,
   actions = [],
 }: HabitatHeaderProps): ReactElement {
@@ -66,6 +70,7 @@ export function HabitatHeader({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const artwork = getHabitatArtwork(enclosure?.habitat);
+  const glyphScale = Math.min(Math.max(height / DEFAULT_HEIGHT, 1), MAX_GLYPH_SCALE);
   return (
     <View style={[styles.header, { paddingTop: insets.top, backgroundColor: artwork.bottomColor }]}>
       {isFocused && <StatusBar style="light" />}
@@ -78,7 +83,12 @@ export function HabitatHeader({
           <Icon
             key={glyphStyle.fontSize}
             name={artwork.icon}
-            style={[styles.foreground, styles.glyph, glyphStyle]}
+            style={[
+              styles.foreground,
+              styles.glyph,
+              glyphStyle,
+              { fontSize: glyphStyle.fontSize * glyphScale, top: glyphStyle.top * glyphScale },
+            ]}
           />
         ))}
         <View style={styles.buttons}>

@@ -25,6 +25,10 @@ const MAX_SHORT_UNIT_LENGTH = 5;
 const BOX_WIDTH = { shortUnit: 132, longUnit: 156 };
 const MAX_FONT_SCALE = getMaxFontScale("valueLarge");
 
+export function hasLongUnit(unit: string | null | undefined): boolean {
+  return (unit?.length ?? 0) > MAX_SHORT_UNIT_LENGTH;
+}
+
 function focusNextInput(): void {
   KeyboardController.setFocusTo("next");
 }
@@ -40,8 +44,8 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const colors = useColorTokens();
   const [isFocused, setIsFocused] = useState(false);
-  const hasLongUnit = (unit?.length ?? 0) > MAX_SHORT_UNIT_LENGTH;
-  const width = BOX_WIDTH[hasLongUnit ? "longUnit" : "shortUnit"] * useFontScale(MAX_FONT_SCALE);
+  const width =
+    BOX_WIDTH[hasLongUnit(unit) ? "longUnit" : "shortUnit"] * useFontScale(MAX_FONT_SCALE);
   useNumberPadTarget(isFocused, {
     hasQualifierKeys,
     onKey: (key) => inputProps.onChangeText(applyNumberPadKey(inputProps.value, key)),
@@ -70,7 +74,7 @@ export function NumberField({
             color={inputProps.isInvalid ? "danger" : "textSecondary"}
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.unit, hasLongUnit && styles.longUnit]}
+            style={[styles.unit, hasLongUnit(unit) && styles.longUnit]}
           >
             {unit}
           </AppText>

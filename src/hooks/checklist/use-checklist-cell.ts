@@ -1,11 +1,6 @@
 import { useWatch } from "react-hook-form";
 
-import {
-  getItemStatus,
-  type ChecklistAnswer,
-  type ChecklistValue,
-  type ItemStatus,
-} from "@/domain/checklist";
+import { getItemStatus, type ChecklistAnswer, type ItemStatus } from "@/domain/checklist";
 import {
   applyInput,
   CHECKLIST_DECIMALS,
@@ -14,6 +9,7 @@ import {
   type ChecklistCellAddress,
   type ChecklistInput,
 } from "@/domain/checklist-draft";
+import type { ChecklistValue } from "@/domain/entries";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useFormatters } from "@/hooks/use-formatters";
 

@@ -1,15 +1,14 @@
-import { useWatch } from "react-hook-form";
-
-import { EDITABLE_DAY_COUNT, type ChecklistAnswers } from "@/domain/checklist";
+import type { ChecklistAnswers } from "@/domain/checklist";
 import {
   getChecklistDraftKey,
   isChecklistDraftEmpty,
   type ChecklistDraft,
 } from "@/domain/checklist-draft";
-import { addDays, countDaysBetween, type CalendarDate } from "@/domain/facility-time";
+import { addDays, type CalendarDate } from "@/domain/facility-time";
 import type { Enclosure } from "@/domain/reference";
 import { useChecklistAnswers } from "@/hooks/checklist/use-checklist-answers";
 import type { ChecklistDate } from "@/hooks/checklist/use-checklist-date";
+import { useIsDateEditable } from "@/hooks/checklist/use-is-date-editable";
 import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
 import { usePermission } from "@/hooks/session/use-reference";
 
@@ -31,8 +30,9 @@ const NO_ANSWERS: ChecklistAnswers = {};
 /** The state that the form and the grid share. Give the calling component a `key` per date. */
 export function useChecklistEditor(
   enclosures: Enclosure[],
-  { date, today }: ChecklistDate,
+  checklistDate: ChecklistDate,
 ): ChecklistEditor {
+  const { date, today } = checklistDate;
   const canWrite = usePermission("checklist.write");
   const answersQuery = useChecklistAnswers(enclosures, date);
   const previousAnswersQuery = useChecklistAnswers(enclosures, addDays(date, -1));
@@ -41,15 +41,7 @@ export function useChecklistEditor(
     defaultValues: { edits: {} },
     isEmpty: isChecklistDraftEmpty,
   });
-
-  // A draft can still be saved after its date has closed, so that no answer is stranded.
-  const ageInDays = countDaysBetween(date, today);
-  const isOpenDate = ageInDays >= 0 && ageInDays < EDITABLE_DAY_COUNT;
-  const hasDraftToFinish = useWatch({
-    control: draft.form.control,
-    compute: (values) => !isOpenDate && !isChecklistDraftEmpty(values),
-  });
-  const dateReason = isOpenDate || hasDraftToFinish ? null : "date";
+  const dateReason = useIsDateEditable(checklistDate, draft) ? null : "date";
 
   const hasFailed = draft.status === "error" || answersQuery.isError;
   const loadStatus = answersQuery.data ? draft.status : "loading";

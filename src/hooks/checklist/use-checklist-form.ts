@@ -20,7 +20,6 @@ export interface ChecklistFormSection {
 }
 
 export interface ChecklistForm {
-  hasItems: boolean;
   progress: ChecklistProgress;
   filter: OpenOnlyFilter;
   sections: ChecklistFormSection[];
@@ -62,7 +61,6 @@ export function useChecklistForm(editor: ChecklistEditor, enclosureId: string): 
     .filter(({ cells }) => cells.length > 0);
 
   return {
-    hasItems: sections.length > 0,
     progress: getProgress(definitions.flatMap(({ items }) => items)),
     filter,
     sections,

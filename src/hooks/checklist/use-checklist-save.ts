@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { findAttachedItemIds } from "@/domain/checklist-attachments";
 import { listChecklistChanges, type ChecklistChange } from "@/domain/checklist-changes";
 import { getCellKey, omitEnclosures, type ChecklistCellAddress } from "@/domain/checklist-draft";
 import type { ChecklistEntry } from "@/domain/entries";
@@ -39,20 +40,20 @@ function useCellFinder(): (
   }, [templatesById]);
 }
 
-/** Attachments name their cell only through its entry id, so this derives the id of each cell. */
 function useAttachedItemIds({ draft, enclosures }: ChecklistEditor): ReadonlyMap<string, string[]> {
   const { templatesById } = useReference();
   const countsByEntryId = useDraftAttachmentCounts(draft.draftKey);
   const { getEntryId } = draft;
-  return useMemo(() => {
-    if (countsByEntryId.size === 0) return new Map();
-    const listAttachedIds = (enclosureId: string): string[] =>
-      [...templatesById.values()]
-        .filter(({ enclosureIds }) => enclosureIds.includes(enclosureId))
-        .flatMap(({ items }) => items.map(({ id }) => id))
-        .filter((itemId) => countsByEntryId.has(getEntryId(getCellKey(enclosureId, itemId))));
-    return new Map(enclosures.map(({ id }) => [id, listAttachedIds(id)]));
-  }, [countsByEntryId, enclosures, templatesById, getEntryId]);
+  return useMemo(
+    () =>
+      findAttachedItemIds({
+        parentIds: countsByEntryId.keys(),
+        enclosureIds: enclosures.map(({ id }) => id),
+        templates: [...templatesById.values()],
+        getEntryId,
+      }),
+    [countsByEntryId, enclosures, templatesById, getEntryId],
+  );
 }
 
 /** Covers the editor's enclosures only. It re-renders on every edit: call it in the footer. */

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import type { ChecklistValue } from "@/domain/checklist";
+import type { ChecklistValue } from "@/domain/entries";
 import type { ChecklistItem } from "@/domain/reference";
 import type { ChecklistCell } from "@/hooks/checklist/use-checklist-cell";
 import { useAuthorName } from "@/hooks/use-author-name";

@@ -1,7 +1,8 @@
 import { useWatch } from "react-hook-form";
 
-import { calculateProgress, type ChecklistProgress, type ChecklistValue } from "@/domain/checklist";
+import { calculateProgress, type ChecklistProgress } from "@/domain/checklist";
 import { getDisplayedValue, hasEdits, type EnclosureEdits } from "@/domain/checklist-draft";
+import type { ChecklistValue } from "@/domain/entries";
 import type { ChecklistItem } from "@/domain/reference";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useFormatters } from "@/hooks/use-formatters";

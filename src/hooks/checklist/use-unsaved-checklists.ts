@@ -1,13 +1,19 @@
+import { useMemo } from "react";
+
 import type { Connection } from "@/db/database";
+import { listDraftAttachments } from "@/db/repositories/attachments";
 import { listDrafts } from "@/db/repositories/drafts";
+import { findAttachedItemIds } from "@/domain/checklist-attachments";
 import {
   CHECKLIST_DRAFT_KEY_PREFIX,
   hasEdits,
   type ChecklistDraft,
 } from "@/domain/checklist-draft";
 import type { CalendarDate } from "@/domain/facility-time";
-import type { StoredDraft } from "@/hooks/forms/draft-store";
+import type { Reference } from "@/domain/reference";
+import { deriveEntryId, type DraftIdentity, type StoredDraft } from "@/hooks/forms/draft-store";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
+import { useReference } from "@/hooks/session/use-reference";
 import { useSession } from "@/hooks/session/use-session";
 
 export interface UnsavedChecklist {
@@ -15,32 +21,67 @@ export interface UnsavedChecklist {
   enclosureId: string;
 }
 
-async function listUnsavedChecklists(
-  connection: Connection,
-  userId: string,
-): Promise<UnsavedChecklist[]> {
+/** It holds no typed value, so that a keystroke leaves the query's result unchanged. */
+interface DraftSummary {
+  date: CalendarDate;
+  identity: DraftIdentity;
+  editedEnclosureIds: string[];
+  attachmentParentIds: string[];
+}
+
+async function listDraftSummaries(connection: Connection, userId: string): Promise<DraftSummary[]> {
   const drafts = await listDrafts<StoredDraft<ChecklistDraft>>(
     connection,
     userId,
     CHECKLIST_DRAFT_KEY_PREFIX,
   );
-  return drafts.flatMap(({ key, values: draft }) =>
-    Object.entries(draft.values.edits)
-      .filter(([, edits]) => hasEdits(edits))
-      .map(([enclosureId]) => ({
-        date: key.slice(CHECKLIST_DRAFT_KEY_PREFIX.length),
-        enclosureId,
-      })),
-  );
+  const summaries: DraftSummary[] = [];
+  for (const { key, values: draft } of drafts) {
+    const { values, ...identity } = draft;
+    const attachments = await listDraftAttachments(connection, userId, key);
+    summaries.push({
+      date: key.slice(CHECKLIST_DRAFT_KEY_PREFIX.length),
+      identity,
+      editedEnclosureIds: Object.keys(values.edits).filter((id) => hasEdits(values.edits[id])),
+      attachmentParentIds: attachments.map(({ parentId }) => parentId),
+    });
+  }
+  return summaries;
 }
 
-/** The active user's checklist drafts, of any date. */
+function listDraftEnclosureIds(summary: DraftSummary, reference: Reference): string[] {
+  const { identity, editedEnclosureIds, attachmentParentIds } = summary;
+  const attachedItemIds = findAttachedItemIds({
+    parentIds: attachmentParentIds,
+    // The likeliest enclosures come first, which ends the search early.
+    enclosureIds: [
+      ...editedEnclosureIds,
+      ...reference.assignedEnclosures.map(({ id }) => id),
+      ...reference.enclosuresById.keys(),
+    ],
+    templates: [...reference.templatesById.values()],
+    getEntryId: (cellKey) => deriveEntryId(identity, cellKey),
+  });
+  return [...new Set([...editedEnclosureIds, ...attachedItemIds.keys()])];
+}
+
+/** The active user's checklists, of any date, that have an unsaved answer or attachment. */
 export function useUnsavedChecklists(): UnsavedChecklist[] {
   const { userId } = useSession();
-  const { data = [] } = useDatabaseQuery({
+  const reference = useReference();
+  const { data: summaries } = useDatabaseQuery({
     key: ["unsaved-checklists"],
-    topics: ["drafts"],
-    query: (connection) => listUnsavedChecklists(connection, userId),
+    topics: ["drafts", "attachments"],
+    query: (connection) => listDraftSummaries(connection, userId),
   });
-  return data;
+  return useMemo(
+    () =>
+      (summaries ?? []).flatMap((summary) =>
+        listDraftEnclosureIds(summary, reference).map((enclosureId) => ({
+          date: summary.date,
+          enclosureId,
+        })),
+      ),
+    [summaries, reference],
+  );
 }

@@ -1,3 +1,5 @@
+import { useQueryClient } from "@tanstack/react-query";
+
 import { sumProgress, type ChecklistProgress } from "@/domain/checklist";
 import type { CalendarDate } from "@/domain/facility-time";
 import { useOpenAlerts, type OpenAlerts } from "@/hooks/alerts/use-open-alerts";
@@ -18,10 +20,13 @@ export interface Home {
   draftEnclosureIds: ReadonlySet<string>;
   /** Drafts that no row of `round` shows: of an earlier date, or of a colleague's enclosure. */
   unlistedDrafts: UnsavedChecklist[];
+  /** Repeats every read that failed, including those of the tiles. */
+  retry(): void;
 }
 
 export function useHome(): Home {
   const { assignedEnclosures } = useReference();
+  const queryClient = useQueryClient();
   const today = useFacilityDate();
   const round = useChecklistRound(assignedEnclosures, today);
   const openAlerts = useOpenAlerts();
@@ -37,5 +42,7 @@ export function useHome(): Home {
     openAlerts,
     draftEnclosureIds: new Set(drafts.filter(isListed).map(({ enclosureId }) => enclosureId)),
     unlistedDrafts: drafts.filter((draft) => !isListed(draft)),
+    retry: () =>
+      void queryClient.refetchQueries({ predicate: ({ state }) => state.status === "error" }),
   };
 }

@@ -25,11 +25,20 @@ export function useQueueActions(): QueueActions {
   }
 
   function announceSyncResult(isComplete: boolean): void {
-    showToast(
-      isComplete
-        ? { message: t("queue.syncComplete") }
-        : { tone: "warning", message: t("queue.syncIncomplete"), detail: t("queue.keptOnDevice") },
-    );
+    const { rejectedCount } = session.syncStatus$.peek();
+    const detail = t("queue.keptOnDevice");
+    if (!isComplete) {
+      showToast({ tone: "warning", message: t("queue.syncIncomplete"), detail });
+    } else if (rejectedCount > 0) {
+      const message = t("home.rejectedCount", { count: rejectedCount });
+      showToast({ tone: "warning", message, detail });
+    } else {
+      showToast({ message: t("queue.syncComplete") });
+    }
+  }
+
+  function syncNow(): void {
+    void session.syncNow().then(announceSyncResult);
   }
 
   function removeEntry(entryId: string, successMessage: string): void {
@@ -46,9 +55,9 @@ export function useQueueActions(): QueueActions {
   }
 
   return {
-    syncNow: () => void session.syncNow().then(announceSyncResult),
-    retryEntry: (entryId) => void session.retryEntry(entryId).catch(handleFailure),
-    retryConflict: (entryId) => void session.retryConflict(entryId).catch(handleFailure),
+    syncNow,
+    retryEntry: (entryId) => void session.retryEntry(entryId).then(syncNow, handleFailure),
+    retryConflict: (entryId) => void session.retryConflict(entryId).then(syncNow, handleFailure),
     deleteEntry: (entryId) => removeEntry(entryId, t("queue.delete.done")),
     discardConflict: (entryId) => removeEntry(entryId, t("queue.conflict.discarded")),
   };

@@ -1,8 +1,9 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import type { ChangeTopic } from "@/db/database";
 import { SessionContext } from "@/hooks/session/use-session";
+import { useAppServices } from "@/hooks/use-app-services";
 import type { Session } from "@/sync/open-session";
 
 interface SessionProviderProps {
@@ -11,8 +12,14 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-function createQueryClient(): QueryClient {
+function createQueryClient(reportError: (error: unknown) => void): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // Only database queries have topics. A failed download is routine.
+      onError(error, { meta }) {
+        if (meta?.topics) reportError(error);
+      },
+    }),
     defaultOptions: {
       // Queries read SQLite, and go stale only when a transaction marks one of their topics. An
       // unmounted query is dropped, so that a form never starts from a stale result.
@@ -23,7 +30,8 @@ function createQueryClient(): QueryClient {
 }
 
 export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const { reportError } = useAppServices();
+  const [queryClient] = useState(() => createQueryClient(reportError));
 
   useEffect(
     () =>
@@ -32,7 +40,9 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
         void queryClient.invalidateQueries(
           {
             predicate: ({ meta }) =>
-              (meta?.topics as ChangeTopic[] | undefined)?.some((topic) => changedTopics.has(topic)) ?? false,
+              (meta?.topics as ChangeTopic[] | undefined)?.some((topic) =>
+                changedTopics.has(topic),
+              ) ?? false,
           },
           { cancelRefetch: false },
         );

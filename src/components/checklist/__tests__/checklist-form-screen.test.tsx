@@ -4,7 +4,11 @@ import { ChecklistFormScreen } from "@/components/checklist/checklist-form-scree
 
 import { findByName } from "../../../../dev/demo/facility-definitions";
 import { createFakeFacility } from "../../../../dev/fake-server/create-fake-facility";
-import { openScreenSession, renderSignedIn, type SignedInDevice } from "../../../../test/fixtures/render-signed-in";
+import {
+  openScreenSession,
+  renderSignedIn,
+  type SignedInDevice,
+} from "../../../../test/fixtures/render-signed-in";
 import { readQueue } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
@@ -17,17 +21,24 @@ function createLosAngelesFacility() {
   const facility = createTestFacility({ time: TIME, facility: definitions });
   const { items } = findByName(definitions.templates, "Morning round");
   const getItemId = (label: string) => items.find((item) => item.label === label)!.id;
-  const commitAnswer = (label: string, fields: object) => facility.server.commitEntry(facility.getEntryFactory("relief").buildAnswer({ itemId: getItemId(label), ...fields }));
+  const commitAnswer = (label: string, fields: object) =>
+    facility.server.commitEntry(
+      facility.getEntryFactory("relief").buildAnswer({ itemId: getItemId(label), ...fields }),
+    );
   return { ...facility, commitAnswer };
 }
 
 async function openForm(signedIn: SignedInDevice, date?: string) {
   const { id } = findByName(signedIn.session.reference$.peek().enclosures, "Coral Reef");
-  await renderSignedIn(signedIn, <ChecklistFormScreen initialEnclosureId={id} initialDate={date} />);
+  await renderSignedIn(
+    signedIn,
+    <ChecklistFormScreen initialEnclosureId={id} initialDate={date} />,
+  );
   await screen.findByText("All animals seen");
 }
 
-const getChoice = (label: string, choice: string) => within(screen.getByLabelText(label)).getByRole("radio", { name: choice });
+const getChoice = (label: string, choice: string) =>
+  within(screen.getByLabelText(label)).getByRole("radio", { name: choice });
 
 async function saveChanges({ session }: SignedInDevice) {
   await fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
@@ -44,7 +55,12 @@ test("writes one entry per changed item, each with its item's kind of value", as
   await fireEvent.press(getChoice("Appetite", "Keen"));
   await fireEvent.changeText(screen.getByLabelText("Remarks"), " Quiet morning ");
 
-  expect(await saveChanges(signedIn)).toMatchObject([{ value: false }, { value: 25.4 }, { value: "Keen" }, { value: "Quiet morning" }]);
+  expect(await saveChanges(signedIn)).toMatchObject([
+    { value: false },
+    { value: 25.4 },
+    { value: "Keen" },
+    { value: "Quiet morning" },
+  ]);
 });
 
 test("failure scenario 13: dates an answer in the facility's zone, also when it syncs a day later", async () => {
@@ -99,7 +115,9 @@ test("shows who answered and when, and yesterday's number", async () => {
 
   await openForm(await openScreenSession(facility));
 
-  expect(await screen.findByText(/^Relief Keeper · (17|5):30.* · Yesterday\s25\.3$/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Relief Keeper · (17|5):30.* · Yesterday\s25\.3$/),
+  ).toBeOnTheScreen();
 });
 
 test("an invalid number disables Save and names the item", async () => {
@@ -116,6 +134,60 @@ test("a date before yesterday cannot be edited", async () => {
 
   expect(getChoice("Pumps running", "Yes")).toBeDisabled();
   expect(screen.queryByRole("button", { name: /^Save/ })).toBeNull();
+});
+
+test("a day without a checklist offers neither Save nor attachments", async () => {
+  const facility = createFakeFacility();
+  facility.templates = [];
+  const signedIn = await openScreenSession(createTestFacility({ facility }));
+
+  await renderSignedIn(
+    signedIn,
+    <ChecklistFormScreen initialEnclosureId={facility.enclosures[0]!.id} />,
+  );
+
+  await screen.findByText("No checklist on this day");
+  expect(screen.queryByRole("button", { name: /^(Save|Attachments)/ })).toBeNull();
+});
+
+test("the switcher lists all exhibits when the open one is not the curator's own", async () => {
+  const signedIn = await openScreenSession(createLosAngelesFacility(), { username: "curator" });
+  const { enclosures, assignedEnclosures } = signedIn.session.reference$.peek();
+  const { id, name } = enclosures.find((enclosure) => !assignedEnclosures.includes(enclosure))!;
+  await renderSignedIn(signedIn, <ChecklistFormScreen initialEnclosureId={id} />);
+
+  await fireEvent.press(screen.getByRole("button", { name: "Switch enclosure" }));
+
+  // The sheet's mock renders inside the screen, which an open sheet hides from screen readers.
+  const query = { name: new RegExp(`^${name},`), includeHiddenElements: true };
+  expect(await screen.findByRole("radio", query)).toBeChecked();
+});
+
+describe("a draft of yesterday, once midnight has closed its date", () => {
+  async function openLateDraft() {
+    const signedIn = await openScreenSession(createLosAngelesFacility(), { isOnline: false });
+    await openForm(signedIn, "2027-01-09");
+    await fireEvent.changeText(screen.getByLabelText("Temperature"), "25");
+    await act(async () => {
+      signedIn.device.clock.setTime("2027-01-11T08:01:00Z");
+      signedIn.device.lifecycle.setInForeground(true);
+    });
+    return signedIn;
+  }
+
+  test("can still be saved", async () => {
+    const signedIn = await openLateDraft();
+
+    expect(await saveChanges(signedIn)).toMatchObject([{ date: "2027-01-09", value: 25 }]);
+  });
+
+  test("stays editable when its only answer is cleared", async () => {
+    await openLateDraft();
+
+    await fireEvent.changeText(screen.getByLabelText("Temperature"), "");
+
+    expect(getChoice("Pumps running", "Yes")).toBeEnabled();
+  });
 });
 
 describe("Open only", () => {
@@ -145,7 +217,9 @@ describe("Open only", () => {
     await fireEvent(screen.getByLabelText("Temperature"), "focus");
     await fireEvent.changeText(screen.getByLabelText("Temperature"), "2");
     await fireEvent.press(getChoice("All animals seen", "Yes"));
-    await waitFor(() => expect(screen.queryByText("All animals seen")).toBeNull(), { timeout: 10_000 });
+    await waitFor(() => expect(screen.queryByText("All animals seen")).toBeNull(), {
+      timeout: 10_000,
+    });
 
     expect(screen.getByLabelText("Temperature")).toHaveDisplayValue("2");
   });

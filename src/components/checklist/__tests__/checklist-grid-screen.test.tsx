@@ -22,9 +22,21 @@ async function openLargeGrid() {
   const [template] = facility.templates;
   const numberItem = template!.items.find(({ kind }) => kind === "number")!;
   const assignedUserIds = [findUser(facility, "aquarist").id];
-  facility.enclosures = Array.from({ length: 400 }, (_, index) => ({ ...enclosure!, id: randomUUID(), name: `Tank ${index}`, sortOrder: index, assignedUserIds }));
-  const items = Array.from({ length: 12 }, (_, index) => ({ ...numberItem, id: randomUUID(), label: `Gauge ${index}` }));
-  facility.templates = [{ ...template!, items, enclosureIds: facility.enclosures.map(({ id }) => id) }];
+  facility.enclosures = Array.from({ length: 400 }, (_, index) => ({
+    ...enclosure!,
+    id: randomUUID(),
+    name: `Tank ${index}`,
+    sortOrder: index,
+    assignedUserIds,
+  }));
+  const items = Array.from({ length: 12 }, (_, index) => ({
+    ...numberItem,
+    id: randomUUID(),
+    label: `Gauge ${index}`,
+  }));
+  facility.templates = [
+    { ...template!, items, enclosureIds: facility.enclosures.map(({ id }) => id) },
+  ];
 
   const signedIn = await openScreenSession(createTestFacility({ facility }), { isOnline: false });
   await renderSignedIn(signedIn, <ChecklistGridScreen />);
@@ -40,7 +52,9 @@ test("a keystroke in a 400 × 12 grid re-renders no other cell", async () => {
 
   await fireEvent.changeText(screen.getByLabelText("Tank 1, Gauge 2"), "8");
 
-  const renderedCells = cellHookSpy.mock.calls.map(([, { enclosureId, item }]) => `${enclosureId}/${item.id}`);
+  const renderedCells = cellHookSpy.mock.calls.map(
+    ([, { enclosureId, item }]) => `${enclosureId}/${item.id}`,
+  );
   expect(new Set(renderedCells)).toEqual(new Set([`${address.enclosureId}/${address.itemId}`]));
 });
 
@@ -50,6 +64,15 @@ test("a keystroke updates its row's progress", async () => {
   await fireEvent.changeText(screen.getByLabelText("Tank 1, Gauge 2"), "8");
 
   expect(screen.getAllByText("1/12")).toHaveLength(1);
+});
+
+test("a template's tab shows the saved progress of all its rows", async () => {
+  const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+  await signedIn.session.saveEntries({ entries: [signedIn.buildAnswer()] });
+
+  await renderSignedIn(signedIn, <ChecklistGridScreen />);
+
+  expect(await screen.findByRole("tab", { name: "Morning round · 1/7" })).toBeSelected();
 });
 
 test("saves a value under its own row and column", async () => {

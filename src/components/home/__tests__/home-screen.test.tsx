@@ -1,6 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
 
 import { HomeScreen } from "@/components/home/home-screen";
+import { saveDraft } from "@/db/repositories/drafts";
+import { getCellKey, getChecklistDraftKey } from "@/domain/checklist-draft";
+import { deriveEntryId } from "@/hooks/forms/draft-store";
+import { attachPhoto } from "@/sync/media/__tests__/media-fixture";
 
 import { createFakeFacility } from "../../../../dev/fake-server/create-fake-facility";
 import {
@@ -56,6 +61,58 @@ test("marks an enclosure that has an unexpected answer", async () => {
   ).toBeOnTheScreen();
 });
 
+test("marks an enclosure whose draft holds only a photo", async () => {
+  const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+  const { database, userId } = signedIn.session;
+  const answer = signedIn.buildAnswer();
+  const key = getChecklistDraftKey(answer.date);
+  const draft = { seed: randomUUID(), savedEntryIds: [], values: { edits: {} } };
+  const id = deriveEntryId(draft, getCellKey(answer.enclosureId, answer.itemId));
+  await database.write((transaction) =>
+    saveDraft(transaction, { userId, key, values: draft, updatedAt: 0 }),
+  );
+  await attachPhoto(signedIn, { ...answer, id }, { draftKey: key });
+
+  await renderSignedIn(signedIn, <HomeScreen />);
+
+  expect(await screen.findByRole("button", { name: /^Coral Reef,.*Not saved/ })).toBeOnTheScreen();
+});
+
+describe("when the device database cannot be read", () => {
+  async function openFailedHome() {
+    const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+    await signedIn.session.saveEntries({ entries: [signedIn.buildReading({ value: 8.7 })] });
+    await signedIn.session.waitUntilIdle();
+    signedIn.device.disk.beforeStatement = () => {
+      throw new Error("disk I/O error");
+    };
+    await renderSignedIn(signedIn, <HomeScreen />);
+    return signedIn;
+  }
+
+  test("says that the alerts are unknown, instead of showing none", async () => {
+    await openFailedHome();
+
+    expect(await screen.findByText("Alerts couldn’t be checked")).toBeOnTheScreen();
+  });
+
+  test("reports the error", async () => {
+    const { reportedErrors } = await openFailedHome();
+
+    await waitFor(() => expect(reportedErrors).not.toEqual([]));
+  });
+
+  test("Try again also reloads the alerts", async () => {
+    const { device } = await openFailedHome();
+    const retryButton = await screen.findByRole("button", { name: "Try again" });
+    device.disk.beforeStatement = () => {};
+
+    await fireEvent.press(retryButton);
+
+    expect(await screen.findByText("1 reading out of range")).toBeOnTheScreen();
+  });
+});
+
 test("rolls over at the midnight that ends a 23-hour day", async () => {
   const signedIn = await openHomeWithOneAnswer();
 
@@ -63,6 +120,22 @@ test("rolls over at the midnight that ends a 23-hour day", async () => {
 
   expect(screen.getByText("Monday, March 15")).toBeOnTheScreen();
   expect(await screen.findByText("0/7")).toBeOnTheScreen();
+});
+
+test("failure scenario 14: shows the right date as soon as the server corrects the clock", async () => {
+  const signedIn = await openScreenSession(createTestFacility({ time: "2027-01-10T18:00:00Z" }), {
+    isOnline: false,
+  });
+  signedIn.device.clock.advanceBy(26 * HOUR_MS);
+  await renderSignedIn(signedIn, <HomeScreen />);
+  await screen.findByText("Monday, January 11");
+
+  const sentAt = signedIn.device.clock.now();
+  await act(async () =>
+    signedIn.clock.recordContact({ sentAt, receivedAt: sentAt, serverTime: sentAt - 26 * HOUR_MS }),
+  );
+
+  expect(screen.getByText("Sunday, January 10")).toBeOnTheScreen();
 });
 
 test("warns when an entry has been unsynced for over 24 hours", async () => {

@@ -1,21 +1,14 @@
-import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 
 import { entries } from "@/db/schema";
-import { SessionProvider } from "@/hooks/session/session-provider";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { usePermission } from "@/hooks/session/use-reference";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
-import type { Session } from "@/sync/open-session";
 
 import { findUser } from "../../../../dev/demo/facility-definitions";
+import { openScreenSession, renderHookSignedIn } from "../../../../test/fixtures/render-signed-in";
 import { saveAndSettle } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
-
-function renderInSession<Result>(session: Session, useResult: () => Result) {
-  return renderHook(useResult, {
-    wrapper: ({ children }) => <SessionProvider session={session}>{children}</SessionProvider>,
-  });
-}
 
 function useEntryCountOnReadings() {
   return useDatabaseQuery({
@@ -27,8 +20,9 @@ function useEntryCountOnReadings() {
 
 describe("session hooks", () => {
   it("read a query again after a commit that marks its topic", async () => {
-    const { session, buildReading } = await createTestFacility().openSession({ isOnline: false });
-    const { result } = await renderInSession(session, () => useEntryCountOnReadings().data);
+    const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+    const { session, buildReading } = signedIn;
+    const { result } = await renderHookSignedIn(signedIn, () => useEntryCountOnReadings().data);
     await waitFor(() => expect(result.current).toBe(0));
 
     await act(() => saveAndSettle(session, buildReading()));
@@ -37,8 +31,9 @@ describe("session hooks", () => {
   });
 
   it("show the pending count after a save", async () => {
-    const { session, buildNote } = await createTestFacility().openSession({ isOnline: false });
-    const { result } = await renderInSession(session, useSyncStatus);
+    const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+    const { session, buildNote } = signedIn;
+    const { result } = await renderHookSignedIn(signedIn, useSyncStatus);
 
     await act(() => saveAndSettle(session, buildNote(), buildNote()));
 
@@ -47,12 +42,12 @@ describe("session hooks", () => {
 
   it("show a revoked permission after the reference data is refreshed", async () => {
     const facility = createTestFacility();
-    const { session } = await facility.openSession();
-    const { result } = await renderInSession(session, () => usePermission("water.write"));
+    const signedIn = await openScreenSession(facility);
+    const { result } = await renderHookSignedIn(signedIn, () => usePermission("water.write"));
     const wasPermitted = result.current;
     findUser(facility.server.state, "aquarist").permissions = ["field.access"];
 
-    await act(() => session.refreshReference());
+    await act(() => signedIn.session.refreshReference());
 
     expect([wasPermitted, result.current]).toEqual([true, false]);
   });
