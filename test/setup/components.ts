@@ -11,6 +11,9 @@ jest.mock(
 
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 
+// Its animation sets state from a timer, outside `act`. ProgressBar holds the role and the value.
+jest.mock("react-native-progress", () => ({ Bar: () => null }));
+
 // Gesture Handler asks for the UI runtime on import, and Jest has none.
 jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),

@@ -12,7 +12,6 @@ import type { Home } from "@/hooks/home/use-home";
 import { usePermission } from "@/hooks/session/use-reference";
 
 function EnclosureRows({ home }: { home: Home }): ReactElement {
-  const { t } = useTranslation();
   const router = useRouter();
   const canWriteChecklists = usePermission("checklist.write");
   const { round, draftEnclosureIds, openAlerts } = home;
