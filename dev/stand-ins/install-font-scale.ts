@@ -6,19 +6,18 @@ type ScalingProps = Pick<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"
 
 interface Fiber {
   memoizedProps: ScalingProps | null;
+  stateNode: unknown;
   return: Fiber | null;
 }
 
 /** react-native-web gives every Text and TextInput a `dir`, except a nested Text. */
 const TEXT_SELECTOR = "[dir=auto], [dir=auto] span, input, textarea";
-/** From a DOM element, through react-native-web's providers, to its Text or TextInput. */
-const MAX_FIBER_DEPTH = 4;
 
 /** react-native-web passes neither scaling prop to the DOM, so they are read from React's tree. */
 function getMaxScale(element: Element): number {
   const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber$")) ?? "";
   let fiber = Reflect.get(element, fiberKey) as Fiber | null | undefined;
-  for (let depth = 0; fiber && depth < MAX_FIBER_DEPTH; depth += 1, fiber = fiber.return) {
+  for (; fiber && fiber.stateNode !== element.parentElement; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
     if (allowFontScaling === false) return 1;
     if (maxFontSizeMultiplier) return maxFontSizeMultiplier;

@@ -1,9 +1,12 @@
-import type { ReactElement } from "react";
+import { createContext, use, type ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/constants/color-tokens";
 import { getMaxFontScale, textVariants, type TextVariant } from "@/constants/text-variants";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+
+/** Limits the font scale of all text inside a container that cannot scroll to make room. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,9 +22,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColorTokens();
+  const maxFontScale = Math.min(getMaxFontScale(variant), use(MaxFontScaleContext));
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

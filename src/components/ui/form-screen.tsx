@@ -3,12 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MaxFontScaleContext } from "@/components/ui/app-text";
 import { NumberPadBar } from "@/components/ui/number-pad-bar";
 import { NumberPadProvider } from "@/components/ui/number-pad-context";
 import { ScreenBody, type ScreenBodyProps } from "@/components/ui/screen-body";
 import { StackHeader, type StackHeaderProps } from "@/components/ui/stack-header";
 import { useContentStyle } from "@/components/ui/use-content-style";
-import { spacing } from "@/constants/layout";
+import { LARGE_FONT_SCALE, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
@@ -44,7 +45,7 @@ function Footer({ isWide, children }: { isWide?: boolean; children: ReactNode })
         isHidden && styles.hidden,
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={LARGE_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

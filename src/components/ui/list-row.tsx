@@ -21,6 +21,8 @@ interface ListRowProps extends Pick<ViewProps, "aria-label" | "aria-checked" | "
   /** Drawn below the text and the trailing content, such as a progress bar. */
   children?: ReactNode;
   hasChevron?: boolean;
+  /** An icon at the end of the row, which stays there when large text stacks the rest. */
+  endIcon?: ReactNode;
   onPress?: () => void;
 }
 
@@ -34,13 +36,14 @@ export function ListRow({
   trailing,
   children,
   hasChevron = false,
+  endIcon,
   onPress,
   ...viewProps
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {leading ? <View style={isLargeText && styles.topAligned}>{leading}</View> : null}
       <View style={styles.body}>
         <View style={isLargeText ? styles.stackedLine : styles.line}>
           <View style={!isLargeText && styles.text}>
@@ -60,6 +63,7 @@ export function ListRow({
         </View>
         {children}
       </View>
+      {endIcon}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
   },
+  topAligned: { alignSelf: "flex-start", marginTop: spacing.xs },
   body: { flex: 1, gap: spacing.sm },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   stackedLine: { alignItems: "flex-start", gap: spacing.sm },

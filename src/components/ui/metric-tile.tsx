@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import type { ColorName } from "@/constants/color-tokens";
 import { spacing } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 interface MetricTileProps {
   label: string;
@@ -19,7 +20,7 @@ interface MetricTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Takes half of a wrapping row. */
+/** Takes half of a wrapping row, or all of it with large text. */
 export function MetricTile({
   label,
   isLabelCased = false,
@@ -30,6 +31,7 @@ export function MetricTile({
   onPress,
   style,
 }: MetricTileProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const accessibleName = [label, unit ? `${value} ${unit}` : value, caption]
     .filter(Boolean)
     .join(", ");
@@ -39,7 +41,7 @@ export function MetricTile({
       role={onPress ? "button" : "group"}
       aria-label={accessibleName}
       onPress={onPress}
-      style={[styles.tile, style]}
+      style={[styles.tile, isLargeText && styles.fullWidth, style]}
     >
       <AppText variant={isLabelCased ? "labelCased" : "label"} color="textSecondary">
         {label}
@@ -61,4 +63,5 @@ export function MetricTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexShrink: 1, flexBasis: "40%", gap: spacing.xs, paddingVertical: 14 },
+  fullWidth: { flexBasis: "100%" },
 });

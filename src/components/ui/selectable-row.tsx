@@ -27,7 +27,7 @@ export function SelectableRow({
     <ListRow
       role={role}
       aria-checked={isSelected}
-      trailing={<Icon name={icon} size={24} color={isSelected ? "accent" : "textSecondary"} />}
+      endIcon={<Icon name={icon} size={24} color={isSelected ? "accent" : "textSecondary"} />}
       {...rowProps}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/ui/app-text";
+import { AppText, MaxFontScaleContext } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { useContentStyle } from "@/components/ui/use-content-style";
 import { spacing } from "@/constants/layout";
@@ -128,7 +128,7 @@ function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): R
                 style={styles.actions}
                 onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
               >
-                {actions}
+                <MaxFontScaleContext value={MAX_FONT_SCALE}>{actions}</MaxFontScaleContext>
               </View>
             )
           : undefined,

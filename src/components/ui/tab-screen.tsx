@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -14,7 +14,12 @@ interface LargeTitleProps {
   actions?: ReactNode;
 }
 
+// A title is one word, which must fit beside two actions.
+const MAX_TITLE_FONT_SCALE = 1.2;
+const NARROW_SCREEN_WIDTH = 360;
+
 function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <View style={styles.titleRow}>
       <View style={styles.fill}>
@@ -23,7 +28,14 @@ function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="display">
+        <AppText
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={isNarrow && styles.narrowTitle}
+        >
           {title}
         </AppText>
       </View>
@@ -54,6 +66,7 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  narrowTitle: { fontSize: 30 },
   titleRow: {
     flexDirection: "row",
     alignItems: "center",

@@ -13,9 +13,11 @@ import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { CriterionCard } from "@/components/welfare/criterion-card";
 import { ScoringActions } from "@/components/welfare/scoring-actions";
 import type { ScoringProps } from "@/components/welfare/scoring-props";
+import { TotalBlock } from "@/components/welfare/total-block";
 import { spacing } from "@/constants/layout";
 import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { usePreviousTotals } from "@/hooks/welfare/use-assessment-queries";
 import { useAnimalTotal, useScoreProgress } from "@/hooks/welfare/use-score-cell";
@@ -34,19 +36,20 @@ function AnimalSummary({
   const { t } = useTranslation();
   const { describeAnimal, formatTotal, getIdentifier } = useWelfareText();
   const { formatDay } = useFormatters();
+  const isLargeText = useIsLargeText();
   const animal = useReference().animalsById.get(animalId);
   const previous = usePreviousTotals(form.protocol, [animalId], assessedAt).data?.get(animalId);
   return (
-    <Card style={styles.summary}>
-      <AnimalThumbnail animalId={animalId} size={52} />
-      <View style={styles.names}>
+    <Card style={isLargeText ? styles.stackedSummary : styles.summary}>
+      {!isLargeText && <AnimalThumbnail animalId={animalId} size={52} />}
+      <View style={!isLargeText && styles.names}>
         <AppText variant="titleSmall">{getIdentifier(animalId)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {animal && describeAnimal(animal)}
         </AppText>
       </View>
       {previous && (
-        <View accessible style={styles.previous}>
+        <TotalBlock>
           <AppText variant="label" color="textSecondary">
             {t("welfare.form.last")}
           </AppText>
@@ -54,7 +57,7 @@ function AnimalSummary({
           <AppText variant="caption" color="textSecondary">
             {formatDay(previous.occurredAt)}
           </AppText>
-        </View>
+        </TotalBlock>
       )}
     </Card>
   );
@@ -161,8 +164,8 @@ export function AnimalScoring({
 const styles = StyleSheet.create({
   introduction: { gap: spacing.md },
   summary: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.md },
+  stackedSummary: { gap: spacing.xs },
   names: { flex: 1 },
-  previous: { alignItems: "flex-end" },
   scale: { paddingHorizontal: spacing.xs },
   totalLine: { lineHeight: 34 },
 });

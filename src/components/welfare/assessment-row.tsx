@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { DetailLine, ResultDetails } from "@/components/welfare/result-details";
+import { TotalBlock } from "@/components/welfare/total-block";
 import { findAnimalResult, listAnimalResults } from "@/domain/welfare/results";
 import { useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
@@ -56,7 +57,7 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
       leading={!animalId && <AnimalThumbnail animalId={entry.animalIds[0]} />}
       trailing={
         protocol && (
-          <View style={styles.total}>
+          <TotalBlock>
             {isGroup && (
               <AppText variant="label" color="textSecondary">
                 {t("welfare.scale.worst")}
@@ -74,7 +75,7 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
                 max: protocol.scaleMax,
               })}
             </AppText>
-          </View>
+          </TotalBlock>
         )
       }
       titleAccessory={
@@ -113,7 +114,6 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  total: { alignItems: "flex-end" },
   pill: { alignItems: "flex-start" },
   voided: { textDecorationLine: "line-through" },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { ResultDetails } from "@/components/welfare/result-details";
+import { TotalBlock } from "@/components/welfare/total-block";
 import { TotalChange } from "@/components/welfare/total-change";
 import type { WelfareProtocol } from "@/domain/reference";
 import type { AnimalResult } from "@/domain/welfare/results";
@@ -34,12 +34,12 @@ export function ResultRow({
       subtitle={animal && describeSpecies(animal)}
       leading={<AnimalThumbnail animalId={result.animalId} size={38} />}
       trailing={
-        <View style={styles.total}>
+        <TotalBlock>
           <AppText variant="valueLarge">{formatTotal(result.total)}</AppText>
           {previousTotal !== undefined && (
             <TotalChange protocol={protocol} total={result.total} previousTotal={previousTotal} />
           )}
-        </View>
+        </TotalBlock>
       }
       onPress={onPress}
     >
@@ -47,5 +47,3 @@ export function ResultRow({
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ total: { alignItems: "flex-end" } });

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { MAX_GRID_FONT_SCALE } from "@/components/ui/grid/use-grid-layout";
 import { Touchable } from "@/components/ui/touchable";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { spacing } from "@/constants/layout";
@@ -43,26 +42,16 @@ export function AnimalRowHeader({ form, animalId, text }: AnimalRowHeaderProps):
           ellipsizeMode="middle"
           adjustsFontSizeToFit
           minimumFontScale={0.75}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         >
           {identifier}
         </AppText>
         {caption ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          >
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {caption}
           </AppText>
         ) : null}
       </View>
-      <AppText
-        variant="value"
-        color={total === null ? "textSecondary" : "accent"}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-      >
+      <AppText variant="value" color={total === null ? "textSecondary" : "accent"}>
         {totalText}
       </AppText>
     </View>
@@ -88,7 +77,6 @@ export function CriterionHeader({
         variant="captionStrong"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         style={!isTablet && styles.smallText}
       >
         {criterion.label}
@@ -98,7 +86,6 @@ export function CriterionHeader({
         color="accent"
         align="center"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         style={styles.smallText}
       >
         {t("welfare.applyToAll.action")}

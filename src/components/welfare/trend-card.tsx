@@ -5,13 +5,15 @@ import Svg, { Circle, Line } from "react-native-svg";
 
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { TotalBlock } from "@/components/welfare/total-block";
 import { TotalChange } from "@/components/welfare/total-change";
-import { spacing } from "@/constants/layout";
+import { LARGE_FONT_SCALE, spacing } from "@/constants/layout";
 import type { WelfareProtocol } from "@/domain/reference";
 import type { TotalTrend } from "@/domain/welfare/results";
 import { getWorstScore } from "@/domain/welfare/scale";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
 const CHART_HEIGHT = 76;
@@ -77,10 +79,15 @@ function TrendChart({ protocol, points }: TotalTrend): ReactElement {
       <View style={styles.labels}>
         {points.map(({ entryId, total, occurredAt }) => (
           <View key={entryId} style={styles.fill}>
-            <AppText variant="value" align="center">
+            <AppText variant="value" align="center" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
               {formatTotal(total)}
             </AppText>
-            <AppText variant="caption" color="textSecondary" align="center">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
               {formatMonthDay(occurredAt)}
             </AppText>
           </View>
@@ -93,23 +100,24 @@ function TrendChart({ protocol, points }: TotalTrend): ReactElement {
 /** An animal's last totals on one protocol. */
 export function TrendCard({ protocol, points }: TotalTrend): ReactElement {
   const { describeScale, formatTotal } = useWelfareText();
+  const isLargeText = useIsLargeText();
   const latest = points.at(-1);
   const previous = points.at(-2);
   return (
     <Card>
-      <View style={styles.titleRow}>
-        <View style={styles.fill}>
+      <View style={!isLargeText && styles.titleRow}>
+        <View style={!isLargeText && styles.fill}>
           <AppText variant="heading">{protocol.name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {describeScale(protocol)}
           </AppText>
         </View>
-        <View style={styles.latest}>
+        <TotalBlock>
           <AppText variant="valueLarge">{formatTotal(latest?.total)}</AppText>
           {latest && previous && (
             <TotalChange protocol={protocol} total={latest.total} previousTotal={previous.total} />
           )}
-        </View>
+        </TotalBlock>
       </View>
       <TrendChart protocol={protocol} points={points} />
     </Card>
@@ -118,7 +126,6 @@ export function TrendCard({ protocol, points }: TotalTrend): ReactElement {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  latest: { alignItems: "flex-end" },
   chart: { gap: spacing.xs },
   plot: { borderRadius: spacing.md },
   labels: { flexDirection: "row" },

@@ -7,7 +7,7 @@ import Animated, {
   useSharedValue,
 } from "react-native-reanimated";
 
-import { AppText } from "@/components/ui/app-text";
+import { AppText, MaxFontScaleContext } from "@/components/ui/app-text";
 import { GridCellSlot, HatchedCell } from "@/components/ui/grid/grid-cell-slot";
 import { GridColumnHeader } from "@/components/ui/grid/grid-headers";
 import { GridLine } from "@/components/ui/grid/grid-line";
@@ -116,61 +116,62 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
   const maxHeight = layout.headerHeight + rows.length * layout.rowHeight + 2 * BORDER_WIDTH;
   return (
     <GridNavigationContext value={navigation}>
-      <View
-        role="group"
-        aria-label={label}
-        style={[
-          styles.grid,
-          { maxHeight, backgroundColor: colors.card, borderColor: colors.border },
-        ]}
-      >
-        <Animated.ScrollView
-          ref={horizontalScrollRef}
-          horizontal
-          bounces={false}
-          overScrollMode="never"
-          persistentScrollbar
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={1}
-          onScroll={handleHorizontalScroll}
-          onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      <MaxFontScaleContext value={MAX_GRID_FONT_SCALE}>
+        <View
+          role="group"
+          aria-label={label}
+          style={[
+            styles.grid,
+            { maxHeight, backgroundColor: colors.card, borderColor: colors.border },
+          ]}
         >
-          <View style={{ width: layout.contentWidth }}>
-            <GridLine
-              isHeader
-              layout={layout}
-              scrollX={scrollX}
-              frozenCell={
-                <AppText
-                  variant="label"
-                  color="textSecondary"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-                  style={styles.cornerLabel}
-                >
-                  {cornerLabel}
-                </AppText>
-              }
-              cells={columns.map(
-                (column) =>
-                  renderColumnHeader?.(column) ?? (
-                    <GridColumnHeader key={column.id} column={column} />
-                  ),
-              )}
-            />
-            <FlashList
-              ref={listRef}
-              data={rows}
-              keyExtractor={getRowKey}
-              renderItem={renderRow}
-              drawDistance={layout.rowHeight * 2}
-              maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
-              keyboardShouldPersistTaps="handled"
-              nestedScrollEnabled
-            />
-          </View>
-        </Animated.ScrollView>
-      </View>
+          <Animated.ScrollView
+            ref={horizontalScrollRef}
+            horizontal
+            bounces={false}
+            overScrollMode="never"
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={1}
+            onScroll={handleHorizontalScroll}
+            onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+          >
+            <View style={{ width: layout.contentWidth }}>
+              <GridLine
+                isHeader
+                layout={layout}
+                scrollX={scrollX}
+                frozenCell={
+                  <AppText
+                    variant="label"
+                    color="textSecondary"
+                    numberOfLines={2}
+                    style={styles.cornerLabel}
+                  >
+                    {cornerLabel}
+                  </AppText>
+                }
+                cells={columns.map(
+                  (column) =>
+                    renderColumnHeader?.(column) ?? (
+                      <GridColumnHeader key={column.id} column={column} />
+                    ),
+                )}
+              />
+              <FlashList
+                ref={listRef}
+                data={rows}
+                keyExtractor={getRowKey}
+                renderItem={renderRow}
+                drawDistance={layout.rowHeight * 2}
+                maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
+                keyboardShouldPersistTaps="handled"
+                nestedScrollEnabled
+              />
+            </View>
+          </Animated.ScrollView>
+        </View>
+      </MaxFontScaleContext>
     </GridNavigationContext>
   );
 }

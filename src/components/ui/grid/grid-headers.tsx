@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import type { GridColumn } from "@/components/ui/grid/grid-types";
-import { MAX_GRID_FONT_SCALE } from "@/components/ui/grid/use-grid-layout";
 import { Touchable } from "@/components/ui/touchable";
 import type { ColorName } from "@/constants/color-tokens";
 import { spacing } from "@/constants/layout";
@@ -12,22 +11,11 @@ export function GridColumnHeader({ column }: { column: GridColumn }): ReactEleme
   const { label, caption, align = "right" } = column;
   return (
     <View style={styles.columnHeader}>
-      <AppText
-        variant="captionStrong"
-        align={align}
-        numberOfLines={caption ? 1 : 2}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-      >
+      <AppText variant="captionStrong" align={align} numberOfLines={caption ? 1 : 2}>
         {label}
       </AppText>
       {caption ? (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align={align}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        >
+        <AppText variant="caption" color="textSecondary" align={align} numberOfLines={1}>
           {caption}
         </AppText>
       ) : null}
@@ -60,20 +48,11 @@ export function GridRowHeader({
     <Container style={styles.rowHeader} {...containerProps}>
       {leading}
       <View style={styles.rowText}>
-        <AppText
-          variant="bodyStrong"
-          numberOfLines={subtitle ? 1 : 2}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        >
+        <AppText variant="bodyStrong" numberOfLines={subtitle ? 1 : 2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText
-            variant="caption"
-            color={subtitleColor}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          >
+          <AppText variant="caption" color={subtitleColor} numberOfLines={1}>
             {subtitle}
           </AppText>
         ) : null}

@@ -76,7 +76,6 @@ export function GridInputCell({
             color="textSecondary"
             align={isNumber ? "right" : "left"}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
             {hint}
           </AppText>
