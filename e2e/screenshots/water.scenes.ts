@@ -1,5 +1,5 @@
 import { defineScenes, type SceneContext } from "../support/scenes";
-import { createReadStateScenes } from "../support/state-scenes";
+import { createReadStateScenes, revokePermission } from "../support/state-scenes";
 import type { TestFacility } from "../support/test-facility";
 import { fillReadings, getReadingInput } from "../support/water";
 
@@ -121,6 +121,25 @@ defineScenes("water", [
     },
   },
   ...createReadStateScenes({ name: "form", path: getFormPath }),
+  {
+    name: "form-no-permission",
+    hasHistory: false,
+    configure: revokePermission("water.write"),
+    path: getFormPath,
+    async show({ page, t }) {
+      await page.getByRole("tab", { name: t("water.tabs.test") }).click();
+      await page.getByText(t("water.noPermission")).waitFor();
+    },
+  },
+  ...createReadStateScenes({ name: "picker", path: "/water" }),
+  ...createReadStateScenes({ name: "history", path: getHistoryPath }),
+  ...createReadStateScenes({ name: "readings", path: getListPath }),
+  ...createReadStateScenes({ name: "reading", path: "/water/reading/unknown" }),
+  {
+    name: "reading-not-found",
+    path: "/water/reading/unknown",
+    show: ({ page, t }) => page.getByText(t("water.notFound.reading")).waitFor(),
+  },
   {
     name: "not-found",
     path: "/water/unknown",

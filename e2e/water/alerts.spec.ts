@@ -39,12 +39,19 @@ test("an in-range retest closes the alert", async ({ facility, openDevice }) => 
   await expect(device.page.getByText("No open alerts")).toBeVisible();
 });
 
-test("a late upload of an older in-range reading leaves the alert open", async ({ facility, openDevice }) => {
+test("a late upload of an older in-range reading leaves the alert open", async ({
+  facility,
+  openDevice,
+}) => {
   await facility.postReading({ ...REEF_PH, value: 8.7 });
   const device = await openDevice();
   await device.signIn("curator");
 
-  await facility.postReading({ ...REEF_PH, value: 8.1, sampledAt: new Date(Date.now() - HOUR_MS).toISOString() });
+  await facility.postReading({
+    ...REEF_PH,
+    value: 8.1,
+    sampledAt: new Date(Date.now() - HOUR_MS).toISOString(),
+  });
   await device.open("/alerts");
   await getReefAlert(device).getByRole("button", { name: "History" }).click();
   await expect(device.page.getByRole("img", { name: /^pH, 2 readings/ })).toBeVisible();
@@ -69,6 +76,8 @@ test("a correction fixes the chart on both devices", async ({ facility, openDevi
 
   for (const device of [curator, aquarist]) {
     await device.open(`/water/${reading.enclosureId}?tab=history`);
-    await expect(device.page.getByRole("img", { name: /^pH, 1 reading\. Latest 8\.17.*0 out of range/ })).toBeVisible();
+    await expect(
+      device.page.getByRole("img", { name: /^pH, 1 reading\. Latest 8\.17.*0 out of range/ }),
+    ).toBeVisible();
   }
 });

@@ -4,7 +4,10 @@ import { fillReadings, getReadingInput, getSaveButton } from "../support/water";
 const ADDED_TANK_COUNT = 50;
 const ROW_NUMBER = 40;
 
-test("failure scenario 10: a value typed in row 40 is saved for that row only after scrolling to the top", async ({ facility, openDevice }) => {
+test("failure scenario 10: a value typed in row 40 is saved for that row only after scrolling to the top", async ({
+  facility,
+  openDevice,
+}) => {
   await facility.configure(({ enclosures }) => {
     for (let number = enclosures.length + 1; number <= ADDED_TANK_COUNT; number += 1) {
       enclosures.push({ name: `Tank ${number}`, type: "tank", sortOrder: 1000 + number });
@@ -34,7 +37,10 @@ test("failure scenario 10: a value typed in row 40 is saved for that row only af
 });
 
 test.describe("the water grid", () => {
-  test("asks for a note only where a value is outside its own exhibit's range", async ({ facility, openDevice }) => {
+  test("asks for a note only where a value is outside its own exhibit's range", async ({
+    facility,
+    openDevice,
+  }) => {
     const device = await openDevice({ size: "tablet" });
     const { page } = device;
     await device.signIn("aquarist");
@@ -47,7 +53,9 @@ test.describe("the water grid", () => {
     await getSaveButton(page).click();
 
     await expect
-      .poll(() => facility.query("SELECT out_of_range, note FROM water_readings ORDER BY out_of_range"))
+      .poll(() =>
+        facility.query("SELECT out_of_range, note FROM water_readings ORDER BY out_of_range"),
+      )
       .toEqual([
         { out_of_range: false, note: null },
         { out_of_range: true, note: "Buffer overdosed" },

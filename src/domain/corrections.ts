@@ -54,5 +54,7 @@ export function groupIntoChains<Payload extends CorrectableEntry>(
     if (version.isCurrent || (chain.head.isRejected && !version.isRejected)) chain.head = version;
     chains.set(id, chain);
   }
-  return [...chains.values()].sort((first, second) => second.head.occurredAt - first.head.occurredAt);
+  return [...chains.values()].sort(
+    (first, second) => second.head.occurredAt - first.head.occurredAt,
+  );
 }

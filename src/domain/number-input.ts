@@ -71,6 +71,11 @@ export function parseNumberInput(
   };
 }
 
+/** `decimals`, or more for a `value` that was saved before its parameter's decimals were reduced. */
+export function getLosslessDecimals(value: number, decimals: number): number {
+  return Math.max(decimals, String(value).split(".")[1]?.length ?? 0);
+}
+
 function classifyMalformedText(unsignedText: string): InvalidNumberReason {
   if (GROUPED_PATTERN.test(unsignedText)) return "thousandsSeparator";
   if (/^[\d.,]+$/.test(unsignedText)) return "repeatedSeparator";

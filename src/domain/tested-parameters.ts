@@ -5,6 +5,8 @@ import type { Enclosure, Parameter, Reference } from "@/domain/reference";
 /** A parameter as one enclosure tests it: `min` and `max` are that enclosure's range. */
 export interface TestedParameter extends Parameter, ValueRange {
   intervalDays: number | null;
+  /** Set when only an unsaved reading keeps the parameter in the form. */
+  isRemoved?: boolean;
 }
 
 /** Identifies the readings of one parameter in one enclosure. */
@@ -40,6 +42,29 @@ export function listTestedParameters(
   { parameters }: Pick<Reference, "parameters">,
 ): TestedParameter[] {
   return parameters.flatMap((parameter) => findTestedParameter(enclosure, parameter) ?? []);
+}
+
+/**
+ * Also lists the `enteredParameterIds` that the enclosure no longer tests, last and without a
+ * range, so that a change of configuration hides no unsaved value.
+ */
+export function listSampleParameters(
+  enclosure: Enclosure,
+  enteredParameterIds: string[],
+  reference: Pick<Reference, "parameters" | "parametersById">,
+): TestedParameter[] {
+  const testedParameters = listTestedParameters(enclosure, reference);
+  const removedParameters = enteredParameterIds
+    .filter((enteredId) => testedParameters.every(({ id }) => id !== enteredId))
+    .flatMap((enteredId) => reference.parametersById.get(enteredId) ?? [])
+    .map((parameter) => ({
+      ...parameter,
+      min: null,
+      max: null,
+      intervalDays: null,
+      isRemoved: true,
+    }));
+  return [...testedParameters, ...removedParameters];
 }
 
 export function listSeriesIds(enclosure: Enclosure, reference: Reference): SeriesId[] {

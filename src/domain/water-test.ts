@@ -8,7 +8,7 @@ import {
 import { getRangeStatus, isOutOfRange, type RangeStatus } from "@/domain/range";
 import type { Enclosure, Reference } from "@/domain/reference";
 import {
-  listTestedParameters,
+  listSampleParameters,
   type SeriesId,
   type TestedParameter,
 } from "@/domain/tested-parameters";
@@ -69,6 +69,24 @@ export function isSampleEmpty(sample: SampleDraft | undefined): boolean {
   );
 }
 
+export function listEnteredParameterIds(sample: SampleDraft | undefined): string[] {
+  return Object.keys(sample?.cells ?? {});
+}
+
+/** `enclosures`, then any others that have unsaved input, including archived ones. */
+export function includeDraftEnclosures(
+  enclosures: Enclosure[],
+  samples: WaterDraft["samples"],
+  { enclosuresById }: Pick<Reference, "enclosuresById">,
+): Enclosure[] {
+  const listedIds = new Set(enclosures.map(({ id }) => id));
+  const draftEnclosures = Object.keys(samples)
+    .filter((id) => !listedIds.has(id) && !isSampleEmpty(samples[id]))
+    .flatMap((id) => enclosuresById.get(id) ?? []);
+  // The same array keeps the callers' memoized queries valid while the draft changes.
+  return draftEnclosures.length === 0 ? enclosures : [...enclosures, ...draftEnclosures];
+}
+
 /** Null means now. A default time lapses when the values that fixed it are cleared. */
 export function getSampledAt(sample: SampleDraft | undefined): number | null {
   return sample?.time && (sample.time.isChosen || hasValues(sample)) ? sample.time.sampledAt : null;
@@ -96,7 +114,7 @@ export function getCellProblem(evaluation: CellEvaluation, note: string): CellPr
 }
 
 interface EvaluationContext {
-  reference: Pick<Reference, "parameters">;
+  reference: Pick<Reference, "parameters" | "parametersById">;
   decimalSeparator: DecimalSeparator;
   hasAttachments: (seriesId: SeriesId) => boolean;
 }
@@ -110,7 +128,7 @@ export function listEnteredCells(
   return enclosures.flatMap((enclosure) => {
     const cells = samples[enclosure.id]?.cells;
     if (!cells) return [];
-    return listTestedParameters(enclosure, reference).flatMap((parameter) => {
+    return listSampleParameters(enclosure, Object.keys(cells), reference).flatMap((parameter) => {
       const cell = cells[parameter.id];
       if (!cell) return [];
       const { text = "", note = "" } = cell;

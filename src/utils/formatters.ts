@@ -7,6 +7,7 @@ import {
   type CalendarDate,
 } from "@/domain/facility-time";
 import {
+  getLosslessDecimals,
   MAX_SIGNIFICANT_DIGITS,
   type DecimalSeparator,
   type InvalidNumberReason,
@@ -44,9 +45,9 @@ export interface Formatters {
   formatShortDate(date: CalendarDate): string;
   /** "Sunday, January 10" */
   formatLongDate(date: CalendarDate): string;
-  /** Pads to `decimals` if given, and never groups thousands, so the text parses back. */
+  /** Rounds or pads to `decimals` if given, and never groups thousands, so the text parses back. */
   formatNumber(value: number, decimals?: number): string;
-  /** "<0.02 mg/L" */
+  /** "<0.02 mg/L". Pads to `decimals` and never rounds. */
   formatMeasurement(measurement: Measurement, decimals?: number, unit?: string | null): string;
   /** "7.8–8.4", "up to 0.1 mg/L", "at least 90", or null without bounds */
   formatRange(range: ValueRange, unit?: string | null): string | null;
@@ -155,8 +156,11 @@ export function createFormatters(settings: FormatterSettings): Formatters {
     formatNumber,
     formatShortDate: (date) => shortDateFormat.format(new Date(date)),
     formatLongDate: (date) => longDateFormat.format(new Date(date)),
-    formatMeasurement: ({ value, qualifier }, decimals, unit) =>
-      appendUnit(`${qualifier ?? ""}${formatNumber(value, decimals)}`, unit),
+    formatMeasurement: ({ value, qualifier }, decimals = 0, unit) =>
+      appendUnit(
+        `${qualifier ?? ""}${formatNumber(value, getLosslessDecimals(value, decimals))}`,
+        unit,
+      ),
     formatRange: (range, unit) => {
       const bounds = formatBounds(range);
       return bounds && appendUnit(bounds, unit);

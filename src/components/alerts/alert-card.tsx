@@ -10,12 +10,13 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
 import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
 import { DeliveryPill } from "@/components/water/delivery-pill";
 import { RangeGauge } from "@/components/water/range-gauge";
 import { rangeStatusIcons } from "@/components/water/range-status-pill";
 import { ReadingValue } from "@/components/water/reading-value";
-import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
+import { radii, spacing } from "@/constants/layout";
 import { getChainId } from "@/domain/entries";
 import { getReadingStatus, getRecordedRange } from "@/domain/readings";
 import type { OpenAlert } from "@/hooks/alerts/use-open-alerts";
@@ -57,23 +58,34 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
         <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />
       </Touchable>
 
-      <View style={styles.range}>
-        <RangeGauge range={range} measurement={entry} />
-        <View style={styles.splitLine}>
-          <View style={styles.deviation}>
-            <Icon
-              name={rangeStatusIcons[getReadingStatus(entry)] ?? "alert-circle"}
-              size={16}
-              color="danger"
-            />
-            <AppText variant="captionStrong" color="danger" style={styles.shrink}>
-              {describeDeviation(entry, range, parameter.decimals)}
+      <View style={styles.rangeRow}>
+        <View style={styles.range}>
+          <RangeGauge range={range} measurement={entry} />
+          <View style={styles.splitLine}>
+            <View style={styles.deviation}>
+              <Icon
+                name={rangeStatusIcons[getReadingStatus(entry)] ?? "alert-circle"}
+                size={16}
+                color="danger"
+              />
+              <AppText variant="captionStrong" color="danger" style={styles.shrink}>
+                {describeDeviation(entry, range, parameter.decimals)}
+              </AppText>
+            </View>
+            <AppText variant="caption" color="textSecondary">
+              {t("water.range", { range: formatRange(range) })}
             </AppText>
           </View>
-          <AppText variant="caption" color="textSecondary">
-            {t("water.range", { range: formatRange(range) })}
-          </AppText>
         </View>
+
+        <IconButton
+          isFilled
+          icon="chart-line"
+          iconSize={22}
+          color="accent"
+          label={t("water.tabs.history")}
+          onPress={() => router.push(`/water/${enclosure.id}?tab=history`)}
+        />
       </View>
 
       <View style={[styles.note, { backgroundColor: colors.page }]}>
@@ -89,25 +101,15 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
         )}
       </View>
 
-      <AlertFollowUp alert={alert} />
-
-      <View style={styles.actions}>
+      <AlertFollowUp alert={alert}>
         {canRetest && (
           <Button
             icon="flask-outline"
             label={t("alerts.retest")}
             onPress={() => router.push(`/water/${enclosure.id}?parameterId=${parameter.id}`)}
-            style={styles.action}
           />
         )}
-        <Button
-          variant="secondary"
-          icon="chart-line"
-          label={t("water.tabs.history")}
-          onPress={() => router.push(`/water/${enclosure.id}?tab=history`)}
-          style={styles.action}
-        />
-      </View>
+      </AlertFollowUp>
     </Card>
   );
 }
@@ -124,7 +126,8 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   chevron: { marginLeft: -10, marginRight: -6 },
-  range: { gap: spacing.xs },
+  rangeRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  range: { flex: 1, gap: spacing.xs },
   splitLine: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -135,11 +138,4 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   note: { flexGrow: 1, gap: 2, padding: spacing.md, borderRadius: radii.input },
   pill: { alignItems: "flex-start", paddingTop: spacing.xs },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: {
-    flexGrow: 1,
-    flexBasis: 110,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.md,
-  },
 });

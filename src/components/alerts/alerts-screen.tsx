@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/app-text";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { TabScreen } from "@/components/ui/tab-screen";
-import { spacing } from "@/constants/layout";
+import { FIXED_CONTENT_POSITION, spacing } from "@/constants/layout";
 import { getSeriesKey } from "@/domain/tested-parameters";
 import { useOpenAlerts } from "@/hooks/alerts/use-open-alerts";
 import { useAlertsByFollowUp } from "@/hooks/notes/use-follow-ups";
@@ -17,8 +17,6 @@ import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useExhibitScope } from "@/hooks/use-exhibit-scope";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsTablet } from "@/hooks/use-is-tablet";
-
-const FIXED_CONTENT_POSITION = { disabled: true };
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -45,7 +45,9 @@ export function CorrectionActions({
         <Button
           variant="danger"
           icon="trash-can-outline"
-          label={t(controller.isCorrection ? "corrections.delete.correctionAction" : "common.delete")}
+          label={t(
+            controller.isCorrection ? "corrections.delete.correctionAction" : "common.delete",
+          )}
           onPress={() => controller.openSheet("delete")}
           style={styles.button}
         />
@@ -59,7 +61,11 @@ export function CorrectionActions({
       <ConfirmationSheet
         isOpen={controller.openSheetName === "delete"}
         onClose={controller.closeSheet}
-        title={t(controller.isCorrection ? "corrections.delete.correctionTitle" : "corrections.delete.title")}
+        title={t(
+          controller.isCorrection
+            ? "corrections.delete.correctionTitle"
+            : "corrections.delete.title",
+        )}
         message={t("corrections.delete.message")}
         confirmLabel={t("corrections.delete.confirm")}
         isDestructive

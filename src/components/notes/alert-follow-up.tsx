@@ -1,17 +1,25 @@
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { NoticeBanner } from "@/components/ui/notice-banner";
+import { spacing } from "@/constants/layout";
 import type { OpenAlert } from "@/hooks/alerts/use-open-alerts";
 import { useFollowUps, useStartFollowUp } from "@/hooks/notes/use-follow-ups";
 import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 
+interface AlertFollowUpProps {
+  alert: OpenAlert;
+  /** The alert's main action, drawn beside "I’m on it". */
+  children: ReactNode;
+}
+
 /** Says who is following up the alert, and lets the user pick it up. */
-export function AlertFollowUp({ alert }: { alert: OpenAlert }): ReactElement {
+export function AlertFollowUp({ alert, children }: AlertFollowUpProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatTimestamp } = useFormatters();
@@ -36,15 +44,24 @@ export function AlertFollowUp({ alert }: { alert: OpenAlert }): ReactElement {
           onPress={() => router.push(`/note/${noteId}`)}
         />
       ))}
-      {canWriteNotes && !followUps.some(({ userId }) => userId === user.id) && (
-        <Button
-          variant="secondary"
-          icon="hand-back-right-outline"
-          label={t("notes.followUp.action")}
-          isLoading={isSaving}
-          onPress={startFollowUp}
-        />
-      )}
+      <View style={styles.actions}>
+        {canWriteNotes && !followUps.some(({ userId }) => userId === user.id) && (
+          <Button
+            variant="secondary"
+            icon="hand-back-right-outline"
+            label={t("notes.followUp.action")}
+            isLoading={isSaving}
+            onPress={startFollowUp}
+            style={styles.action}
+          />
+        )}
+        {children && <View style={styles.action}>{children}</View>}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

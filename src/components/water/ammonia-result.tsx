@@ -8,7 +8,11 @@ import type { UnionizedAmmonia } from "@/domain/sample-ammonia";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useAmmoniaText } from "@/hooks/water/use-ammonia-text";
 
-export function AmmoniaResult({ ammonia }: { ammonia: UnionizedAmmonia | null }): ReactElement | null {
+export function AmmoniaResult({
+  ammonia,
+}: {
+  ammonia: UnionizedAmmonia | null;
+}): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const text = useAmmoniaText(ammonia);
@@ -31,6 +35,13 @@ export function AmmoniaResult({ ammonia }: { ammonia: UnionizedAmmonia | null })
 }
 
 const styles = StyleSheet.create({
-  result: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.input },
+  result: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+  },
   text: { flex: 1 },
 });

@@ -26,7 +26,12 @@ export function scaleCoordinate(coordinate: number, length: number): number {
   return PLOT_INSET + coordinate * (length - 2 * PLOT_INSET);
 }
 
-export function ChartPlot({ width, layout, readings, selectedIndex }: ChartPlotProps): ReactElement {
+export function ChartPlot({
+  width,
+  layout,
+  readings,
+  selectedIndex,
+}: ChartPlotProps): ReactElement {
   const colors = useColorTokens();
   const points = layout.points.map(({ x, y, clippedEdge }) => ({
     x: scaleCoordinate(x, width),
@@ -38,10 +43,16 @@ export function ChartPlot({ width, layout, readings, selectedIndex }: ChartPlotP
 
   const markers = points.map(({ x, y, clippedEdge }, index) => {
     const isOutOfRange = readings[index]?.entry.outOfRange;
-    const paint = { fill: isOutOfRange ? colors.danger : colors.accent, stroke: colors.card, strokeWidth: 1.5 };
-    if (clippedEdge) return <Path key={index} d={`M${x} ${y}${CLIPPED_MARKER_PATHS[clippedEdge]}`} {...paint} />;
+    const paint = {
+      fill: isOutOfRange ? colors.danger : colors.accent,
+      stroke: colors.card,
+      strokeWidth: 1.5,
+    };
+    if (clippedEdge)
+      return <Path key={index} d={`M${x} ${y}${CLIPPED_MARKER_PATHS[clippedEdge]}`} {...paint} />;
     if (index === selectedIndex) return <Circle key={index} cx={x} cy={y} r={6.5} {...paint} />;
-    const hasMarker = isOutOfRange || index === points.length - 1 || points.length <= MAX_SPARSE_POINT_COUNT;
+    const hasMarker =
+      isOutOfRange || index === points.length - 1 || points.length <= MAX_SPARSE_POINT_COUNT;
     return hasMarker && <Circle key={index} cx={x} cy={y} r={4.75} {...paint} />;
   });
 
@@ -57,7 +68,13 @@ export function ChartPlot({ width, layout, readings, selectedIndex }: ChartPlotP
         />
       )}
       {selectedX !== undefined && (
-        <Line x1={selectedX} x2={selectedX} y2={PLOT_HEIGHT} stroke={colors.textSecondary} strokeDasharray="3 3" />
+        <Line
+          x1={selectedX}
+          x2={selectedX}
+          y2={PLOT_HEIGHT}
+          stroke={colors.textSecondary}
+          strokeDasharray="3 3"
+        />
       )}
       <Polyline
         points={points.map(({ x, y }) => `${x},${y}`).join(" ")}

@@ -8,7 +8,7 @@ import { DiscardButton } from "@/components/water/discard-button";
 import { ParameterRow } from "@/components/water/parameter-row";
 import type { Enclosure } from "@/domain/reference";
 import type { ExhibitForm } from "@/hooks/water/use-exhibit-form";
-import { useDraftAmmonia } from "@/hooks/water/use-sample";
+import { useDraftAmmonia } from "@/hooks/water/use-sample-ammonia";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 interface SampleProps {
@@ -54,12 +54,15 @@ export function ExhibitFormFields({
               inputsRef.current[index] = input;
             }}
             autoFocus={parameter.id === focusedParameterId}
-            onNext={() => focusInput(index + 1)}>
-{parameter.measurementType === "totalAmmonia" && <DraftAmmoniaResult test={test} enclosure={enclosure} />}
-</ParameterRow>
+            onNext={() => focusInput(index + 1)}
+          >
+            {parameter.measurementType === "totalAmmonia" && (
+              <DraftAmmoniaResult test={test} enclosure={enclosure} />
+            )}
+          </ParameterRow>
         ))}
       </RowGroup>
-      
+
       <DiscardButton test={test} enclosures={[enclosure]} />
     </>
   );

@@ -19,7 +19,7 @@ export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterPr
   const { t } = useTranslation();
   const { problemCells, canSave, saveLabel } = useWaterSummary(test, [enclosure]);
   const hasRoomForCount = !useIsNarrow() || !form.hasNextExhibit;
- const [problemCell] = problemCells;
+  const [problemCell] = problemCells;
   const readyHint = form.hasNextExhibit ? t("water.nextExhibitHint") : t("water.partialHint");
   const hint = problemCell?.problem
     ? t(`water.problem.${problemCell.problem}`, { name: problemCell.parameter.name })

@@ -8,7 +8,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { ExhibitPickerRow } from "@/components/water/exhibit-picker-row";
-import { spacing } from "@/constants/layout";
+import { FIXED_CONTENT_POSITION, spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useExhibitPicker } from "@/hooks/water/use-exhibit-picker";
 
@@ -18,8 +18,6 @@ interface ExhibitPickerProps {
   selectedId?: string | null;
   onSelect: (enclosure: Enclosure) => void;
 }
-
-const FIXED_CONTENT_POSITION = { disabled: true };
 
 export function ExhibitPicker({
   enclosures,

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-
 import { FormScreen } from "@/components/ui/form-screen";
 import { EmptyMessage } from "@/components/ui/status-message";
 import { ExhibitFormFields } from "@/components/water/exhibit-form-fields";
@@ -23,8 +22,6 @@ interface ExhibitWaterScreenProps {
   parameterId?: string;
   initialTab?: WaterTab;
 }
-
-
 
 function ExhibitWater({
   enclosure,
@@ -51,7 +48,7 @@ function ExhibitWater({
           <SampleTimeChip
             test={test}
             enclosureId={enclosure.id}
-            
+
             onPress={() => setIsTimeSheetOpen(true)}
           />
         )
@@ -88,9 +85,9 @@ function ExhibitWater({
   );
 }
 
-/** One exhibit's test form and history. */
+/** One exhibit's test form and history. An archived exhibit opens too, since it can have a draft. */
 export function ExhibitWaterScreen(props: ExhibitWaterScreenProps): ReactElement {
   const enclosure = useReference().enclosuresById.get(props.enclosureId);
-  if (!enclosure || enclosure.isArchived) return <WaterNotFoundScreen subject="exhibit" />;
+  if (!enclosure) return <WaterNotFoundScreen subject="exhibit" />;
   return <ExhibitWater enclosure={enclosure} {...props} />;
 }

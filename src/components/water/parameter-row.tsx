@@ -53,7 +53,7 @@ export function ParameterRow({
   const latest = latestReadings.getLatest(enclosureId, parameter.id);
   const isDue = evaluation.status === "empty" && latestReadings.isDue(enclosureId, parameter);
   const caption = [
-    formatRange(parameter),
+    parameter.isRemoved ? t("water.noLongerTested") : formatRange(parameter),
     latest &&
       `${capitalize(formatDay(latest.occurredAt))}\u00a0${formatMeasurement(latest, parameter.decimals)}`,
   ]

@@ -74,7 +74,14 @@ export function ReadingChart({ history, selectedId, onSelect }: ReadingChartProp
           onResponderRelease={handleTap}
           style={styles.touchArea}
         >
-{width > 0 && <ChartPlot width={width} layout={layout} readings={readings} selectedIndex={selectedIndex} />}
+          {width > 0 && (
+            <ChartPlot
+              width={width}
+              layout={layout}
+              readings={readings}
+              selectedIndex={selectedIndex}
+            />
+          )}
         </View>
         <View aria-hidden style={[styles.timeAxis, timeLabels.length === 1 && styles.centered]}>
           {timeLabels.map((label) => (

@@ -28,7 +28,7 @@ import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
 import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useSampleAmmonia } from "@/hooks/water/use-sample";
+import { useSampleAmmonia } from "@/hooks/water/use-sample-ammonia";
 
 interface ReadingDetailsProps {
   chain: CorrectionChain<WaterReading>;

@@ -25,7 +25,10 @@ export function ReadingStatisticsTiles({
     <View style={styles.tiles}>
       {READING_TILES.map((name) => {
         const { entry, occurredAt } = statistics[name];
-        const captionParts = [entry.outOfRange && t(`water.status.${getReadingStatus(entry)}`), capitalize(formatDay(occurredAt))];
+        const captionParts = [
+          entry.outOfRange && t(`water.status.${getReadingStatus(entry)}`),
+          capitalize(formatDay(occurredAt)),
+        ];
         return (
           <MetricTile
             key={name}

@@ -12,11 +12,7 @@ interface SampleTimeChipProps {
   onPress: () => void;
 }
 
-export function SampleTimeChip({
-  test,
-  enclosureId,
-  onPress,
-}: SampleTimeChipProps): ReactElement {
+export function SampleTimeChip({ test, enclosureId, onPress }: SampleTimeChipProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { time, label, isEarlierDay } = useSampleTimeText(test, enclosureId);

@@ -10,7 +10,7 @@ import { spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import { useAppServices } from "@/hooks/use-app-services";
-import { useLastSampleTime, useSampledAt } from "@/hooks/water/use-sample";
+import { useLastSampleTime, useSampledAt } from "@/hooks/water/use-sample-time";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 interface SampleTimeSheetProps {

@@ -98,7 +98,7 @@ export function useCorrection<Payload extends CorrectableEntry>(
     isSaving: saving.isPending || deletion.isPending,
     hasFailed: saving.isError || deletion.isError,
     isVoid: head.entry.isVoid,
- isCorrection: head.entry.rootEntryId !== null,
+    isCorrection: head.entry.rootEntryId !== null,
     canRequestDeletion: head.entry.userId === session.userId && head.syncState !== "synced",
     saveCorrection: (changes) => save(changes, false),
     saveVoid: () => save({}, true),

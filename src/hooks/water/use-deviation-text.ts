@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import type { Measurement } from "@/domain/number-input";
+import { getLosslessDecimals, type Measurement } from "@/domain/number-input";
 import { getDistanceFromRange, getRangeStatus, type ValueRange } from "@/domain/range";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -26,9 +26,8 @@ export function useDeviationText(): (
       getDistanceFromRange(measurement.value, range).toFixed(MAX_DISTANCE_DECIMALS),
     );
     // A bound can have more decimals than the parameter, and the distance must not read as zero.
-    const fitsDecimals = Number(distance.toFixed(decimals)) === distance;
     return t(`water.deviation.${status}.exact`, {
-      distance: formatNumber(distance, fitsDecimals ? decimals : undefined),
+      distance: formatNumber(distance, getLosslessDecimals(distance, decimals)),
     });
   };
 }

@@ -1,9 +1,14 @@
 import { useRouter } from "expo-router";
 import { useMemo } from "react";
+import { useWatch } from "react-hook-form";
 
 import type { Enclosure } from "@/domain/reference";
-import { listTestedParameters, type TestedParameter } from "@/domain/tested-parameters";
-import { getSampledAt, hasValues, isBlank } from "@/domain/water-test";
+import {
+  listSampleParameters,
+  listTestedParameters,
+  type TestedParameter,
+} from "@/domain/tested-parameters";
+import { getSampledAt, hasValues, isBlank, listEnteredParameterIds } from "@/domain/water-test";
 import { useReference } from "@/hooks/session/use-reference";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useLatestReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
@@ -30,11 +35,18 @@ export function useExhibitForm(
   const reference = useReference();
   const enclosures = useMemo(() => [enclosure], [enclosure]);
   const latestReadings = useLatestReadings(enclosures);
-  const parameters = listTestedParameters(enclosure, reference);
+  const enteredParameterIds = useWatch({
+    control: test.draft.form.control,
+    name: `samples.${enclosure.id}`,
+    compute: listEnteredParameterIds,
+  });
+  const parameters = listSampleParameters(enclosure, enteredParameterIds, reference);
 
   const isAssigned = enclosure.assignedUserIds.includes(reference.user.id);
-  const round = isAssigned ? reference.assignedEnclosures : reference.enclosures;
-  const laterEnclosures = round.slice(round.findIndex(({ id }) => id === enclosure.id) + 1);
+  const walkingOrder = isAssigned ? reference.assignedEnclosures : reference.enclosures;
+  const laterEnclosures = walkingOrder.slice(
+    walkingOrder.findIndex(({ id }) => id === enclosure.id) + 1,
+  );
 
   async function save(): Promise<void> {
     if (await test.save(enclosures)) goBack();

@@ -4,7 +4,7 @@ import { findDraft } from "@/db/repositories/drafts";
 import type { Enclosure } from "@/domain/reference";
 import { createSearchMatcher, createSearchText } from "@/domain/search-text";
 import { listTestedParameters } from "@/domain/tested-parameters";
-import { isSampleEmpty, type WaterDraft } from "@/domain/water-test";
+import { includeDraftEnclosures, isSampleEmpty, type WaterDraft } from "@/domain/water-test";
 import { useOpenAlerts } from "@/hooks/alerts/use-open-alerts";
 import type { StoredDraft } from "@/hooks/forms/draft-store";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
@@ -33,16 +33,21 @@ export function useExhibitPicker(scopedEnclosures: Enclosure[]): ExhibitPicker {
   const { userId } = useSession();
   const [query, setQuery] = useState("");
   const isSearching = query.trim() !== "";
-  const { status, retry, getLastSampledAt, isDue } = useLatestReadings(
-    isSearching ? reference.enclosures : scopedEnclosures,
-  );
-  const { enclosureIds: alertEnclosureIds } = useOpenAlerts(reference.enclosures);
   const { data: draft } = useDatabaseQuery({
     key: ["water-draft"],
     topics: ["drafts"],
     query: (connection) =>
       findDraft<StoredDraft<WaterDraft>>(connection, { userId, key: WATER_DRAFT_KEY }),
   });
+  const samples = draft?.values.values.samples;
+  const listedEnclosures = useMemo(
+    () => includeDraftEnclosures(scopedEnclosures, samples ?? {}, reference),
+    [scopedEnclosures, samples, reference],
+  );
+  const { status, retry, getLastSampledAt, isDue } = useLatestReadings(
+    isSearching ? reference.enclosures : listedEnclosures,
+  );
+  const { enclosureIds: alertEnclosureIds } = useOpenAlerts(reference.enclosures);
   const searchIndex = useMemo(
     () =>
       reference.enclosures.map((enclosure) => ({
@@ -55,7 +60,7 @@ export function useExhibitPicker(scopedEnclosures: Enclosure[]): ExhibitPicker {
   const matchesQuery = createSearchMatcher(query);
   const enclosures = isSearching
     ? searchIndex.filter(({ text }) => matchesQuery(text)).map(({ enclosure }) => enclosure)
-    : scopedEnclosures;
+    : listedEnclosures;
 
   function getExhibitStatus(enclosure: Enclosure): ExhibitStatus {
     const parameters = listTestedParameters(enclosure, reference);
@@ -65,7 +70,7 @@ export function useExhibitPicker(scopedEnclosures: Enclosure[]): ExhibitPicker {
         .map(({ name }) => name),
       lastSampledAt: getLastSampledAt(enclosure),
       hasAlert: alertEnclosureIds.has(enclosure.id),
-      hasDraft: !isSampleEmpty(draft?.values.values.samples[enclosure.id]),
+      hasDraft: !isSampleEmpty(samples?.[enclosure.id]),
     };
   }
 

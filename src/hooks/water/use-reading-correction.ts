@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { WaterReading } from "@/domain/entries";
+import { getLosslessDecimals } from "@/domain/number-input";
 import { getRecordedRange, type StoredReading } from "@/domain/readings";
 import type { Parameter } from "@/domain/reference";
 import { evaluateCell, getCellProblem, isFlagged, type CellEvaluation } from "@/domain/water-test";
@@ -51,7 +52,7 @@ export function useReadingCorrection(head: StoredReading, parameter: Parameter):
   };
   const evaluation = evaluateCell(
     fields.text,
-    { decimals: parameter.decimals, ...getRecordedRange(entry) },
+    { decimals: getLosslessDecimals(entry.value, parameter.decimals), ...getRecordedRange(entry) },
     decimalSeparator,
   );
   const problem = getCellProblem(evaluation, fields.note);

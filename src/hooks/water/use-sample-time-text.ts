@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useSampledAt } from "@/hooks/water/use-sample";
+import { useSampledAt } from "@/hooks/water/use-sample-time";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 import { capitalize } from "@/utils/formatters";
 

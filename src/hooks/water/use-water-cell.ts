@@ -42,14 +42,15 @@ export function useWaterCell(
   const seriesId = { enclosureId, parameterId: parameter.id };
 
   function showRoundedText(): void {
- const typedDecimals = text.trim().split(/[.,]/)[1]?.length ?? 0;
- if ("measurement" in evaluation && typedDecimals > parameter.decimals) {
- test.setText(seriesId, formatMeasurement(evaluation.measurement, parameter.decimals));
- }
-}
+    const typedDecimals = text.trim().split(/[.,]/)[1]?.length ?? 0;
+    if ("measurement" in evaluation && typedDecimals > parameter.decimals) {
+      test.setText(seriesId, formatMeasurement(evaluation.measurement, parameter.decimals));
+    }
+  }
 
-return {
- seriesId, showRoundedText,
+  return {
+    seriesId,
+    showRoundedText,
     text,
     note,
     setText: (nextText) => test.setText(seriesId, nextText),

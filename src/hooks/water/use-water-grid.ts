@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
 import type { Enclosure } from "@/domain/reference";
-import { listTestedParameters, type TestedParameter } from "@/domain/tested-parameters";
-import { isSampleEmpty } from "@/domain/water-test";
+import { listSampleParameters, type TestedParameter } from "@/domain/tested-parameters";
+import { includeDraftEnclosures, listEnteredParameterIds } from "@/domain/water-test";
 import { useReference } from "@/hooks/session/use-reference";
 import { useLatestReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -45,22 +45,26 @@ export function useWaterGrid(test: WaterTest, scopedEnclosures: Enclosure[]): Wa
 
   // The draft is read, not watched: only rows that are already shown can gain input.
   const layout = useMemo(() => {
-    const scopedIds = new Set(scopedEnclosures.map(({ id }) => id));
     const samples = status === "ready" ? form.getValues("samples") : {};
-    const enclosures = reference.enclosures.filter(
-      ({ id }) => scopedIds.has(id) || !isSampleEmpty(samples[id]),
-    );
-    const rows = enclosures.map((enclosure) => ({
-      id: enclosure.id,
-      label: enclosure.name,
-      enclosure,
-      parametersById: new Map(
-        listTestedParameters(enclosure, reference).map((parameter) => [parameter.id, parameter]),
-      ),
-    }));
-    const columns = reference.parameters
+    const enclosures = includeDraftEnclosures(scopedEnclosures, samples, reference);
+    const rows = enclosures.map((enclosure) => {
+      const enteredIds = listEnteredParameterIds(samples[enclosure.id]);
+      const parameters = listSampleParameters(enclosure, enteredIds, reference);
+      return {
+        id: enclosure.id,
+        label: enclosure.name,
+        enclosure,
+        parametersById: new Map(parameters.map((parameter) => [parameter.id, parameter])),
+      };
+    });
+    const columns = [...reference.parametersById.values()]
       .filter(({ id }) => rows.some(({ parametersById }) => parametersById.has(id)))
-      .map(({ id, name, unit }) => ({ id, label: name, caption: unit, minWidth: getColumnWidth(name) }));
+      .map(({ id, name, unit }) => ({
+        id,
+        label: name,
+        caption: unit,
+        minWidth: getColumnWidth(name),
+      }));
     return { enclosures, rows, columns };
   }, [reference, scopedEnclosures, form, status]);
 

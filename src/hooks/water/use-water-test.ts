@@ -1,10 +1,12 @@
-import { deleteEntryAttachments } from "@/db/repositories/attachment-lifecycle";
+import { useEffect } from "react";
+
 import type { AttachmentTarget } from "@/domain/media";
 import type { Enclosure } from "@/domain/reference";
 import { getSeriesKey, type SeriesId } from "@/domain/tested-parameters";
 import {
   createReading,
   getSampledAt,
+  hasValues,
   isReadyToSave,
   isSampleEmpty,
   listEnteredCells,
@@ -53,11 +55,11 @@ function omitSamples(samples: Samples, enclosures: Enclosure[]): Samples {
  * keystroke re-renders only the components that watch the edited cell.
  */
 export function useWaterTest(): WaterTest {
-  const { clock, reportError } = useAppServices();
-  const { userId, database } = useSession();
+  const { clock } = useAppServices();
+  const { userId } = useSession();
   const reference = useReference();
   const formatters = useFormatters();
- const { decimalSeparator } = formatters;
+  const { decimalSeparator } = formatters;
   const showSavedNotice = useReadingsSavedNotice();
   const draft = useDraftForm<WaterDraft>({
     draftKey: WATER_DRAFT_KEY,
@@ -65,7 +67,15 @@ export function useWaterTest(): WaterTest {
     isEmpty: isDraftEmpty,
   });
   const attachmentCounts = useDraftAttachmentCounts(WATER_DRAFT_KEY);
-  const { form } = draft;
+  const { form, status } = draft;
+
+  // A time that an earlier visit chose for a sample without values must not date this visit's test.
+  useEffect(() => {
+    if (status !== "ready") return;
+    for (const [enclosureId, sample] of Object.entries(form.getValues("samples"))) {
+      if (sample?.time && !hasValues(sample)) form.setValue(`samples.${enclosureId}.time`, null);
+    }
+  }, [form, status]);
 
   const getReadingId = (seriesId: SeriesId) => draft.getEntryId(getSeriesKey(seriesId));
   const getCellReadingId = ({ enclosure, parameter }: EnteredCell) =>
@@ -109,17 +119,17 @@ export function useWaterTest(): WaterTest {
     return isSaved;
   }
 
-  async function discard(enclosures: Enclosure[]): Promise<void> {
+  function discard(enclosures: Enclosure[]): Promise<void> {
     const samples = form.getValues("samples");
-    const readingIds = listCells(samples, enclosures).map(getCellReadingId);
-    form.reset({ samples: omitSamples(samples, enclosures) });
-    await database
-      .write((transaction) => deleteEntryAttachments(transaction, readingIds))
-      .catch(reportError);
+    return draft.discard({
+      entryIds: listCells(samples, enclosures).map(getCellReadingId),
+      remainingValues: { samples: omitSamples(samples, enclosures) },
+    });
   }
 
   return {
- draft, formatters,
+    draft,
+    formatters,
     setText,
     setNote: ({ enclosureId, parameterId }, note) =>
       form.setValue(`samples.${enclosureId}.cells.${parameterId}.note`, note),

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { ExhibitWaterScreen } from "@/components/water/exhibit-water-screen";
+import { saveDraft } from "@/db/repositories/drafts";
+import { WATER_DRAFT_KEY } from "@/hooks/water/use-water-test";
 
 import { findByName, findUser } from "../../../../dev/demo/facility-definitions";
 import { openScreenSession, renderSignedIn } from "../../../../test/fixtures/render-signed-in";
@@ -75,15 +77,15 @@ describe("ExhibitWaterScreen", () => {
   });
 
   it("shows the rounded value when the input loses the focus", async () => {
- await renderForm();
- await typeInto("pH", "8.145");
+    await renderForm();
+    await typeInto("pH", "8.145");
 
- await fireEvent(screen.getByLabelText("pH"), "blur");
+    await fireEvent(screen.getByLabelText("pH"), "blur");
 
- expect(screen.getByLabelText("pH")).toHaveDisplayValue("8.15");
- });
+    expect(screen.getByLabelText("pH")).toHaveDisplayValue("8.15");
+  });
 
- it("names the cause of an invalid number and disables Save", async () => {
+  it("names the cause of an invalid number and disables Save", async () => {
     await renderForm();
 
     await typeInto("pH", "8..7");
@@ -100,7 +102,9 @@ describe("ExhibitWaterScreen", () => {
 
     device.clock.setTime(Date.parse(NOW) + 3 * HOUR_MS);
 
-    expect(await saveAndReadEntries()).toMatchObject([{ sampledAt: expect.stringMatching(/T18:0/) }]);
+    expect(await saveAndReadEntries()).toMatchObject([
+      { sampledAt: expect.stringMatching(/T18:0/) },
+    ]);
   });
 
   it("reads a picked sample time in the facility's zone", async () => {
@@ -144,6 +148,54 @@ describe("ExhibitWaterScreen", () => {
     await typeInto("Total ammonia", "<0.02");
 
     expect(await screen.findByText("Calculated · <0.0008 mg/L")).toBeVisible();
+  });
+
+  it("saves a typed value whose parameter was removed from the exhibit meanwhile", async () => {
+    const facility = createTestFacility({ time: NOW });
+    const { session, setOnline, saveAndReadEntries } = await renderForm("Coral Reef", facility);
+    await typeInto("pH", "8.1");
+    const { enclosures, parameters } = facility.server.state;
+    const reef = findByName(enclosures, "Coral Reef");
+    const pH = findByName(parameters, "pH");
+
+    reef.parameters = reef.parameters.filter(({ parameterId }) => parameterId !== pH.id);
+    setOnline(true);
+    await act(() => session.refreshReference());
+    await screen.findByText("No longer tested here");
+
+    expect(await saveAndReadEntries()).toMatchObject([{ parameterId: pH.id, value: 8.1 }]);
+  });
+
+  it("saves a typed value whose exhibit was archived meanwhile", async () => {
+    const facility = createTestFacility({ time: NOW });
+    const { session, setOnline, saveAndReadEntries } = await renderForm("Coral Reef", facility);
+    await typeInto("pH", "8.1");
+
+    findByName(facility.server.state.enclosures, "Coral Reef").isArchived = true;
+    setOnline(true);
+    await act(() => session.refreshReference());
+
+    expect(await saveAndReadEntries()).toMatchObject([{ value: 8.1 }]);
+  });
+
+  it("ignores a sample time that an earlier visit chose without entering a value", async () => {
+    const facility = createTestFacility({ time: NOW });
+    const signedIn = await openScreenSession(facility);
+    const { userId, database } = signedIn.session;
+    const enclosureId = findByName(facility.server.state.enclosures, "Coral Reef").id;
+    const time = { sampledAt: Date.parse(NOW) - 30 * HOUR_MS, isChosen: true };
+    const values = {
+      seed: userId,
+      savedEntryIds: [],
+      values: { samples: { [enclosureId]: { time } } },
+    };
+    await database.write((transaction) =>
+      saveDraft(transaction, { userId, key: WATER_DRAFT_KEY, values, updatedAt: time.sampledAt }),
+    );
+
+    await renderSignedIn(signedIn, <ExhibitWaterScreen enclosureId={enclosureId} />);
+
+    expect(await screen.findByText("Sampled now")).toBeVisible();
   });
 
   it("clears the inputs after a confirmed discard", async () => {

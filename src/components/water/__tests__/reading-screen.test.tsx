@@ -16,9 +16,9 @@ async function pressButton(name: string) {
   await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
-async function renderColleaguesReading() {
+async function renderColleaguesReading(value = 8.1) {
   const facility = createTestFacility();
-  const reading = facility.getEntryFactory("keeper").buildReading({ value: 8.1 });
+  const reading = facility.getEntryFactory("keeper").buildReading({ value });
   facility.server.commitEntry(reading);
   const signedIn = await openScreenSession(facility);
   signedIn.setOnline(false);
@@ -83,6 +83,17 @@ describe("ReadingScreen", () => {
     expect(screen.getByText(/^You · .* · Typing mistake$/)).toBeVisible();
     expect(screen.getByText("Recorded as 8.10")).toBeVisible();
     expect(screen.getByText(/^Demo Keeper · /)).toBeVisible();
+  });
+
+  it("keeps a value with more decimals than its parameter now has when only the note is corrected", async () => {
+    await renderColleaguesReading(8.145);
+
+    await pressButton("Correct");
+    await fireEvent.changeText(screen.getByLabelText("Note"), "Taken at the sump");
+    await pressButton("Typing mistake");
+    await pressButton("Save correction");
+
+    expect(await screen.findByText("Corrected to 8.145")).toBeVisible();
   });
 
   it("requires a note when the corrected value is out of range", async () => {

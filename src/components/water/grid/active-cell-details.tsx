@@ -11,7 +11,7 @@ import type { TestedParameter } from "@/domain/tested-parameters";
 import { isBlank, isFlagged } from "@/domain/water-test";
 import { useAmmoniaText } from "@/hooks/water/use-ammonia-text";
 import type { LatestReadings } from "@/hooks/water/use-latest-readings";
-import { useDraftAmmonia } from "@/hooks/water/use-sample";
+import { useDraftAmmonia } from "@/hooks/water/use-sample-ammonia";
 import { useWaterCell } from "@/hooks/water/use-water-cell";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
@@ -38,7 +38,9 @@ export function ActiveCellDetails({
   const latest = latestReadings.getLatest(enclosure.id, parameter.id);
   const range = formatRange(parameter, parameter.unit);
   const captionParts = [
-    range ? t("water.range", { range }) : t("water.noRange"),
+    range
+      ? t("water.range", { range })
+      : t(parameter.isRemoved ? "water.noLongerTested" : "water.noRange"),
     latest &&
       t("water.grid.lastOn", {
         value: formatMeasurement(latest, parameter.decimals),

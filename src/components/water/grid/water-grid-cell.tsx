@@ -42,7 +42,9 @@ export function WaterGridCell({
     <GridInputCell
       hasQualifierKeys
       value={cell.text}
-      onChangeText={cell.setText} onBlur={cell.showRoundedText} leading={isDue && <Icon name="circle" size={8} color="warning" style={styles.dueMark} />}
+      onChangeText={cell.setText}
+      onBlur={cell.showRoundedText}
+      leading={isDue && <Icon name="circle" size={8} color="warning" style={styles.dueMark} />}
       hint={hintLines.filter(Boolean).join("\n")}
       tone={cell.isMarked ? "danger" : undefined}
       icon={cell.isMarked ? (rangeStatusIcons[status] ?? "alert-circle") : noteIcon}
