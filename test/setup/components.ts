@@ -9,7 +9,19 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+// The library's mock draws a modal in place, where SheetHost hides it with the covered screen. This
+// one draws it in the provider, through the portal that the library itself uses.
+jest.mock("@gorhom/bottom-sheet", () => {
+  const { createElement } = jest.requireActual("react");
+  const { Portal, PortalProvider } = jest.requireActual("@gorhom/portal");
+  const mock = jest.requireActual("@gorhom/bottom-sheet/mock");
+  class BottomSheetModal extends mock.BottomSheetModal {
+    render() {
+      return createElement(Portal, null, super.render());
+    }
+  }
+  return { ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+});
 
 // Its animation sets state from a timer, outside `act`. ProgressBar holds the role and the value.
 jest.mock("react-native-progress", () => ({ Bar: () => null }));
