@@ -13,10 +13,15 @@ export function findByName<Definition extends { name: string; isArchived?: boole
 ): Definition {
   const definition = definitions.find((other) => other.name === name && !other.isArchived);
   if (definition) return definition;
-  throw new Error(`name "${name}" is not one of: ${definitions.map((d) => d.name).join(", ")}`);
+  throw new Error(
+    `name "${name}" is not one of: ${definitions.map((other) => other.name).join(", ")}`,
+  );
 }
 
-export function findAnimal({ animals }: FacilityDefinitions, identifier: string): Schemas["Animal"] {
+export function findAnimal(
+  { animals }: FacilityDefinitions,
+  identifier: string,
+): Schemas["Animal"] {
   const animal = animals.find((other) => other.identifier === identifier);
   if (animal) return animal;
   throw new Error(`identifier "${identifier}" matches no animal`);
@@ -26,6 +31,6 @@ export function findUser({ users }: FacilityDefinitions, username: string): Sche
   const user = users.find((other) => other.username === username);
   if (user) return user;
   throw new Error(
-    `username "${username}" is not one of: ${users.map((u) => u.username).join(", ")}`,
+    `username "${username}" is not one of: ${users.map((other) => other.username).join(", ")}`,
   );
 }

@@ -8,17 +8,10 @@ import { DEMO_PASSWORD } from "./accounts";
 import type { FacilityConfiguration } from "./configuration-types";
 import type { FacilityDefinitions } from "./facility-definitions";
 import { createDemoHistory } from "./history/create-demo-history";
+import { groupIntoBatches } from "./history/group-into-batches";
 
-/** Each user's entries reach the server in one batch per period. */
-const SYNC_PERIOD_MS = 4 * 60 * 60 * 1000;
 /** An earlier run stored the entry with another time, or a developer has answered the item. */
 const ALREADY_RECORDED_CODES = ["id_reused", "version_conflict"];
-
-interface Batch {
-  userId: string;
-  entries: Schemas["Entry"][];
-  receivedAt: Date;
-}
 
 export async function importConfiguration(
   backend: Backend,
@@ -49,18 +42,6 @@ export async function loadDemoConfiguration(
     `${DEMO_PASSWORD}\n`.repeat(usernames.length),
   );
   return backend.readDefinitions(facilityName);
-}
-
-/** `entries` is in time order, and so is the result. A batch arrives when its last entry is made. */
-function groupIntoBatches(entries: Schemas["Entry"][]): Batch[] {
-  const batches = new Map<string, Batch>();
-  for (const entry of entries) {
-    const receivedAt = new Date(entry.recordedAt);
-    const key = `${entry.userId} ${Math.floor(receivedAt.getTime() / SYNC_PERIOD_MS)}`;
-    const earlierEntries = batches.get(key)?.entries ?? [];
-    batches.set(key, { userId: entry.userId, entries: [...earlierEntries, entry], receivedAt });
-  }
-  return [...batches.values()].sort((first, second) => +first.receivedAt - +second.receivedAt);
 }
 
 /** Throws on a rejection, unless the server already has the entry or its checklist cell. */

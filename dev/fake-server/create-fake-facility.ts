@@ -81,7 +81,7 @@ export function createFakeFacility(
       scoreLabels: null,
       intervalDays: null,
       ...protocol,
-      criteria: criteria.map(({ label, weight }) => ({
+      criteria: criteria.map(({ label, weight = 1 }) => ({
         id: getId("criterion", protocol.name, label),
         label,
         weight,

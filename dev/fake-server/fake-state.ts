@@ -18,7 +18,7 @@ export interface FakeSwitches {
   conflict: boolean;
 }
 
-/** Everything that the fake server remembers. A test may read and modify any of it. */
+/** The fake server's entire state. A test may read and modify any of it. */
 export interface FakeState extends FakeFacility {
   /** In commit order: the change at index `i` has sequence number `i + 1`. */
   changes: Schemas["Change"][];

@@ -11,7 +11,7 @@ type Template = Schemas["ChecklistTemplate"];
 
 const AFTERNOON_TEMPLATES = ["Closing round", "Weekly maintenance"];
 
-/** How far each enclosure's morning checklist has got today. The others are untouched. */
+/** The number of morning items answered today, by enclosure. The default is 0. */
 const ANSWER_COUNT_TODAY: Record<string, number> = {
   "Coral Reef": 4,
   "Open Ocean": 7,

@@ -56,7 +56,7 @@ export function createHandoverNotes(context: HistoryContext): Note[] {
   }));
 }
 
-/** The curator picks up one of today's two alerts. */
+/** The curator's follow-up to one of today's two alerts. */
 export function createAlertFollowUp(context: HistoryContext): Note {
   const today = context.getDay(0);
   return {

@@ -105,7 +105,8 @@ export function createCorrectedReading(context: HistoryContext): Reading[] {
     ...original,
     id: context.createId("corrected reading"),
     userId: context.getUserId("curator"),
-    recordedAt: day.getInstant(17, 5),
+    // More than a sync period later, so that the original reaches the server first.
+    recordedAt: day.getInstant(18, 20),
     value: 35.1,
     rootEntryId: original.id,
     correctionReason: "Typing error. The bench sheet says 35.1.",
