@@ -83,6 +83,13 @@ async function buildCounts(
   };
 }
 
+export function buildMessageSnapshot(
+  reason: "signedOut" | "outdated",
+  { t }: I18n,
+): WidgetSnapshot {
+  return { title: t("auth.appName"), message: t(`system.widget.${reason}`), counts: null };
+}
+
 /** The content of both platforms' widgets. Its counts follow the same rules as Home's. */
 export async function buildWidgetSnapshot(
   authState: AuthState,
@@ -92,8 +99,7 @@ export async function buildWidgetSnapshot(
   const { status } = authState;
   const isSignedOut = status === "signedOut" || status === "choosingPin";
   return {
-    title: i18n.t("auth.appName"),
-    message: i18n.t(isSignedOut ? "system.widget.signedOut" : "system.widget.outdated"),
+    ...buildMessageSnapshot(isSignedOut ? "signedOut" : "outdated", i18n),
     counts: status === "signedIn" ? await buildCounts(authState.session, clock, i18n) : null,
   };
 }

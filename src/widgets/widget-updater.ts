@@ -6,7 +6,7 @@ import type { Unsubscribe } from "@/device/core-services";
 import { createI18n, type Language } from "@/i18n/create-i18n";
 import type { AppServices } from "@/services/app-services";
 import type { Session } from "@/sync/open-session";
-import { buildWidgetSnapshot } from "@/widgets/build-widget-snapshot";
+import { buildMessageSnapshot, buildWidgetSnapshot } from "@/widgets/build-widget-snapshot";
 import type { WidgetSnapshot } from "@/widgets/widget-snapshot";
 
 /** Merges the commits of a pull, and lets the screen's own queries run first after a save. */
@@ -41,7 +41,12 @@ export function startWidgetUpdater(
   async function getSnapshot(): Promise<WidgetSnapshot> {
     await when(() => auth.state$.get().status !== "starting");
     const authState = auth.state$.peek() as AuthState;
-    return buildWidgetSnapshot(authState, clock, createI18n(getLanguage()));
+    const i18n = createI18n(getLanguage());
+    return buildWidgetSnapshot(authState, clock, i18n).catch((error: unknown) => {
+      reportError(error);
+      // Without a new snapshot, the widget would keep showing counts that may no longer be true.
+      return buildMessageSnapshot("outdated", i18n);
+    });
   }
 
   async function publishIfChanged(): Promise<void> {

@@ -125,7 +125,7 @@ test("after a user switch, the counts are the new user's", async () => {
 
   await waitUntil(() => Boolean(app.getPublishedSnapshot()?.counts));
   expect(app.getPublishedSnapshot()?.counts).toMatchObject({
-    checklist: { count: 0, detail: "None due today" },
+    checklist: { count: 0, detail: "None due" },
     alerts: { count: 0 },
   });
 });
@@ -163,4 +163,13 @@ test("after midnight, yesterday's answers no longer count but its alert does", a
   expect(yesterday.progress).toBeGreaterThan(0);
   expect(today).toMatchObject({ progress: 0, alerts: { count: 1 } });
   expect(today.dateLabel).not.toBe(yesterday.dateLabel);
+});
+
+test("a failed query removes the counts", async () => {
+  const app = await startSignedInApp();
+  jest.spyOn(app.getSession().database, "read").mockRejectedValue(new Error("disk I/O error"));
+
+  const snapshot = await app.requestSnapshot();
+
+  expect(snapshot).toMatchObject({ counts: null, message: "Open Tidefern to see today’s counts." });
 });
