@@ -1,6 +1,16 @@
 import { SIGN_IN_REDIRECT_URI } from "@/constants/links";
 
-/** Android also delivers the sign-in redirect as a deep link. The sign-in browser consumes it. */
-export function redirectSystemPath({ path }: { path: string }): string | null {
-  return path.startsWith(SIGN_IN_REDIRECT_URI) ? null : path;
+/**
+ * Android also delivers the sign-in redirect as a deep link. The sign-in browser consumes it, unless
+ * the process was killed during the sign-in and the redirect is the `initial` link of a new one.
+ */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
+  if (!path.startsWith(SIGN_IN_REDIRECT_URI)) return path;
+  return initial ? "/" : null;
 }

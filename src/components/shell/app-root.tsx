@@ -2,6 +2,7 @@ import { ExpoRoot } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { CrashBoundary } from "@/components/shell/crash-boundary";
+import { HasRestartedContext } from "@/hooks/system/restart-context";
 import { AppServicesContext } from "@/hooks/use-app-services";
 import type { AppServices } from "@/services/app-services";
 
@@ -9,8 +10,7 @@ const routes = require.context("../../app");
 
 export function AppRoot({ services }: { services: AppServices }): ReactElement {
   const [restartCount, setRestartCount] = useState(0);
-  // A restart opens Home, because the link that started the app may be what crashed it.
-  const location = restartCount > 0 ? "/" : undefined;
+  const hasRestarted = restartCount > 0;
   return (
     <AppServicesContext value={services}>
       <CrashBoundary
@@ -18,7 +18,9 @@ export function AppRoot({ services }: { services: AppServices }): ReactElement {
         onError={services.reportError}
         onRestart={() => setRestartCount(restartCount + 1)}
       >
-        <ExpoRoot context={routes} location={location} />
+        <HasRestartedContext value={hasRestarted}>
+          <ExpoRoot context={routes} location={hasRestarted ? "/" : undefined} />
+        </HasRestartedContext>
       </CrashBoundary>
     </AppServicesContext>
   );

@@ -7,7 +7,7 @@ import { CrashScreen } from "@/components/shell/crash-screen";
 interface CrashBoundaryProps {
   children: ReactNode;
   onError(error: unknown): void;
-  /** Must mount the boundary afresh, by changing its `key`. */
+  /** Must remount the boundary, by changing its `key`. */
   onRestart(): void;
 }
 

@@ -1,8 +1,9 @@
 import { when } from "@legendapp/state";
 import { useValue } from "@legendapp/state/react";
 import { type Href, useRouter, useSegments } from "expo-router";
-import { useEffect, useRef, useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 
+import { HasRestartedContext } from "@/hooks/system/restart-context";
 import { useAppServices } from "@/hooks/use-app-services";
 import { getLinkPath } from "@/utils/link-paths";
 
@@ -12,6 +13,7 @@ import { getLinkPath } from "@/utils/link-paths";
  */
 export function usePendingLink(): void {
   const { auth, device, reportError } = useAppServices();
+  const hasRestarted = use(HasRestartedContext);
   const router = useRouter();
   const [rootSegment]: string[] = useSegments();
   const isSignedIn = useValue(() => auth.state$.get().status === "signedIn");
@@ -32,12 +34,14 @@ export function usePendingLink(): void {
       if (auth.state$.peek().status !== "signedIn") requestUrl(url);
     }
 
-    when(() => auth.state$.get().status !== "starting")
-      .then(links.getInitialUrl)
-      .then(requestUrlIfSignedOut, reportError);
+    if (!hasRestarted) {
+      when(() => auth.state$.get().status !== "starting")
+        .then(links.getInitialUrl)
+        .then(requestUrlIfSignedOut, reportError);
+    }
     const subscriptions = [shortcuts.subscribe(requestUrl), links.subscribe(requestUrlIfSignedOut)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [auth, device, reportError]);
+  }, [auth, device, hasRestarted, reportError]);
 
   useEffect(() => {
     if (!canNavigate || !request || request === openedRequest.current) return;

@@ -2,7 +2,9 @@ import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { ExpoRoot, Stack } from "expo-router";
 import { Text } from "react-native";
 
+import { redirectSystemPath } from "@/app/+native-intent";
 import RootLayout from "@/app/_layout";
+import { HasRestartedContext } from "@/hooks/system/restart-context";
 import { AppServicesContext } from "@/hooks/use-app-services";
 
 import { createRouteContext } from "../../../../test/fixtures/render-signed-in";
@@ -19,10 +21,16 @@ const routes = createRouteContext({
   "./(signed-out)/sign-in.tsx": () => <Text>Sign-in screen</Text>,
 });
 
-async function renderApp(app: RunningApp, firstScreenText: string, location = "/") {
+async function renderApp(
+  app: RunningApp,
+  firstScreenText: string,
+  { location = "/", hasRestarted = false } = {},
+) {
   await render(
     <AppServicesContext value={app.services}>
-      <ExpoRoot context={routes} location={location} />
+      <HasRestartedContext value={hasRestarted}>
+        <ExpoRoot context={routes} location={location} />
+      </HasRestartedContext>
     </AppServicesContext>,
   );
   await screen.findByText(firstScreenText);
@@ -76,10 +84,10 @@ test.each(["shortcuts", "links"] as const)(
   },
 );
 
-test("a link that started the app outlasts the sign-in redirect", async () => {
+test("the sign-in redirect does not replace the link that started the app", async () => {
   const app = await startApp();
   app.device.system.links.getInitialUrl.mockResolvedValue("app.tidefern://welfare");
-  await renderApp(app, "Sign-in screen", "/welfare");
+  await renderApp(app, "Sign-in screen", { location: "/welfare" });
 
   await act(() => app.device.system.links.open("app.tidefern://oauth/callback?code=1"));
   await act(() => app.signIn("aquarist"));
@@ -98,4 +106,23 @@ test("a link is not opened again for the next user", async () => {
   await act(() => app.signIn("keeper"));
 
   expect(await screen.findByText("Home screen")).toBeOnTheScreen();
+});
+
+test("the link that started the app is not opened again after a crash", async () => {
+  const app = await startApp();
+  app.device.system.links.getInitialUrl.mockResolvedValue("app.tidefern://welfare");
+  await renderApp(app, "Sign-in screen", { hasRestarted: true });
+
+  await act(() => app.signIn("aquarist"));
+
+  expect(await screen.findByText("Home screen")).toBeOnTheScreen();
+});
+
+test.each([
+  { initial: false, expected: null },
+  { initial: true, expected: "/" },
+])("the sign-in redirect with initial=$initial routes to $expected", ({ initial, expected }) => {
+  const path = "app.tidefern://oauth/callback?code=1";
+
+  expect(redirectSystemPath({ path, initial })).toBe(expected);
 });
