@@ -23,7 +23,9 @@ import { prepareDatabase } from "./prepare-database";
 
 const READINESS_POLL_INTERVAL_MS = 500;
 
-async function prepareRealServer(addresses: DevelopmentAddresses): Promise<ConcurrentlyCommandInput> {
+async function prepareRealServer(
+  addresses: DevelopmentAddresses,
+): Promise<ConcurrentlyCommandInput> {
   const environment = createServerEnvironment({
     databaseUrl: getDevelopmentDatabaseUrl(),
     publicUrl: addresses.apiUrl,
@@ -54,7 +56,13 @@ function defineBundlers({ apiUrl, host, ports }: DevelopmentAddresses): Concurre
   };
   return [
     { name: "metro", command: `expo start --dev-client --port ${ports.metro}`, env },
-    { name: "preview", command: `expo start --port ${ports.preview}`, env, cwd: PREVIEW_DIRECTORY },
+    {
+      name: "preview",
+      command: `expo start --port ${ports.preview}`,
+      cwd: PREVIEW_DIRECTORY,
+      // Otherwise it would advertise itself to development builds, and install a native debugger.
+      env: { ...env, EXPO_UNSTABLE_HEADLESS: "1" },
+    },
   ];
 }
 
@@ -64,7 +72,10 @@ async function waitUntilServing(url: string): Promise<void> {
   }
 }
 
-async function printSummaryWhenReady(addresses: DevelopmentAddresses, isFake: boolean): Promise<void> {
+async function printSummaryWhenReady(
+  addresses: DevelopmentAddresses,
+  isFake: boolean,
+): Promise<void> {
   const { ports, previewUrl, metroUrl, apiUrl } = addresses;
   await waitUntilServing(`http://127.0.0.1:${ports.api}/health`);
   await waitUntilServing(`http://127.0.0.1:${ports.metro}/status`);
