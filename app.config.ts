@@ -49,7 +49,7 @@ export default {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...permissionTexts.en,
-      // Metro and the development server speak plain HTTP on the local network.
+      // Metro and the development server use plain HTTP on the local network.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: isDevelopmentBuild,
@@ -95,7 +95,7 @@ export default {
     "expo-background-task",
     "./plugins/without-background-fetch.ts",
     ["expo-quick-actions", { androidIcons: shortcutIcons }],
-    "./plugins/with-shortcut-links.ts",
+    "./plugins/with-launch-links.ts",
     "./plugins/with-fonts.ts",
     "./plugins/with-widgets.ts",
     ...(hasFirebaseFiles(__dirname) ? ["./plugins/with-crashlytics.ts"] : []),

@@ -1,20 +1,7 @@
-/** Generates the native projects in a temporary directory, and checks their text. It needs no SDK. */
+/** Checks the text of the generated native projects. It needs no SDK. */
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import {
-  cpSync,
-  existsSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  symlinkSync,
-  writeFileSync,
-} from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { after, before, describe, test } from "node:test";
 
-import plist from "@expo/plist";
 import { AndroidConfig, IOSConfig } from "expo/config-plugins";
 
 import { URL_SCHEME } from "@/constants/links";
@@ -23,21 +10,20 @@ import { APP_GROUP, SNAPSHOT_KEY, WIDGET_FONTS } from "@/widgets/widget-settings
 
 import permissionTexts from "../../assets/permission-texts.json";
 import { version } from "../../package.json";
-import { FIREBASE_FILES } from "../../plugins/firebase-files";
-import { ROOT_DIRECTORY } from "../tooling/paths";
+import {
+  ANDROID_MAIN,
+  copyProject,
+  generateNativeProjects,
+  listAndroidPermissions,
+  listLinkedLibraries,
+  projectDirectory,
+  readApplication,
+  readAppManifest,
+  readPlist,
+  readText,
+  removeProject,
+} from "./temporary-project";
 
-const PROJECT_PATHS = [
-  "app.config.ts",
-  "assets",
-  "firebase.json",
-  "package.json",
-  "plugins",
-  "react-native.config.js",
-  "src",
-  "targets",
-  "tsconfig.json",
-];
-const ANDROID_MAIN = "android/app/src/main";
 const ANDROID_PERMISSIONS = [
   "ACCESS_NETWORK_STATE",
   "CAMERA",
@@ -48,55 +34,10 @@ const ANDROID_PERMISSIONS = [
   "VIBRATE",
 ];
 
-interface LinkedLibraries {
-  dependencies: Record<string, { root: string; platforms: Record<string, unknown> }>;
-}
-
-// Both configurations use one directory, so that the second finds the resized icons in the cache.
-const directory = mkdtempSync(path.join(tmpdir(), "tidefern-prebuild-"));
-const resolvePath = (file: string) => path.join(directory, file);
-const readText = (file: string) => readFileSync(resolvePath(file), "utf8");
-const readPlist = (file: string) => ({ ...plist.parse(readText(file)) });
-const readManifest = (file: string) => AndroidConfig.Manifest.readAndroidManifestAsync(file);
-const readAppManifest = () => readManifest(resolvePath(`${ANDROID_MAIN}/AndroidManifest.xml`));
-const readApplication = async () =>
-  AndroidConfig.Manifest.getMainApplicationOrThrow(await readAppManifest());
-
-function runNode(script: string, ...scriptArguments: string[]): string {
-  return execFileSync(process.execPath, [require.resolve(script), ...scriptArguments], {
-    cwd: directory,
-    encoding: "utf8",
-    env: { ...process.env, APP_VARIANT: "", CI: "1", EXPO_OFFLINE: "1" },
-    stdio: "pipe",
-  });
-}
-
-function listLinkedLibraries(platform: string): LinkedLibraries["dependencies"] {
-  const output = runNode(
-    "expo/bin/autolinking",
-    "react-native-config",
-    "--json",
-    "--platform",
-    platform,
-  );
-  return (JSON.parse(output) as LinkedLibraries).dependencies;
-}
-
-function copyProject(): void {
-  for (const file of PROJECT_PATHS) {
-    cpSync(path.join(ROOT_DIRECTORY, file), resolvePath(file), { recursive: true });
-  }
-  symlinkSync(path.join(ROOT_DIRECTORY, "node_modules"), resolvePath("node_modules"));
-}
+const readMainActivity = () => readText(`${ANDROID_MAIN}/java/app/tidefern/MainActivity.kt`);
 
 function defineChecks(hasFirebase: boolean): void {
-  before(() => {
-    if (hasFirebase) {
-      writeFileSync(resolvePath(FIREBASE_FILES.android), "{}");
-      writeFileSync(resolvePath(FIREBASE_FILES.ios), plist.build({ BUNDLE_ID: "app.tidefern" }));
-    }
-    runNode("expo/bin/cli", "prebuild", "--clean", "--no-install");
-  });
+  before(() => generateNativeProjects(hasFirebase));
 
   void test("Android declares the widget's receiver, with its fonts", async () => {
     const { receiver = [] } = await readApplication();
@@ -110,7 +51,9 @@ function defineChecks(hasFirebase: boolean): void {
   });
 
   void test("iOS has the widget's target", () => {
-    const targets = IOSConfig.Target.getNativeTargets(IOSConfig.XcodeUtils.getPbxproj(directory));
+    const targets = IOSConfig.Target.getNativeTargets(
+      IOSConfig.XcodeUtils.getPbxproj(projectDirectory),
+    );
     assert.deepEqual(targets.map(([, { name }]) => name).sort(), ["Tidefern", "TidefernWidget"]);
   });
 
@@ -138,30 +81,8 @@ function defineChecks(hasFirebase: boolean): void {
   });
 
   void test("Android has only the permissions in use, including those that packages declare", async () => {
-    const output = runNode("expo/bin/autolinking", "search", "--json", "--platform", "android");
-    const libraryManifests = [
-      ...Object.values(JSON.parse(output) as Record<string, { path: string }>).map(
-        (library) => library.path,
-      ),
-      ...Object.values(listLinkedLibraries("android")).map(({ root }) => root),
-    ]
-      .map((root) => path.join(root, "android/src/main/AndroidManifest.xml"))
-      .filter(existsSync);
-    const manifests = [
-      await readAppManifest(),
-      ...(await Promise.all(libraryManifests.map(readManifest))),
-    ];
-    const permissions = manifests
-      .flatMap(({ manifest }) => manifest["uses-permission"] ?? [])
-      .map(({ $ }) => $);
-    const removedNames = permissions
-      .filter((permission) => permission["tools:node"] === "remove")
-      .map((permission) => permission["android:name"]);
-    const names = permissions
-      .map((permission) => permission["android:name"])
-      .filter((name) => !removedNames.includes(name));
     assert.deepEqual(
-      [...new Set(names)].sort(),
+      await listAndroidPermissions(),
       ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     );
   });
@@ -183,7 +104,7 @@ function defineChecks(hasFirebase: boolean): void {
   void test("a release build allows no cleartext traffic", async () => {
     const { NSAppTransportSecurity } = readPlist("ios/Tidefern/Info.plist");
     assert.deepEqual(
-      { ...NSAppTransportSecurity },
+      { ...(NSAppTransportSecurity as object) },
       { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
     );
     assert.equal((await readApplication()).$["android:usesCleartextTraffic"], undefined);
@@ -202,15 +123,20 @@ function defineChecks(hasFirebase: boolean): void {
     const families = Object.values(fontFamilies);
     const mainApplication = readText(`${ANDROID_MAIN}/java/app/tidefern/MainApplication.kt`);
     for (const family of families) assert.ok(mainApplication.includes(`"${family}"`), family);
-    assert.equal(readPlist("ios/Tidefern/Info.plist").UIAppFonts.length, families.length);
+    const iosFonts = readPlist("ios/Tidefern/Info.plist").UIAppFonts as string[];
+    assert.equal(iosFonts.length, families.length);
   });
 
   void test("a shortcut becomes a link before React Native starts", () => {
-    assert.match(
-      readText(`${ANDROID_MAIN}/java/app/tidefern/MainActivity.kt`),
-      /quickactions\.SHORTCUT[^]*super\.onCreate/,
-    );
+    assert.match(readMainActivity(), /intent = convertShortcutToLink\(intent\)[^]*super\.onCreate/);
     assert.match(readText("ios/Tidefern/SceneDelegate.swift"), /shortcutItem[^]*super\.scene/);
+  });
+
+  void test("a restored Android activity takes the new intent as its initial URL", () => {
+    assert.match(
+      readMainActivity(),
+      /onNewIntent.*\s+setIntent\(convertShortcutToLink\(intent\)\)/,
+    );
   });
 
   void test(`Firebase ${hasFirebase ? "starts once" : "does not start"}`, () => {
@@ -238,7 +164,7 @@ function defineChecks(hasFirebase: boolean): void {
 
 void describe("expo prebuild", () => {
   before(copyProject);
-  after(() => rmSync(directory, { recursive: true, force: true }));
+  after(removeProject);
   void describe("without Firebase files", () => defineChecks(false));
   void describe("with Firebase files", () => defineChecks(true));
 });

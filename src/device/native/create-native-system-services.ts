@@ -23,7 +23,7 @@ const shortcuts: Shortcuts = {
   setItems: (items) =>
     QuickActions.setItems(
       items.map(({ feature, title, url }) => ({
-        // plugins/with-shortcut-links.ts opens the id as a link when a shortcut starts the app.
+        // plugins/with-launch-links.ts opens the id as a link when a shortcut starts the app.
         id: url,
         title,
         icon: Platform.OS === "ios" ? IOS_SHORTCUT_ICONS[feature] : `shortcut_${feature}`,

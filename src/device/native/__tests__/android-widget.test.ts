@@ -41,8 +41,7 @@ async function drawWidget(
   createNativeWidgets().setSnapshotSource(async () => content);
   const [, createTask] = jest.mocked(AppRegistry.registerHeadlessTask).mock.lastCall!;
   await createTask()({ widgetAction: "WIDGET_UPDATE", widgetId: 1, width });
-  const trees = NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0];
-  return trees;
+  return NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0];
 }
 
 function listProps(node: WidgetNode): WidgetNode["props"][] {
@@ -100,7 +99,7 @@ test("without alerts, nothing is red", async () => {
   expect(JSON.stringify(light)).not.toContain(colorTokens.light.danger);
 });
 
-test("expired counts give way to the message", async () => {
+test("expired counts are replaced by the message", async () => {
   const { light } = await drawWidget(
     { ...snapshot, counts: { ...counts, expiresAt: Date.now() } },
     SMALL_WIDTH,

@@ -40,7 +40,7 @@ test("a crash reaches the library's handler without its message", () => {
   expectRedactedReport(libraryHandler);
 });
 
-test("a nonfatal uncaught error is recorded, and does not end the app", () => {
+test("a nonfatal uncaught error is recorded instead of reaching the crash handler", () => {
   startRuntime().handleError(new RangeError("octopus"), false);
 
   expectRedactedReport(mockRecordError);
