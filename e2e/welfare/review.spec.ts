@@ -101,6 +101,22 @@ test("a voided assessment stays on record and no longer counts as the last total
   await expect(page.getByText("Last", { exact: true }).locator("..")).toContainText("4.0");
 });
 
+test("a voided assessment says so above its scores", async ({ facility, openDevice }) => {
+  const assessment = await postReview(facility, 1, { "SEA-001": 2 });
+  const device = await openDevice({ size: "smallPhone" });
+  const { page } = device;
+  await device.signIn("keeper");
+  await device.open(`/welfare/assessment/${assessment.id}`);
+  await page.getByRole("button", { name: "Void" }).click();
+  await page.getByRole("button", { name: "Wrong animal" }).click();
+  await page.getByRole("button", { name: "Void entry" }).click();
+  await page.getByText("Saved on this device").waitFor();
+
+  await device.open(`/welfare/assessment/${assessment.id}`);
+
+  await expect(page.getByText("These scores no longer count.")).toBeInViewport();
+});
+
 test("an animal leaves the Due list once it is assessed, also offline", async ({
   facility,
   openDevice,

@@ -55,6 +55,19 @@ test("a colony's scores, with one commented exception, reach the server", async 
     ]);
 });
 
+test("one animal's weighted total follows each score", async ({ facility, openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  await device.signIn("aquarist");
+  await device.open(getScoringPath(facility, { animal: "PEN-014" }));
+  for (const criterion of CRITERIA) await getScoreButton(page, criterion, 5).click();
+  await expect(page.getByText("5.0 of 5")).toBeVisible();
+
+  await getScoreButton(page, "Physical health", 1).click();
+
+  await expect(page.getByText("3.4 of 5")).toBeVisible();
+});
+
 test("apply to all asks before replacing a score, and can keep it", async ({ colonyGrid }) => {
   const { page } = colonyGrid;
   await scoreGridCell(page, "PEN-002", "Nutrition", 2);

@@ -73,12 +73,16 @@ function LiveTotal({ form, animalId }: AnimalProps): ReactElement {
       <AppText variant="label" color="textSecondary">
         {t("welfare.total")}
       </AppText>
-      <AppText variant="caption" color="textSecondary" style={styles.totalLine}>
-        <AppText variant="valueDisplay">{formatTotal(total)}</AppText>{" "}
-        {total === null
-          ? t("welfare.form.progress", progress)
-          : t("welfare.ofMax", { max: form.protocol.scaleMax })}
-      </AppText>
+      {total === null ? (
+        <AppText color="textSecondary" style={styles.totalLine}>
+          {t("welfare.form.progress", progress)}
+        </AppText>
+      ) : (
+        <AppText variant="caption" color="textSecondary" style={styles.totalLine}>
+          <AppText variant="valueDisplay">{formatTotal(total)}</AppText>{" "}
+          {t("welfare.ofMax", { max: form.protocol.scaleMax })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { usePermission } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useGoBack } from "@/hooks/use-go-back";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useAssessmentCorrection } from "@/hooks/welfare/use-assessment-correction";
 import type { AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
@@ -35,6 +36,7 @@ export function AssessmentSummary({
   const getAuthorName = useAuthorName();
   const { formatTimestamp } = useFormatters();
   const { describeScale, formatTotal } = useWelfareText();
+  const isLargeText = useIsLargeText();
   const canCorrect = usePermission("welfare.write");
   const { head, versions } = chain;
   const correction = useAssessmentCorrection(head, {
@@ -53,7 +55,7 @@ export function AssessmentSummary({
   return (
     <Card>
       <View style={styles.authorRow}>
-        <View style={styles.author}>
+        <View style={[styles.author, isLargeText && styles.fullWidth]}>
           <AppText variant="heading">{`${getAuthorName(original.entry.userId)} · ${formatTimestamp(head.occurredAt)}`}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t("welfare.review.scale", { scale: describeScale(protocol) })}
@@ -83,4 +85,5 @@ export function AssessmentSummary({
 const styles = StyleSheet.create({
   authorRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   author: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  fullWidth: { flexBasis: "100%" },
 });

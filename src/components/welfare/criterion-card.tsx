@@ -79,7 +79,8 @@ export function CriterionCard({ form, animalId, criterion }: CriterionCardProps)
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0 },
+  // Five score buttons of 48 fit a screen that is 320 wide.
+  card: { gap: 0, paddingTop: 0, paddingHorizontal: 10, paddingBottom: spacing.md },
   titleRow: { flexDirection: "row", alignItems: "center", minHeight: 48 },
   titles: {
     flex: 1,
@@ -89,8 +90,9 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
+    paddingHorizontal: 6,
   },
   title: { flexShrink: 1 },
-  commentButton: { marginRight: -spacing.md },
+  commentButton: { marginRight: -spacing.sm },
   inputs: { gap: spacing.sm },
 });
