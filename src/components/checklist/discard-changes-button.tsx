@@ -1,9 +1,7 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
-import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
-import { IconButton } from "@/components/ui/icon-button";
+import { DiscardDraftButton } from "@/components/forms/discard-draft-button";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistSave } from "@/hooks/checklist/use-checklist-save";
 
@@ -18,32 +16,18 @@ export function DiscardChangesButton({
 }: DiscardChangesButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { changeCount, discard } = useChecklistSave(editor);
-  const [isConfirming, setIsConfirming] = useState(false);
   if (changeCount === 0) return null;
 
-  const buttonProps = {
-    label: t("checklist.discard.action"),
-    onPress: () => setIsConfirming(true),
-  };
   return (
-    <>
-      {isCompact ? (
-        <IconButton icon="trash-can-outline" color="textSecondary" {...buttonProps} />
-      ) : (
-        <Button variant="text" {...buttonProps} />
-      )}
-      <ConfirmationSheet
-        isDestructive
-        isOpen={isConfirming}
-        title={t("checklist.discard.title")}
-        message={t("checklist.discard.message")}
-        confirmLabel={t("checklist.discard.action")}
-        onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          void discard();
-        }}
-      />
-    </>
+    <DiscardDraftButton
+      isCompact={isCompact}
+      label={t("checklist.discard.action")}
+      confirmation={{
+        title: t("checklist.discard.title"),
+        message: t("checklist.discard.message"),
+        confirmLabel: t("checklist.discard.action"),
+      }}
+      onDiscard={() => void discard()}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AnimalRow } from "@/components/enclosures/animal-row";
 import { EnclosureTimeline } from "@/components/enclosures/enclosure-timeline";
+import { ReadErrorBanner } from "@/components/enclosures/read-error-banner";
 import { NoteDraftBanner } from "@/components/notes/note-draft-banner";
 import { NoteRow } from "@/components/notes/note-row";
 import { AppText } from "@/components/ui/app-text";
@@ -33,13 +34,15 @@ const ANIMAL_PAGE_SIZE = 40;
 function MetricsSection({ enclosure }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { isLoading, metrics, alertCount } = useEnclosureMetrics(enclosure);
+  const { status, retry, metrics, alertCount } = useEnclosureMetrics(enclosure);
   const [isExpanded, setIsExpanded] = useState(false);
   // The checklist, welfare and every alert are always shown, in full rows of two.
   const initialCount = Math.max(INITIAL_TILE_COUNT, Math.ceil((alertCount + 2) / 2) * 2);
   const visibleMetrics = isExpanded ? metrics : metrics.slice(0, initialCount);
 
-  if (isLoading) return <SkeletonList rowCount={3} />;
+  if (status === "pending") return <SkeletonList rowCount={3} />;
+  if (status === "error")
+    return <ReadErrorBanner title={t("enclosures.readErrors.metrics")} onRetry={retry} />;
   return (
     <>
       <View style={styles.tiles}>
@@ -61,7 +64,12 @@ function MetricsSection({ enclosure }: SectionProps): ReactElement {
 
 function NotesSection({ enclosure }: SectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const notes = useRecentNotes()?.filter(({ entry }) => entry.enclosureId === enclosure.id);
+  const { data, isError, refetch } = useRecentNotes();
+  const notes = data?.filter(({ entry }) => entry.enclosureId === enclosure.id);
+  if (isError)
+    return (
+      <ReadErrorBanner title={t("enclosures.readErrors.notes")} onRetry={() => void refetch()} />
+    );
   if (!notes) return null;
   return (
     <>

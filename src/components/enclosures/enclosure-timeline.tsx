@@ -43,7 +43,9 @@ export function EnclosureTimeline({ enclosureId }: { enclosureId: string }): Rea
       {timeline.status === "error" && <ErrorMessage onRetry={timeline.retry} />}
       {timeline.status === "success" && timeline.days.length === 0 && (
         <Card>
-          <AppText color="textSecondary">{t("enclosures.timeline.empty")}</AppText>
+          <AppText color="textSecondary">
+            {t(timeline.kind ? "enclosures.timeline.emptyFilter" : "enclosures.timeline.empty")}
+          </AppText>
         </Card>
       )}
       {timeline.days.map(({ date, entries }) => (

@@ -2,16 +2,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DiscardDraftButton } from "@/components/forms/discard-draft-button";
 import { SaveFooter } from "@/components/forms/save-footer";
 import { AttachButton } from "@/components/media/attach-button";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
+import { NoteTextField } from "@/components/notes/note-text-field";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { FormScreen } from "@/components/ui/form-screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage, NoPermissionMessage, NotFoundMessage } from "@/components/ui/status-message";
-import { TextField } from "@/components/ui/text-field";
 import { spacing } from "@/constants/layout";
 import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import type { Enclosure } from "@/domain/reference";
@@ -20,18 +21,32 @@ import { usePermission, useReference } from "@/hooks/session/use-reference";
 
 function NoteFormScreen({ enclosure }: { enclosure: Enclosure }): ReactElement {
   const { t } = useTranslation();
-  const { draft, text, setText, isBlank, attachmentTarget, save } = useNoteForm(enclosure.id);
-  // A maxLength on the input would cut pasted text without saying so.
-  const excessCount = text.trim().length - MAX_NOTE_LENGTH;
+  const { draft, text, setText, problem, canDiscard, attachmentTarget, save, discard } =
+    useNoteForm(enclosure.id);
   return (
     <FormScreen
       title={enclosure.name}
       subtitle={t("notes.title")}
+      actions={
+        canDiscard && (
+          <DiscardDraftButton
+            isCompact
+            label={t("notes.discard.action")}
+            confirmation={{
+              title: t("notes.discard.title"),
+              message: t("notes.discard.message"),
+              confirmLabel: t("notes.discard.action"),
+              cancelLabel: t("notes.discard.cancel"),
+            }}
+            onDiscard={() => void discard()}
+          />
+        )
+      }
       footer={
         <SaveFooter
           label={t("notes.save")}
-          hint={isBlank ? t("notes.textRequired") : null}
-          isDisabled={isBlank || excessCount > 0}
+          hint={draft.status === "ready" ? problem : null}
+          isDisabled={problem !== null}
           isSaving={draft.isSaving}
           hasSaveFailed={draft.hasSaveFailed}
           onSave={() => void save()}
@@ -43,13 +58,9 @@ function NoteFormScreen({ enclosure }: { enclosure: Enclosure }): ReactElement {
       {draft.status === "ready" && (
         <>
           <Card>
-            <TextField
+            <NoteTextField
               autoFocus
-              multiline
-              label={t("notes.label")}
-              placeholder={t("notes.placeholder")}
               value={text}
-              error={excessCount > 0 ? t("notes.tooLong", { count: excessCount }) : null}
               onChangeText={setText}
               inputStyle={styles.input}
             />

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { CorrectionActions } from "@/components/corrections/correction-actions";
 import { CorrectionSheet } from "@/components/corrections/correction-sheet";
-import { TextField } from "@/components/ui/text-field";
+import { NoteTextField } from "@/components/notes/note-text-field";
 import type { StoredNote } from "@/db/repositories/notes";
-import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import { useCorrection } from "@/hooks/corrections/use-correction";
+import { useNoteProblem } from "@/hooks/notes/use-note-problem";
 import { useGoBack } from "@/hooks/use-go-back";
 
 export function NoteActions({ head }: { head: StoredNote }): ReactElement {
@@ -15,6 +15,7 @@ export function NoteActions({ head }: { head: StoredNote }): ReactElement {
   const [editedText, setEditedText] = useState<string | null>(null);
   const controller = useCorrection(head, { onSaved: () => setEditedText(null), onDeleted: goBack });
   const text = editedText ?? head.entry.text;
+  const problem = useNoteProblem(text);
   return (
     <>
       <CorrectionActions
@@ -25,16 +26,10 @@ export function NoteActions({ head }: { head: StoredNote }): ReactElement {
         controller={controller}
         name="correct"
         reasonStarters={[t("notes.reasons.typo"), t("notes.reasons.moreDetail")]}
-        blockedReason={text.trim() === "" ? t("notes.textRequired") : null}
+        blockedReason={problem}
         onSave={() => controller.saveCorrection({ text: text.trim() })}
       >
-        <TextField
-          multiline
-          label={t("notes.label")}
-          value={text}
-          maxLength={MAX_NOTE_LENGTH}
-          onChangeText={setEditedText}
-        />
+        <NoteTextField value={text} onChangeText={setEditedText} />
       </CorrectionSheet>
     </>
   );

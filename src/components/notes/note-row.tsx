@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
 import { spacing } from "@/constants/layout";
 import type { StoredNote } from "@/db/repositories/notes";
-import { getChainId } from "@/domain/entries";
+import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -28,6 +28,7 @@ export function NoteRow({
   const router = useRouter();
   const { formatTimestamp } = useFormatters();
   const getAuthorName = useAuthorName();
+  const { data: chain } = useCorrectionChain("note", entry.id);
   return (
     <View>
       <View style={styles.line}>
@@ -42,7 +43,7 @@ export function NoteRow({
       </View>
       <AttachmentStrip
         parentId={entry.id}
-        relatedIds={[getChainId(entry)]}
+        relatedIds={chain?.versions.map((version) => version.entry.id)}
         style={styles.attachments}
       />
     </View>

@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
 
 import type { Connection, Transaction } from "@/db/database";
+import { isInDraft } from "@/db/repositories/attachments";
 import { attachments } from "@/db/schema";
 import { isInList } from "@/db/sql-helpers";
 import type { MediaChange } from "@/domain/entries";
@@ -28,13 +29,7 @@ export async function deleteDraftAttachments(
 ): Promise<void> {
   const deleted = await transaction
     .delete(attachments)
-    .where(
-      and(
-        eq(attachments.userId, userId),
-        eq(attachments.uploadState, "draft"),
-        eq(attachments.draftKey, draftKey),
-      ),
-    )
+    .where(isInDraft(userId, draftKey))
     .returning({ id: attachments.id });
   if (deleted.length > 0) transaction.markChanged("attachments");
 }
@@ -103,10 +98,16 @@ export async function requeueAttachments(
   transaction.markChanged("attachments");
 }
 
-const isUnconfirmedUpload = and(eq(attachments.uploadState, "uploaded"), isNull(attachments.sequence));
+const isUnconfirmedUpload = and(
+  eq(attachments.uploadState, "uploaded"),
+  isNull(attachments.sequence),
+);
 
 /** The user's finished uploads that the feed has not delivered yet. */
-export async function listUnconfirmedUploadIds(connection: Connection, userId: string): Promise<string[]> {
+export async function listUnconfirmedUploadIds(
+  connection: Connection,
+  userId: string,
+): Promise<string[]> {
   const rows = await connection
     .select({ id: attachments.id })
     .from(attachments)
@@ -115,7 +116,10 @@ export async function listUnconfirmedUploadIds(connection: Connection, userId: s
 }
 
 /** Requeues those of `attachmentIds` that the feed has still not delivered. */
-export async function requeueUnconfirmedUploads(transaction: Transaction, attachmentIds: string[]): Promise<void> {
+export async function requeueUnconfirmedUploads(
+  transaction: Transaction,
+  attachmentIds: string[],
+): Promise<void> {
   if (attachmentIds.length === 0) return;
   await transaction
     .update(attachments)

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNotNull, ne, or } from "drizzle-orm";
+import { and, asc, desc, eq, isNotNull, ne, or, type SQL } from "drizzle-orm";
 
 import type { Connection, Transaction } from "@/db/database";
 import { attachments, entries } from "@/db/schema";
@@ -8,6 +8,14 @@ export type Attachment = typeof attachments.$inferSelect;
 export type NewAttachment = Omit<typeof attachments.$inferInsert, "uploadState">;
 
 const CAPTURE_ORDER = [asc(attachments.recordedAt), asc(attachments.id)];
+
+export function isInDraft(userId: string, draftKey: string): SQL | undefined {
+  return and(
+    eq(attachments.userId, userId),
+    eq(attachments.uploadState, "draft"),
+    eq(attachments.draftKey, draftKey),
+  );
+}
 
 /** Omits other users' drafts. */
 export function listEntryAttachments(
@@ -35,14 +43,16 @@ export function listDraftAttachments(
   return connection
     .select()
     .from(attachments)
-    .where(
-      and(
-        eq(attachments.userId, userId),
-        eq(attachments.uploadState, "draft"),
-        eq(attachments.draftKey, draftKey),
-      ),
-    )
+    .where(isInDraft(userId, draftKey))
     .orderBy(...CAPTURE_ORDER);
+}
+
+export async function hasDraftAttachments(
+  connection: Connection,
+  userId: string,
+  draftKey: string,
+): Promise<boolean> {
+  return (await listDraftAttachments(connection, userId, draftKey)).length > 0;
 }
 
 /** The stored entry decides the state, because a draft can be saved while a file is being copied. */

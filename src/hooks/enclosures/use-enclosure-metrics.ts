@@ -28,49 +28,54 @@ export interface EnclosureMetric {
 }
 
 export interface EnclosureMetrics {
-  isLoading: boolean;
+  status: "pending" | "error" | "success";
+  retry(): void;
   /** The checklist, the readings that are out of range, welfare, then the other readings. */
   metrics: EnclosureMetric[];
   alertCount: number;
 }
 
+interface MetricGroup {
+  /** `metrics` is valid only once all of these have succeeded. */
+  queries: Pick<EnclosureMetrics, "status" | "retry">[];
+  metrics: EnclosureMetric[];
+}
+
 const NO_VALUE = "–";
 
-function useChecklistMetrics(enclosures: Enclosure[]): EnclosureMetric[] | undefined {
+function useChecklistMetrics(enclosures: Enclosure[]): MetricGroup {
   const { t } = useTranslation();
-  const [row] = useChecklistRound(enclosures, useFacilityDate()).rows;
-  if (!row?.hasChecklist) return row && [];
+  const round = useChecklistRound(enclosures, useFacilityDate());
+  const [row] = round.rows;
+  if (!row?.hasChecklist) return { queries: [round], metrics: [] };
 
   const { doneCount, requiredCount, unexpectedCount } = row.progress;
   const openText =
     requiredCount > 0
       ? t("home.tiles.openItemCount", { count: countOpenItems(row.progress) })
       : t("checklist.noRequiredItems");
-  return [
-    {
-      key: "checklist",
-      label: t("enclosures.kinds.checklist"),
-      value: requiredCount > 0 ? `${doneCount}/${requiredCount}` : NO_VALUE,
-      caption:
-        unexpectedCount > 0 ? t("checklist.unexpectedCount", { count: unexpectedCount }) : openText,
-      color: unexpectedCount > 0 ? "warning" : undefined,
-      href: `/checklists/${row.enclosure.id}`,
-    },
-  ];
+  const metric: EnclosureMetric = {
+    key: "checklist",
+    label: t("enclosures.kinds.checklist"),
+    value: requiredCount > 0 ? `${doneCount}/${requiredCount}` : NO_VALUE,
+    caption:
+      unexpectedCount > 0 ? t("checklist.unexpectedCount", { count: unexpectedCount }) : openText,
+    color: unexpectedCount > 0 ? "warning" : undefined,
+    href: `/checklists/${row.enclosure.id}`,
+  };
+  return { queries: [round], metrics: [metric] };
 }
 
-function useReadingMetrics(
-  enclosure: Enclosure,
-  enclosures: Enclosure[],
-): EnclosureMetric[] | undefined {
+function useReadingMetrics(enclosure: Enclosure, enclosures: Enclosure[]): MetricGroup {
   const { t } = useTranslation();
   const reference = useReference();
   const { formatMeasurement, formatTimestamp } = useFormatters();
-  const { status, getLatest, isDue } = useLatestReadings(enclosures);
-  const { alerts } = useOpenAlerts(enclosures);
+  const latestReadings = useLatestReadings(enclosures);
+  const openAlerts = useOpenAlerts(enclosures);
+  const { getLatest, isDue } = latestReadings;
 
   function describeState(parameter: TestedParameter): Pick<EnclosureMetric, "caption" | "color"> {
-    const alert = alerts.find((candidate) => candidate.parameter.id === parameter.id);
+    const alert = openAlerts.alerts.find((candidate) => candidate.parameter.id === parameter.id);
     if (alert) {
       const direction = getReadingStatus(alert.reading.entry) === "below" ? "low" : "high";
       return {
@@ -86,8 +91,7 @@ function useReadingMetrics(
     return { caption: latest.isOutOfRange ? time : t("enclosures.readings.inRange", { time }) };
   }
 
-  if (status === "pending") return undefined;
-  return listTestedParameters(enclosure, reference).map((parameter) => {
+  const metrics = listTestedParameters(enclosure, reference).map((parameter): EnclosureMetric => {
     const latest = getLatest(enclosure.id, parameter.id);
     return {
       key: parameter.id,
@@ -98,34 +102,39 @@ function useReadingMetrics(
       ...describeState(parameter),
     };
   });
+  return { queries: [latestReadings, openAlerts], metrics };
 }
 
-function useWelfareMetrics(enclosure: Enclosure): EnclosureMetric[] | undefined {
+function useWelfareMetrics(enclosure: Enclosure): MetricGroup {
   const { t } = useTranslation();
   const { animalsByEnclosureId, protocols } = useReference();
   const { formatDay } = useFormatters();
   const { describeTotal, formatTotal } = useWelfareText();
   const animalIds = (animalsByEnclosureId.get(enclosure.id) ?? []).map(({ id }) => id);
-  const { data: welfare, isPending } = useDatabaseQuery({
+  const {
+    data: welfare,
+    status,
+    refetch,
+  } = useDatabaseQuery({
     key: ["enclosure-welfare", animalIds, protocols],
     topics: ["welfare"],
     query: (connection) => findLatestEnclosureWelfare(connection, animalIds, protocols),
   });
-  if (!welfare) return isPending ? undefined : [];
+  const queries = [{ status, retry: () => void refetch() }];
+  if (!welfare) return { queries, metrics: [] };
 
   const day = formatDay(welfare.occurredAt);
-  return [
-    {
-      key: "welfare",
-      label: t("enclosures.kinds.welfare"),
-      value: describeTotal(welfare.protocol, welfare.meanTotal),
-      caption:
-        welfare.animalCount > 1
-          ? t("enclosures.worstTotal", { total: formatTotal(welfare.worstTotal), day })
-          : `${welfare.protocol.name} · ${day}`,
-      href: `/welfare/assessment/${welfare.entryId}`,
-    },
-  ];
+  const metric: EnclosureMetric = {
+    key: "welfare",
+    label: t("enclosures.kinds.welfare"),
+    value: describeTotal(welfare.protocol, welfare.meanTotal),
+    caption:
+      welfare.animalCount > 1
+        ? t("enclosures.worstTotal", { total: formatTotal(welfare.worstTotal), day })
+        : `${welfare.protocol.name} · ${day}`,
+    href: `/welfare/assessment/${welfare.entryId}`,
+  };
+  return { queries, metrics: [metric] };
 }
 
 export function useEnclosureMetrics(enclosure: Enclosure): EnclosureMetrics {
@@ -133,13 +142,17 @@ export function useEnclosureMetrics(enclosure: Enclosure): EnclosureMetrics {
   const checklist = useChecklistMetrics(enclosures);
   const readings = useReadingMetrics(enclosure, enclosures);
   const welfare = useWelfareMetrics(enclosure);
-  if (!checklist || !readings || !welfare) return { isLoading: true, metrics: [], alertCount: 0 };
+  const queries = [checklist, readings, welfare].flatMap((group) => group.queries);
+  const unfinishedQuery =
+    queries.find(({ status }) => status === "error") ??
+    queries.find(({ status }) => status === "pending");
 
-  const alerts = readings.filter(({ color }) => color === "danger");
-  const otherReadings = readings.filter((metric) => !alerts.includes(metric));
+  const alerts = readings.metrics.filter(({ color }) => color === "danger");
+  const otherReadings = readings.metrics.filter((metric) => !alerts.includes(metric));
   return {
-    isLoading: false,
-    metrics: [...checklist, ...alerts, ...welfare, ...otherReadings],
+    status: unfinishedQuery?.status ?? "success",
+    retry: () => queries.forEach((query) => query.retry()),
+    metrics: [...checklist.metrics, ...alerts, ...welfare.metrics, ...otherReadings],
     alertCount: alerts.length,
   };
 }

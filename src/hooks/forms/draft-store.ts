@@ -2,7 +2,7 @@ import { v5 as deriveUuid } from "uuid";
 
 import type { Transaction } from "@/db/database";
 import { deleteEntryAttachments } from "@/db/repositories/attachment-lifecycle";
-import { hasDraftAttachments } from "@/db/repositories/draft-attachments";
+import { hasDraftAttachments } from "@/db/repositories/attachments";
 import { deleteDraft, findDraft, saveDraft } from "@/db/repositories/drafts";
 import type { Clock, RandomSource, Unsubscribe } from "@/device/core-services";
 import type { Entry } from "@/domain/entries";
@@ -94,7 +94,8 @@ export function createDraftStore<Values>(options: DraftStoreOptions<Values>): Dr
       await database.write(async (transaction) => {
         isWriteQueued = false;
         const draft = { ...identity, values: getValues() };
-        isStored = !isEmpty(draft.values) || (await hasDraftAttachments(transaction, draftId));
+        isStored =
+          !isEmpty(draft.values) || (await hasDraftAttachments(transaction, userId, draftKey));
         if (!isStored) await deleteDraft(transaction, draftId);
         else await saveDraft(transaction, { ...draftId, values: draft, updatedAt: clock.now() });
       });

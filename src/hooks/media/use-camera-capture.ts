@@ -10,6 +10,8 @@ import { useAppServices } from "@/hooks/use-app-services";
 export type CameraKind = "photo" | "video";
 
 const COUNTDOWN_INTERVAL_MS = 250;
+/** Before its first frame, iOS ignores a stop and Android fails, as after a double tap. */
+const MIN_RECORDING_MS = 1000;
 
 // The camera stops just after it crosses `maxBytes`, and then appends the file's index.
 const RECORDING_LIMITS = {
@@ -77,6 +79,7 @@ export function useCameraCapture(
 
   function pressShutter(): void {
     if (recording) {
+      if (Math.abs(device.clock.now() - recording.startedAt) < MIN_RECORDING_MS) return;
       setStatus("capturing");
       setRecording(undefined);
       return;

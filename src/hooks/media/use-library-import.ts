@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -15,6 +15,7 @@ import {
 import { reducePhoto } from "@/hooks/media/reduce-photo";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
+import { useToast } from "@/hooks/use-toast";
 
 export interface ImportProblem {
   title: string;
@@ -52,7 +53,16 @@ export function useLibraryImport(target: AttachmentTarget, onImported: () => voi
   const { media } = useSession();
   const [isImporting, setIsImporting] = useState(false);
   const [problems, setProblems] = useState<ImportProblem[]>([]);
+  const showToast = useToast();
+  const isMountedRef = useRef(false);
   const unsupportedProblem = describeRefusal(t, { reason: "unsupported" });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function importItem(item: LibraryItem): Promise<ImportProblem | null> {
     const refusal = item.kind === "video" ? findVideoRefusal(item) : null;
@@ -76,7 +86,16 @@ export function useLibraryImport(target: AttachmentTarget, onImported: () => voi
     // One at a time, because decoding several photos at once can exhaust a phone's memory.
     for (const item of items) {
       const problem = await importItem(item);
-      if (problem) newProblems.push(problem);
+      if (!problem) continue;
+      newProblems.push(problem);
+      // `item.uri` is the picker's own copy, and that of a refused video can be gigabytes.
+      await device.media.files.deleteTemporaryFile(item.uri).catch(reportError);
+    }
+    if (!isMountedRef.current) {
+      // The sheet was closed meanwhile, and `onImported` would close the next one.
+      const [problem] = newProblems;
+      if (problem) showToast({ tone: "danger", message: problem.title, detail: problem.message });
+      return;
     }
     setProblems(newProblems);
     if (items.length > 0 && newProblems.length === 0) onImported();

@@ -1,3 +1,5 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
 import { listRecentNotes, type StoredNote } from "@/db/repositories/notes";
 import { RECENT_NOTE_PERIOD_MS } from "@/domain/notes";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
@@ -5,8 +7,8 @@ import { useClockValue } from "@/hooks/use-clock-value";
 
 const HOUR_MS = 3_600_000;
 
-/** The facility's notes of the last week, newest first. Undefined while loading. */
-export function useRecentNotes(): StoredNote[] | undefined {
+/** The facility's notes of the last week, newest first. */
+export function useRecentNotes(): UseQueryResult<StoredNote[]> {
   const sinceMs = useClockValue(
     (nowMs) => Math.ceil((nowMs - RECENT_NOTE_PERIOD_MS) / HOUR_MS) * HOUR_MS,
   );
@@ -15,5 +17,5 @@ export function useRecentNotes(): StoredNote[] | undefined {
     topics: ["note"],
     keepsPreviousResult: true,
     query: (connection) => listRecentNotes(connection, sinceMs),
-  }).data;
+  });
 }

@@ -18,7 +18,7 @@ export function useUnreadNotes(): UnreadNotes {
   const { keyValueStorage } = useAppServices().device;
   const { user, assignedEnclosures } = useReference();
   const queryClient = useQueryClient();
-  const recentNotes = useRecentNotes() ?? [];
+  const { data: recentNotes = [] } = useRecentNotes();
 
   const storageKey = `readNoteIds.${user.id}`;
   const loadReadIds = (): string[] =>

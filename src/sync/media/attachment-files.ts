@@ -93,9 +93,15 @@ export function createAttachmentFiles(context: MediaContext): AttachmentFiles {
     downloadFile(attachment) {
       const path = getPath(attachment.id, attachment.mimeType);
       return trackWrite(path, async () => {
-        await downloadSlots.runExclusive(() =>
-          downloadAttachment(context, attachment, path, closeController.signal),
-        );
+        try {
+          await downloadSlots.runExclusive(() =>
+            downloadAttachment(context, attachment, path, closeController.signal),
+          );
+        } catch (error) {
+          // The row of a lost file still names `path`, and would serve a partial or foreign file.
+          await files.deleteFile(path);
+          throw error;
+        }
         await recordUse(attachment.id, path);
       });
     },

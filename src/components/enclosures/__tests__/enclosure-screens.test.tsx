@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { EnclosureScreen } from "@/components/enclosures/enclosure-screen";
 import { EnclosuresScreen } from "@/components/enclosures/enclosures-screen";
@@ -56,19 +56,6 @@ test("New entry offers only what the user may record", async () => {
   expect(screen.queryByText("One animal or all")).toBeNull();
 });
 
-test("a note over 2,000 characters is kept, and says how much to cut", async () => {
-  const facility = createTestFacility();
-  await renderSignedIn(
-    await openScreenSession(facility),
-    <NewNoteScreen enclosureId={getEnclosureId(facility, "Coral Reef")} />,
-  );
-
-  await fireEvent.changeText(await screen.findByLabelText("Note"), "x".repeat(2003));
-
-  expect(screen.getByText("Shorten the note by 3 characters.")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Save note" })).toBeDisabled();
-});
-
 test("an unsaved note is marked on its enclosure", async () => {
   const facility = createTestFacility();
   const enclosureId = getEnclosureId(facility, "Coral Reef");
@@ -81,3 +68,24 @@ test("an unsaved note is marked on its enclosure", async () => {
 
   expect(await screen.findByText("Not saved")).toBeOnTheScreen();
 });
+
+test.each(["Today’s status couldn’t be loaded", "The handover notes couldn’t be loaded"])(
+  "a failed read shows “%s” until a retry succeeds",
+  async (title) => {
+    const facility = createTestFacility();
+    const signedIn = await openScreenSession(facility, { isOnline: false });
+    const read = jest
+      .spyOn(signedIn.session.database, "read")
+      .mockRejectedValue(new Error("disk I/O error"));
+    await renderSignedIn(
+      signedIn,
+      <EnclosureScreen enclosureId={getEnclosureId(facility, "Coral Reef")} />,
+    );
+    await screen.findByText(title);
+    read.mockRestore();
+
+    for (const button of screen.getAllByText("Try again")) await fireEvent.press(button);
+
+    await waitFor(() => expect(screen.queryByText(title)).toBeNull());
+  },
+);

@@ -1,11 +1,18 @@
-import { act, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import type { CameraView } from "expo-camera";
 
+import { AttachButton } from "@/components/media/attach-button";
 import type { LibraryItem } from "@/domain/media";
+import { useCameraCapture } from "@/hooks/media/use-camera-capture";
 import { useCaptureFlow } from "@/hooks/media/use-capture-flow";
 import { useLibraryImport } from "@/hooks/media/use-library-import";
 import { readAttachments } from "@/sync/media/__tests__/media-fixture";
 
-import { openScreenSession, renderHookSignedIn } from "../../../../test/fixtures/render-signed-in";
+import {
+  openScreenSession,
+  renderHookSignedIn,
+  renderSignedIn,
+} from "../../../../test/fixtures/render-signed-in";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
 async function setUp() {
@@ -42,6 +49,46 @@ it("attaches the valid library videos and refuses a large one with its size", as
     ]),
   );
   expect(await readAttachments(user.session)).toHaveLength(1);
+});
+
+it("deletes the picker's copy of a refused video", async () => {
+  const { user, target, createVideo } = await setUp();
+  const video = createVideo({ durationMs: 90_000 });
+  user.device.media.pickFromLibrary = async () => [video];
+  const { result } = await renderHookSignedIn(user, () => useLibraryImport(target, jest.fn()));
+
+  await act(() => result.current.importFromLibrary());
+
+  await waitFor(() => expect(result.current.problems).toHaveLength(1));
+  expect(user.device.media.files.readFile(video.uri)).toBeUndefined();
+});
+
+it("reports a refusal that comes after the sheet was closed", async () => {
+  const { user, target, createVideo } = await setUp();
+  let finishPicking = (_items: LibraryItem[]) => {};
+  user.device.media.pickFromLibrary = () => new Promise((resolve) => (finishPicking = resolve));
+  await renderSignedIn(user, <AttachButton target={target} subject="pH" />);
+  await fireEvent.press(screen.getByLabelText("Attach to pH"));
+  await fireEvent.press(await screen.findByText("From library"));
+  await fireEvent.press(screen.getByLabelText("Close"));
+
+  await act(() => finishPicking([createVideo({ durationMs: 90_000 })]));
+
+  expect(await screen.findByText("This video is too long")).toBeOnTheScreen();
+});
+
+it("keeps recording video after a double tap on the shutter", async () => {
+  const { user } = await setUp();
+  const cameraRef = { current: {} as CameraView };
+  const callbacks = { onCapture: jest.fn(), onRecordingChange: jest.fn() };
+  const { result } = await renderHookSignedIn(user, () =>
+    useCameraCapture(cameraRef, "video", callbacks),
+  );
+
+  await act(() => result.current.pressShutter());
+  await act(() => result.current.pressShutter());
+
+  expect(result.current.status).toBe("recording");
 });
 
 it("keeps a recording for another try when it cannot be saved", async () => {

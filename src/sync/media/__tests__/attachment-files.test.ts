@@ -233,6 +233,18 @@ describe("a colleague's photo", () => {
     expect(await readOnlyAttachment(session)).toMatchObject({ localPath: null });
   });
 
+  it("does not replace a lost file with a captive portal's page", async () => {
+    const { session, device, attachment } = await setUp();
+    await session.media.downloadFile(attachment);
+    const downloaded = await readOnlyAttachment(session);
+    await device.media.files.deleteFile(downloaded.localPath!);
+    interceptRequests(device, /^\/media\//, answerWithPortalPage);
+
+    await expect(session.media.downloadFile(downloaded)).rejects.toThrow(/SHA-256/);
+
+    expect(await session.media.getFileUri(downloaded)).toBeNull();
+  });
+
   it("cannot be removed", async () => {
     const { session, attachment } = await setUp();
 
