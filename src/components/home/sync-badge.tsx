@@ -11,6 +11,7 @@ import { useSyncCaption } from "@/hooks/queue/use-sync-caption";
 import { useReference } from "@/hooks/session/use-reference";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { SyncStatus } from "@/state/sync-status";
 
 function getBadgeAppearance({
@@ -32,14 +33,15 @@ export function SyncBadge(): ReactElement {
   const status = useSyncStatus();
   const { historyProgress, isOnline } = status;
   const syncCaption = useSyncCaption();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrapping]}>
       <Chip
         label={t("home.pendingCount", { count: status.pendingCount })}
         onPress={() => router.navigate("/sync")}
         {...getBadgeAppearance(status)}
       />
-      <View style={styles.captions}>
+      <View style={isLargeText ? styles.captionsBelow : styles.captions}>
         <View style={styles.firstLine}>
           <AppText variant="caption" color="textSecondary">
             {historyProgress && isOnline ? t("home.historyProgress", historyProgress) : syncCaption}
@@ -66,7 +68,9 @@ export function SyncBadge(): ReactElement {
 const styles = StyleSheet.create({
   // The chip's touch target is taller than the pill that it draws.
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginVertical: -spacing.sm },
+  wrapping: { flexWrap: "wrap", marginBottom: 0 },
   captions: { flex: 1 },
+  captionsBelow: { width: "100%" },
   firstLine: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -5,16 +5,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
@@ -22,6 +15,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useSheetRegistration } from "@/components/ui/sheet-host";
 import { IsInSheetContext } from "@/components/ui/use-input-text";
 import { ANIMATION_DURATION_MS, radii, spacing } from "@/constants/layout";
+import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
@@ -67,18 +61,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       opacity={0.45}
     />
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElement {

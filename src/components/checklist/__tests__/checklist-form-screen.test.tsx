@@ -158,8 +158,7 @@ test("the switcher lists all exhibits when the open one is not the curator's own
 
   await fireEvent.press(screen.getByRole("button", { name: "Switch enclosure" }));
 
-  // The sheet's mock renders inside the screen, which an open sheet hides from screen readers.
-  const query = { name: new RegExp(`^${name},`), includeHiddenElements: true };
+  const query = { name: new RegExp(`^${name},`) };
   expect(await screen.findByRole("radio", query)).toBeChecked();
 });
 

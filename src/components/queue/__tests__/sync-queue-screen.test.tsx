@@ -34,8 +34,7 @@ test("Retry with my value reports its result", async () => {
   await renderSignedIn(await openDeviceWithConflict(), <SyncQueueScreen />);
   await fireEvent.press(await screen.findByRole("button", { name: /, Conflict$/ }));
 
-  // The sheet's mock renders inside the screen, which an open sheet hides from screen readers.
-  await fireEvent.press(screen.getByText("Retry with my value", { includeHiddenElements: true }));
+  await fireEvent.press(screen.getByText("Retry with my value"));
 
   expect(await screen.findByText("Sync complete")).toBeOnTheScreen();
 });
