@@ -24,11 +24,13 @@ import { usePermission } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useDeviationText } from "@/hooks/water/use-deviation-text";
 
 export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const colors = useColorTokens();
   const { formatRange, formatTimestamp } = useFormatters();
   const describeDeviation = useDeviationText();
@@ -47,7 +49,7 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
       >
         <HabitatThumbnail enclosure={enclosure} />
         <View style={styles.summary}>
-          <View style={styles.title}>
+          <View style={[styles.title, isLargeText && styles.stackedTitle]}>
             <AppText variant="titleSmall">{enclosure.name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {t("alerts.since", { name: parameter.name, time: formatTimestamp(openedAt) })}
@@ -125,6 +127,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  stackedTitle: { flexBasis: "100%" },
   chevron: { marginLeft: -10, marginRight: -6 },
   rangeRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   range: { flex: 1, gap: spacing.xs },

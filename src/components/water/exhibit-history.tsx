@@ -47,15 +47,23 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
       )}
       <SectionLabel title={t("water.history.title", { count: HISTORY_READING_COUNT })} />
       <View style={styles.cards} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {histories
-          ? histories.map((history) => (
-              <View key={history.parameter.id} style={{ width: cardWidth }}>
-                <ParameterChartCard enclosureId={enclosure.id} history={history} />
-              </View>
-            ))
-          : [0, 1, 2].map((index) => (
+        {histories?.map((history) => (
+          <View key={history.parameter.id} style={{ width: cardWidth }}>
+            <ParameterChartCard enclosureId={enclosure.id} history={history} />
+          </View>
+        ))}
+        {!histories && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t("common.loading")}
+            style={[styles.cards, styles.loading]}
+          >
+            {[0, 1, 2].map((index) => (
               <Skeleton key={index} width={cardWidth} height={CARD_HEIGHT} />
             ))}
+          </View>
+        )}
       </View>
     </>
   );
@@ -63,4 +71,5 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
 
 const styles = StyleSheet.create({
   cards: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  loading: { width: "100%" },
 });

@@ -20,7 +20,7 @@ async function renderForm(
   const signedIn = await openScreenSession(facility);
   const enclosureId = findByName(facility.server.state.enclosures, enclosureName).id;
   await renderSignedIn(signedIn, <ExhibitWaterScreen enclosureId={enclosureId} />);
-  signedIn.setOnline(false);
+  await act(async () => signedIn.setOnline(false));
 
   async function saveAndReadEntries() {
     await fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
@@ -196,6 +196,18 @@ describe("ExhibitWaterScreen", () => {
     await renderSignedIn(signedIn, <ExhibitWaterScreen enclosureId={enclosureId} />);
 
     expect(await screen.findByText("Sampled now")).toBeVisible();
+  });
+
+  it("saves the current time in place of a sample time in the future", async () => {
+    const { saveAndReadEntries } = await renderForm();
+    await typeInto("pH", "8.1");
+
+    await pickSampleTime("2027-01-12T08:30");
+    await fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+    expect(await saveAndReadEntries()).toMatchObject([
+      { sampledAt: expect.stringMatching(/^2027-01-10T18:0/) },
+    ]);
   });
 
   it("clears the inputs after a confirmed discard", async () => {
