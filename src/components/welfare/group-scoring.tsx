@@ -11,40 +11,22 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ApplyToAllSheet } from "@/components/welfare/apply-to-all-sheet";
 import { ScoreGridCell } from "@/components/welfare/score-grid-cell";
 import { AnimalRowHeader, CriterionHeader } from "@/components/welfare/score-grid-headers";
+import {
+  getColumnWidth,
+  getPhoneGridSizes,
+  TABLET_GRID_SIZES,
+} from "@/components/welfare/score-grid-sizes";
 import { ScorePad } from "@/components/welfare/score-pad";
 import { ScoringActions } from "@/components/welfare/scoring-actions";
 import type { ScoringProps } from "@/components/welfare/scoring-props";
 import { spacing } from "@/constants/layout";
-import type { Animal, WelfareCriterion } from "@/domain/reference";
+import type { WelfareCriterion } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { useScoreProgress } from "@/hooks/welfare/use-score-cell";
 import { useScoreGrid } from "@/hooks/welfare/use-score-grid";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
-
-const TABLET_GRID_SIZES = { rowHeaderWidth: 280, minColumnWidth: 116, headerHeight: 68 };
-
-const TOTAL_AND_PADDING_WIDTH = 64;
-const CHARACTER_WIDTH = 9;
-const MIN_IDENTIFIER_LENGTH = 5;
-/** As wide as "group of 140" in the caption's smaller font. */
-const GROUP_CAPTION_LENGTH = 9;
-const MAX_PHONE_ROW_HEADER_WIDTH = 176;
-
-/** The first column is only as wide as its identifiers need, to leave room for the criteria. */
-function getPhoneGridSizes(animals: Animal[]): typeof TABLET_GRID_SIZES {
-  const lengths = animals.map(({ identifier, isGroup }) =>
-    Math.max(identifier.length, isGroup ? GROUP_CAPTION_LENGTH : 0),
-  );
-  const width =
-    TOTAL_AND_PADDING_WIDTH + CHARACTER_WIDTH * Math.max(MIN_IDENTIFIER_LENGTH, ...lengths);
-  return {
-    rowHeaderWidth: Math.min(width, MAX_PHONE_ROW_HEADER_WIDTH),
-    minColumnWidth: 82,
-    headerHeight: 64,
-  };
-}
 
 function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
   const { t } = useTranslation();
@@ -110,7 +92,10 @@ export function GroupScoring({
         label={protocol.name}
         cornerLabel={t("welfare.group.corner")}
         rows={rows}
-        columns={protocol.criteria.map((criterion) => ({ ...criterion, minWidth: minColumnWidth }))}
+        columns={protocol.criteria.map((criterion) => ({
+          ...criterion,
+          minWidth: getColumnWidth(criterion.label, minColumnWidth),
+        }))}
         selection={selection}
         renderColumnHeader={(criterion) => (
           <CriterionHeader criterion={criterion} onPress={() => setAppliedCriterion(criterion)} />
