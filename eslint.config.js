@@ -28,7 +28,15 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["server", "**/dist", "**/.expo", "ios", "android", "src/api/schema.d.ts"]),
+  globalIgnores([
+    "server",
+    "**/dist",
+    "**/.expo",
+    "dev/.data",
+    "ios",
+    "android",
+    "src/api/schema.d.ts",
+  ]),
   expoConfig,
   prettierConfig,
   {

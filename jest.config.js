@@ -26,6 +26,9 @@ const UNCOMPILED_PACKAGES = [
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
+  // A worker keeps the React Native modules of every suite that it has run.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...shared,
