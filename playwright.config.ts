@@ -1,13 +1,17 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import type { ContractOptions } from "./e2e/contract/contract-fixtures";
+
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig<object, ContractOptions>({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser, a server and a database.
-  workers: process.env.CI ? 2 : "25%",
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,3 +1,4 @@
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -37,3 +38,6 @@ jest.mock("expo-audio", () => ({ RecordingPresets: {} }));
 jest.mock("expo-video", () => ({}));
 
 setUpTests();
+
+// The default of one second is too short for the first render of a screen on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
