@@ -27,6 +27,7 @@ import { useUnreadNotes } from "@/hooks/notes/use-unread-notes";
 import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 function NoteCard({
   chain: { head, versions },
@@ -36,12 +37,13 @@ function NoteCard({
   const { formatTimestamp } = useFormatters();
   const { colleaguesById } = useReference();
   const getAuthorName = useAuthorName();
+  const isLargeText = useIsLargeText();
   const { id, userId, text, isVoid } = head.entry;
   return (
     <Card>
       <View style={styles.author}>
         <Avatar name={colleaguesById.get(userId)?.displayName ?? ""} size={40} />
-        <View style={styles.authorText}>
+        <View style={[styles.authorText, isLargeText && styles.wideAuthorText]}>
           <AppText variant="heading">{getAuthorName(userId)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {formatTimestamp(head.occurredAt)}
@@ -143,6 +145,8 @@ export function NoteScreen({ noteId }: { noteId: string }): ReactElement {
 const styles = StyleSheet.create({
   author: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
   authorText: { flexGrow: 1, flexBasis: 100 },
+  // Wraps the pill onto a line of its own.
+  wideAuthorText: { flexBasis: "70%" },
   text: { fontSize: 17, lineHeight: 25 },
   voidText: { textDecorationLine: "line-through" },
 });

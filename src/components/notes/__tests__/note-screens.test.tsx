@@ -1,15 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { NewNoteScreen } from "@/components/notes/new-note-screen";
 import { NoteScreen } from "@/components/notes/note-screen";
 import { UnreadNotes } from "@/components/notes/unread-notes";
 import { getNoteDraftKey } from "@/domain/notes";
-import {
-  attachPhoto,
-  readAttachments,
-  saveWithPhoto,
-  syncAll,
-} from "@/sync/media/__tests__/media-fixture";
+import { attachPhoto, readAttachments, syncAll } from "@/sync/media/__tests__/media-fixture";
 
 import { openScreenSession, renderSignedIn } from "../../../../test/fixtures/render-signed-in";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
@@ -39,7 +34,7 @@ test("a correction over 2,000 characters is kept, and says how much to cut", asy
   expect(screen.getByRole("button", { name: "Save correction" })).toBeDisabled();
 });
 
-test("discarding a note removes its photo", async () => {
+test("discarding a note removes its text and photo", async () => {
   const user = await openScreenSession(createTestFacility());
   const note = user.buildNote();
   await attachPhoto(user, note, { draftKey: getNoteDraftKey(note.enclosureId) });
@@ -47,22 +42,32 @@ test("discarding a note removes its photo", async () => {
   await fireEvent.changeText(await screen.findByLabelText("Note"), "Skimmer is");
 
   await fireEvent.press(await screen.findByLabelText("Discard"));
-  await fireEvent.press(await screen.findByText("Discard"));
+  const confirmButton = await screen.findByText("Discard");
+  const remainingAttachments = await act(async () => {
+    await fireEvent.press(confirmButton);
+    return readAttachments(user.session);
+  });
 
-  await waitFor(async () => expect(await readAttachments(user.session)).toEqual([]));
+  expect(remainingAttachments).toEqual([]);
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("");
 });
 
-test("a note's row shows the photo of a correction that was itself corrected", async () => {
+test("a note's row shows the audio of a correction that was itself corrected", async () => {
   const facility = createTestFacility();
   const author = await facility.openSession({ username: "relief" });
   const original = author.buildNote();
   const correctionFields = { rootEntryId: original.id, correctionReason: "Typo" };
-  await author.session.saveEntries({ entries: [original] });
-  await saveWithPhoto(author, author.buildNote(correctionFields));
+  const firstCorrection = author.buildNote(correctionFields);
+  await author.session.saveEntries({ entries: [original, firstCorrection] });
+  const uri = author.device.media.files.writeCacheFile(Uint8Array.of(1));
+  await author.session.media.addAttachment(
+    { parentType: "note", parentId: firstCorrection.id },
+    { kind: "audio", uri, mimeType: "audio/mp4", durationMs: 2000 },
+  );
   await author.session.saveEntries({ entries: [author.buildNote(correctionFields)] });
   await syncAll(author.session);
 
   await renderSignedIn(await openScreenSession(facility), <UnreadNotes />);
 
-  expect(await screen.findByRole("button", { name: "Photo, Uploaded" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Audio, 0:02, Uploaded" })).toBeOnTheScreen();
 });
