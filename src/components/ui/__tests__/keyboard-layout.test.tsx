@@ -6,6 +6,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { FormScreen } from "@/components/ui/form-screen";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetHost } from "@/components/ui/sheet-host";
 import { createI18n } from "@/i18n/create-i18n";
 
 jest.mock("@/components/ui/stack-header", () => ({ StackHeader: () => null }));
@@ -21,7 +22,11 @@ async function renderAboveKeyboard(
   jest
     .mocked(useKeyboardState)
     .mockImplementation((select) => select?.({ isVisible: true, height: keyboardHeight } as never));
-  await render(<I18nextProvider i18n={createI18n("en")}>{element}</I18nextProvider>);
+  await render(
+    <I18nextProvider i18n={createI18n("en")}>
+      <SheetHost>{element}</SheetHost>
+    </I18nextProvider>,
+  );
 }
 
 const form = (
