@@ -1,6 +1,8 @@
 // Expo's development server calls Promise.withResolvers, which Node 20 lacks.
 Promise.withResolvers ??= () => {
   const resolvers = {};
-  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
   return resolvers;
 };

@@ -3,7 +3,9 @@ import { getReadingInput, getSaveButton, openWaterForm } from "../support/water"
 
 const DANGER_COLOR = "rgb(174, 50, 35)";
 
-test("check 4: a pH of 8.7 turns red, and Save stays disabled until a note is entered", async ({ openDevice }) => {
+test("check 4: a pH of 8.7 turns red, and Save stays disabled until a note is entered", async ({
+  openDevice,
+}) => {
   const device = await openDevice();
   const { page } = device;
   await device.signIn("aquarist");

@@ -10,7 +10,11 @@ import { test } from "./contract-fixtures";
 
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-async function postReadings(api: ApiClient, definitions: FacilityDefinitions, enclosures: string[]) {
+async function postReadings(
+  api: ApiClient,
+  definitions: FacilityDefinitions,
+  enclosures: string[],
+) {
   const entries = enclosures.map((enclosure) =>
     buildReading(definitions, { user: "aquarist", enclosure, parameter: "pH", value: 8.1 }),
   );

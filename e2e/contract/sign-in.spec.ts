@@ -33,7 +33,9 @@ test("reports its time in the health response and in a header", async ({ target 
 test("finds a facility regardless of case, accents and extra spaces", async ({ target }) => {
   const query = { name: "  démo   AQUARIUM " };
 
-  const { data } = await createApiClient(target.url).GET("/facilities/resolve", { params: { query } });
+  const { data } = await createApiClient(target.url).GET("/facilities/resolve", {
+    params: { query },
+  });
 
   expect(data).toMatchObject(target.definitions.facility);
 });
@@ -41,7 +43,9 @@ test("finds a facility regardless of case, accents and extra spaces", async ({ t
 test("answers 404 for an unknown facility", async ({ target }) => {
   const query = { name: "Unknown Zoo" };
 
-  const { error } = await createApiClient(target.url).GET("/facilities/resolve", { params: { query } });
+  const { error } = await createApiClient(target.url).GET("/facilities/resolve", {
+    params: { query },
+  });
 
   expect(error).toMatchObject({ status: 404, code: "facility_not_found" });
 });
@@ -77,7 +81,10 @@ test("redirects with an error for a user without field access", async ({ target 
 test("refuses a code with another verifier", async ({ target }) => {
   const authorization = await authorizeUser(target.url, "keeper");
 
-  const response = await exchangeCode(target.url, { ...authorization, codeVerifier: "a".repeat(43) });
+  const response = await exchangeCode(target.url, {
+    ...authorization,
+    codeVerifier: "a".repeat(43),
+  });
 
   expect(await response.json()).toMatchObject({ error: "invalid_grant" });
 });

@@ -20,11 +20,20 @@ test("a note written offline is on the next user's Home after sync", async ({ op
   const nextDevice = await openDevice();
   await nextDevice.signIn("aquarist");
 
-  await expect(nextDevice.page.getByRole("button", { name: NOTE_TEXT })).toContainText("Relief Keeper");
+  await expect(nextDevice.page.getByRole("button", { name: NOTE_TEXT })).toContainText(
+    "Relief Keeper",
+  );
 });
 
-test("a correction of a note syncs as a new entry that names the original", async ({ facility, openDevice }) => {
-  const original = await facility.postNote({ user: "relief", enclosure: "Coral Reef", text: "Feed at 11" });
+test("a correction of a note syncs as a new entry that names the original", async ({
+  facility,
+  openDevice,
+}) => {
+  const original = await facility.postNote({
+    user: "relief",
+    enclosure: "Coral Reef",
+    text: "Feed at 11",
+  });
   const device = await openDevice();
   const { page } = device;
   await device.signIn("aquarist");
@@ -36,6 +45,8 @@ test("a correction of a note syncs as a new entry that names the original", asyn
   await page.getByRole("button", { name: "Save correction" }).click();
 
   await expect
-    .poll(() => facility.query("SELECT text FROM enclosure_notes WHERE root_entry_id = $1", original.id))
+    .poll(() =>
+      facility.query("SELECT text FROM enclosure_notes WHERE root_entry_id = $1", original.id),
+    )
     .toEqual([{ text: "Feed at 12" }]);
 });

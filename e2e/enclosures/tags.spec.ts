@@ -20,13 +20,21 @@ async function scanTag(device: Device, sheet: Page, enclosureName: string) {
   await device.page.getByRole("button", { name: "Scan a tag" }).click();
 }
 
-test("a shared tag, scanned offline, opens an enclosure that is not assigned to the user", async ({ openDevice }) => {
+test("a shared tag, scanned offline, opens an enclosure that is not assigned to the user", async ({
+  openDevice,
+}) => {
   const keeperDevice = await openDevice();
   await keeperDevice.signIn("keeper");
   await keeperDevice.page.getByRole("tab", { name: "Enclosures" }).click();
   await keeperDevice.page.getByRole("button", { name: "Print tags" }).click();
-  const [download] = await Promise.all([keeperDevice.page.waitForEvent("download"), keeperDevice.page.getByRole("button", { name: "Share PDF" }).click()]);
-  const sheet = await openSheetHtml(keeperDevice.context, await readFile(await download.path(), "utf8"));
+  const [download] = await Promise.all([
+    keeperDevice.page.waitForEvent("download"),
+    keeperDevice.page.getByRole("button", { name: "Share PDF" }).click(),
+  ]);
+  const sheet = await openSheetHtml(
+    keeperDevice.context,
+    await readFile(await download.path(), "utf8"),
+  );
   const device = await openDevice();
   await device.signIn("aquarist");
   await device.goOffline();
@@ -37,7 +45,10 @@ test("a shared tag, scanned offline, opens an enclosure that is not assigned to 
 });
 
 test("another facility's tag gets a message", async ({ context, openDevice }) => {
-  const sheet = await openTagSheet(context, { facility: FACILITY, enclosures: [buildEnclosure("Lion House")] });
+  const sheet = await openTagSheet(context, {
+    facility: FACILITY,
+    enclosures: [buildEnclosure("Lion House")],
+  });
   const device = await openDevice();
   await device.signIn("aquarist");
 
@@ -49,7 +60,10 @@ test("another facility's tag gets a message", async ({ context, openDevice }) =>
 test("a name that looks like markup stays text on the sheet", async ({ context }) => {
   const name = `<img src=x> "Rays" & <b>Eels</b>`;
 
-  const sheet = await openTagSheet(context, { facility: FACILITY, enclosures: [buildEnclosure(name)] });
+  const sheet = await openTagSheet(context, {
+    facility: FACILITY,
+    enclosures: [buildEnclosure(name)],
+  });
 
   await expect(sheet.getByRole("heading")).toHaveText(name);
 });

@@ -6,7 +6,9 @@ export function getEnclosureRow(page: Page, enclosureName: string): Locator {
 
 /** In a grid, `label` is "enclosure, item". */
 export function getChoice(page: Page, label: string, choice: string): Locator {
-  return page.getByRole("radiogroup", { name: label, exact: true }).getByRole("radio", { name: choice, exact: true });
+  return page
+    .getByRole("radiogroup", { name: label, exact: true })
+    .getByRole("radio", { name: choice, exact: true });
 }
 
 export function getSaveButton(page: Page): Locator {
@@ -18,7 +20,11 @@ export function getSyncBadge(page: Page): Locator {
 }
 
 /** From Home, and back to Home. */
-export async function saveTemperature(page: Page, enclosureName: string, text: string): Promise<void> {
+export async function saveTemperature(
+  page: Page,
+  enclosureName: string,
+  text: string,
+): Promise<void> {
   await getEnclosureRow(page, enclosureName).click();
   await page.getByRole("textbox", { name: "Temperature" }).fill(text);
   await getSaveButton(page).click();

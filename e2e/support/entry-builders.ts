@@ -6,7 +6,9 @@ import { isOutOfRange } from "@/domain/range";
 import type { Schemas } from "../../dev/api-types";
 import type { DemoUsername } from "../../dev/demo/accounts";
 import {
-  type FacilityDefinitions, findAnimal, findByName,
+  type FacilityDefinitions,
+  findAnimal,
+  findByName,
   findUser,
 } from "../../dev/demo/facility-definitions";
 import { NO_CORRECTION } from "../../dev/demo/history/history-context";
@@ -116,7 +118,13 @@ export function buildAssessment(
     mode: animalIds.length === 1 ? "single" : "group",
     animalIds,
     scores: animalIds.flatMap((animalId) =>
-      criteria.map(({ id }) => ({ id: randomUUID(), animalId, criterionId: id, score, comment: null })),
+      criteria.map(({ id }) => ({
+        id: randomUUID(),
+        animalId,
+        criterionId: id,
+        score,
+        comment: null,
+      })),
     ),
     ...NO_CORRECTION,
     ...fields,

@@ -8,7 +8,9 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function listenOnFreePort(listener: (...event: Parameters<RequestListener>) => unknown): Promise<RunningServer> {
+export async function listenOnFreePort(
+  listener: (...event: Parameters<RequestListener>) => unknown,
+): Promise<RunningServer> {
   const server = createServer(listener).listen(0, "127.0.0.1");
   await once(server, "listening");
   const { port } = server.address() as AddressInfo;

@@ -3,7 +3,9 @@ import { DEMO_FACILITY_NAME, type DemoUsername } from "../../dev/demo/accounts";
 import type { FacilityConfiguration } from "../../dev/demo/configuration-types";
 import { createDemoConfiguration } from "../../dev/demo/create-demo-configuration";
 import {
-  type FacilityDefinitions, findAnimal, findByName,
+  type FacilityDefinitions,
+  findAnimal,
+  findByName,
   findUser,
 } from "../../dev/demo/facility-definitions";
 import { loadDemoConfiguration, loadDemoHistory } from "../../dev/demo/load-demo-facility";

@@ -6,7 +6,8 @@ export type Problem = components["schemas"]["Problem"];
  * A problem's own code if the API refused the request. Otherwise: `unavailable` for 408, 429 and
  * 5xx, and `unexpectedResponse` for a body that is not the API's, such as a captive portal's page.
  */
-export type ApiErrorCode = Problem["code"] | "network" | "timeout" | "unexpectedResponse" | "signInRequired";
+export type ApiErrorCode =
+  Problem["code"] | "network" | "timeout" | "unexpectedResponse" | "signInRequired";
 
 interface ApiErrorDetails {
   status?: number;

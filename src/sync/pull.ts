@@ -1,5 +1,8 @@
 import { ApiError } from "@/api/api-error";
-import { listUnconfirmedUploadIds, requeueUnconfirmedUploads } from "@/db/repositories/attachment-lifecycle";
+import {
+  listUnconfirmedUploadIds,
+  requeueUnconfirmedUploads,
+} from "@/db/repositories/attachment-lifecycle";
 import { getFeedState, storeChanges, updateFeedState } from "@/db/repositories/feed";
 import {
   beginRestoreRecovery,
@@ -54,7 +57,9 @@ export async function pullChanges(
 ): Promise<PullResult> {
   const { database, clock, userId } = context;
   // These uploads ended before the pull starts, so it delivers each one that the server still has.
-  const uploadIds = await database.read((connection) => listUnconfirmedUploadIds(connection, userId));
+  const uploadIds = await database.read((connection) =>
+    listUnconfirmedUploadIds(connection, userId),
+  );
   if (!(await pullAndVerify(context, onChanges))) {
     await database.write(beginRestoreRecovery);
     await pullPages(context, onChanges);

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -54,6 +55,8 @@ function CapturePanel({
 
 export function CaptureModal({ kind, target, subject, onClose }: CaptureModalProps): ReactElement {
   const { t } = useTranslation();
+  // The screen's auto-lock would pause an audio recording and end a video.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const flow = useCaptureFlow(target, onClose);
   const isSaving = flow.saveStatus === "saving";
   return (

@@ -26,7 +26,9 @@ describe("the database", () => {
 
     const reopened = await openDatabase(device);
 
-    expect(await reopened.database.read((connection) => findDraft(connection, DRAFT))).toEqual(DRAFT);
+    expect(await reopened.database.read((connection) => findDraft(connection, DRAFT))).toEqual(
+      DRAFT,
+    );
   });
 
   it("tells subscribers the topics of a commit", async () => {

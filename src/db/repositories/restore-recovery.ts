@@ -36,7 +36,10 @@ export async function beginRestoreRecovery(transaction: Transaction): Promise<vo
  * A backup holds a prefix of the feed. If the restarted feed begins with an entry of the old feed,
  * the entries before it have therefore survived, although the feed does not repeat them.
  */
-export async function verifyEntriesBefore(transaction: Transaction, firstChange: Change): Promise<void> {
+export async function verifyEntriesBefore(
+  transaction: Transaction,
+  firstChange: Change,
+): Promise<void> {
   const isUnverified = eq(entries.pendingCheck, "unverified");
   const hasSameReceipt = and(
     eq(entries.id, firstChange.id),

@@ -51,7 +51,10 @@ describe("calculateChartLayout", () => {
     const range = fc.record({ min: fc.option(number), max: fc.option(number) });
     const property = fc.property(fc.array(number, { maxLength: 30 }), range, (values, bounds) => {
       const { points, axisLabels } = calculateChartLayout(createSamples(...values), bounds);
-      const coordinates = [...points.flatMap(({ x, y }) => [x, y]), ...axisLabels.map(({ y }) => y)];
+      const coordinates = [
+        ...points.flatMap(({ x, y }) => [x, y]),
+        ...axisLabels.map(({ y }) => y),
+      ];
 
       return coordinates.every((coordinate) => coordinate >= 0 && coordinate <= 1);
     });

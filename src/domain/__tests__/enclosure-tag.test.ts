@@ -12,11 +12,16 @@ const reference = {
 const resolveText = (text: string) => resolveTag(parseTagUrl(text), reference);
 
 test("a tag's link keeps its printed format", () => {
-  expect(createTagUrl({ facilityId: "aquarium", enclosureId: "reef" })).toBe("app.tidefern://tag/aquarium/reef");
+  expect(createTagUrl({ facilityId: "aquarium", enclosureId: "reef" })).toBe(
+    "app.tidefern://tag/aquarium/reef",
+  );
 });
 
 test("a tag resolves to its enclosure", () => {
-  expect(resolveText("app.tidefern://tag/aquarium/reef")).toEqual({ problem: null, enclosureId: "reef" });
+  expect(resolveText("app.tidefern://tag/aquarium/reef")).toEqual({
+    problem: null,
+    enclosureId: "reef",
+  });
 });
 
 test.each([

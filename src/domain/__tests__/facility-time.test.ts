@@ -34,7 +34,9 @@ describe("getNextMidnight", () => {
   ])("ends %s after %i hours", (date, hourCount) => {
     const start = getStartOfDate(date, LOS_ANGELES);
 
-    expect(getNextMidnight(start, LOS_ANGELES).getTime() - start.getTime()).toBe(hourCount * HOUR_MS);
+    expect(getNextMidnight(start, LOS_ANGELES).getTime() - start.getTime()).toBe(
+      hourCount * HOUR_MS,
+    );
   });
 
   it("is the first instant of the following date", () => {

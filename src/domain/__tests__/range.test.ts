@@ -21,7 +21,9 @@ describe("getRangeStatus", () => {
   });
 
   it("does not check a missing bound", () => {
-    expect(getRangeStatus({ value: -40, qualifier: null }, { min: null, max: 0.1 })).toBe("inRange");
+    expect(getRangeStatus({ value: -40, qualifier: null }, { min: null, max: 0.1 })).toBe(
+      "inRange",
+    );
   });
 
   it("checks a bound of zero", () => {

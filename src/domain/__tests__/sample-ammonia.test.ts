@@ -2,8 +2,20 @@ import type { Measurement } from "@/domain/number-input";
 import type { Parameter } from "@/domain/reference";
 import { calculateSampleAmmonia } from "@/domain/sample-ammonia";
 
-function buildParameter(measurementType: NonNullable<Parameter["measurementType"]>, unit: string): Parameter {
-  return { id: measurementType, name: measurementType, unit, min: null, max: null, decimals: 2, measurementType, isArchived: false };
+function buildParameter(
+  measurementType: NonNullable<Parameter["measurementType"]>,
+  unit: string,
+): Parameter {
+  return {
+    id: measurementType,
+    name: measurementType,
+    unit,
+    min: null,
+    max: null,
+    decimals: 2,
+    measurementType,
+    isArchived: false,
+  };
 }
 
 function measure(value: number, qualifier: Measurement["qualifier"] = null): Measurement {
@@ -35,7 +47,11 @@ describe("calculateSampleAmmonia", () => {
   });
 
   it("keeps an upper limit as a limit that is rounded up", () => {
-    const ammonia = calculateSampleAmmonia(FRESHWATER, { ...SAMPLE, ph: measure(6), totalAmmonia: measure(0.02, "<") });
+    const ammonia = calculateSampleAmmonia(FRESHWATER, {
+      ...SAMPLE,
+      ph: measure(6),
+      totalAmmonia: measure(0.02, "<"),
+    });
 
     expect(ammonia?.concentration).toEqual({ value: 0.0001, qualifier: "<" });
   });
@@ -45,7 +61,11 @@ describe("calculateSampleAmmonia", () => {
     ["a missing salinity in a marine enclosure", MARINE, {}],
     ["a pH that is only a limit", FRESHWATER, { ph: measure(8.8, ">") }],
     ["a temperature outside the formula's range", FRESHWATER, { temperature: measure(77) }],
-    ["salinity as specific gravity", [...FRESHWATER, buildParameter("salinity", "SG")], { salinity: measure(1.025) }],
+    [
+      "salinity as specific gravity",
+      [...FRESHWATER, buildParameter("salinity", "SG")],
+      { salinity: measure(1.025) },
+    ],
   ])("returns null for %s", (_description, parameters, overrides) => {
     expect(calculateSampleAmmonia(parameters, { ...SAMPLE, ...overrides })).toBeNull();
   });

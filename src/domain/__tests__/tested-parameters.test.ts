@@ -14,9 +14,13 @@ describe("listTestedParameters", () => {
   });
 
   it("gives an enclosure only its own parameters and ranges", () => {
-    const enclosure = { parameters: [{ parameterId: "ph", min: null, max: 7, intervalDays: 1 }] } as Enclosure;
+    const enclosure = {
+      parameters: [{ parameterId: "ph", min: null, max: 7, intervalDays: 1 }],
+    } as Enclosure;
 
-    expect(listTestedParameters(enclosure, { parameters })).toEqual([{ id: "ph", min: null, max: 7, intervalDays: 1 }]);
+    expect(listTestedParameters(enclosure, { parameters })).toEqual([
+      { id: "ph", min: null, max: 7, intervalDays: 1 },
+    ]);
   });
 });
 

@@ -25,4 +25,3 @@ export function useLastSampleTime(enclosure: Enclosure): number | null {
   const oldestUsableMs = useCurrentMinute() - MAX_SAMPLE_AGE_MS;
   return lastSampledAt !== null && lastSampledAt > oldestUsableMs ? lastSampledAt : null;
 }
-

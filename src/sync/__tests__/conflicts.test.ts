@@ -1,7 +1,13 @@
 import { type ChecklistEntry, type ChecklistValue, getChecklistBase } from "@/domain/entries";
 import { isCurrentEntry, listStoredEntries } from "@/db/repositories/stored-entries";
 
-import { getIds, getServerIds, readCurrentIds, readQueue, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import {
+  getIds,
+  getServerIds,
+  readCurrentIds,
+  readQueue,
+  saveAndSettle,
+} from "../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestSession } from "../../../test/fixtures/test-facility";
 
 /** Edits one cell as the checklist form does: on top of the value that the device shows. */
@@ -76,7 +82,9 @@ describe("edits of one checklist cell", () => {
 
     await reconnect(offlineApp);
 
-    expect(await readQueue(offlineApp.session)).toMatchObject([{ entry: newestAnswer, syncState: "conflict" }]);
+    expect(await readQueue(offlineApp.session)).toMatchObject([
+      { entry: newestAnswer, syncState: "conflict" },
+    ]);
   });
 
   it("show no conflict when the author's newest value equals the server's", async () => {
@@ -139,7 +147,9 @@ describe("a conflict", () => {
     await session.retryConflict(ownAnswer.id);
     await session.waitUntilIdle();
 
-    expect(await readQueue(session)).toMatchObject([{ syncState: "conflict", conflict: { value: 26 } }]);
+    expect(await readQueue(session)).toMatchObject([
+      { syncState: "conflict", conflict: { value: 26 } },
+    ]);
   });
 
   it("ends when the user answers the item again", async () => {

@@ -1,5 +1,12 @@
 import { interceptRequests, resetConnection } from "../../../test/fixtures/network-faults";
-import { getIds, getServerIds, readCurrentIds, readEntry, readQueue, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import {
+  getIds,
+  getServerIds,
+  readCurrentIds,
+  readEntry,
+  readQueue,
+  saveAndSettle,
+} from "../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestFacility } from "../../../test/fixtures/test-facility";
 
 function restoreBackup({ server, serverClock }: TestFacility, changeCount: number) {

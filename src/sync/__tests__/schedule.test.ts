@@ -6,7 +6,12 @@ import {
   type RequestHandler,
   resetConnection,
 } from "../../../test/fixtures/network-faults";
-import { getServerIds, readEntry, readQueue, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import {
+  getServerIds,
+  readEntry,
+  readQueue,
+  saveAndSettle,
+} from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
 const SECOND_MS = 1000;
@@ -58,7 +63,8 @@ describe("retries", () => {
   });
 
   it.each(["reconnect", "foreground"])("start at once on %s", async (trigger) => {
-    const { session, device, server, reading, removeFault } = await arrangeFailingReading(resetConnection);
+    const { session, device, server, reading, removeFault } =
+      await arrangeFailingReading(resetConnection);
     removeFault();
 
     if (trigger === "reconnect") device.network.setConnected(true);
@@ -69,7 +75,8 @@ describe("retries", () => {
   });
 
   it("are not postponed by a clock that moves back", async () => {
-    const { session, device, server, reading, removeFault } = await arrangeFailingReading(resetConnection);
+    const { session, device, server, reading, removeFault } =
+      await arrangeFailingReading(resetConnection);
     removeFault();
 
     device.clock.advanceBy(-26 * HOUR_MS);

@@ -37,13 +37,20 @@ test("I’m on it queues a note linked to the reading, and the alert stays open"
 
   await fireEvent.press(screen.getByRole("button", { name: "I’m on it" }));
 
-  expect(await within(screen.getByLabelText("Coral Reef, pH")).findByText("You are following up")).toBeOnTheScreen();
-  expect(await readQueue(session)).toMatchObject([{ entry: { kind: "note", readingId: reading.id } }]);
+  expect(
+    await within(screen.getByLabelText("Coral Reef, pH")).findByText("You are following up"),
+  ).toBeOnTheScreen();
+  expect(await readQueue(session)).toMatchObject([
+    { entry: { kind: "note", readingId: reading.id } },
+  ]);
 });
 
 test("an alert that somebody has picked up sorts below an older one", async () => {
   const facility = createTestFacility();
-  commitReading(facility, { value: 8.7, enclosureId: findByName(facility.server.state.enclosures, "Moon Jellies").id });
+  commitReading(facility, {
+    value: 8.7,
+    enclosureId: findByName(facility.server.state.enclosures, "Moon Jellies").id,
+  });
   commitFollowedAlert(facility);
 
   await openAlerts(facility);

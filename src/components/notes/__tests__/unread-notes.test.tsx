@@ -9,7 +9,11 @@ import { createTestFacility, type TestFacility } from "../../../../test/fixtures
 
 const DAY_MS = 86_400_000;
 
-function commitNote(facility: TestFacility, username: DemoUsername, fields: Partial<EnclosureNote>) {
+function commitNote(
+  facility: TestFacility,
+  username: DemoUsername,
+  fields: Partial<EnclosureNote>,
+) {
   facility.server.commitEntry(facility.getEntryFactory(username).buildNote(fields));
 }
 
@@ -51,11 +55,17 @@ test("a read note stays hidden after a restart", async () => {
 });
 
 test("a note that one user has read is still unread for the next user of the device", async () => {
-  const { facility, device, view } = await openHome((other) => commitNote(other, "curator", { text: "Vet visit at noon" }));
-  for (const button of screen.getAllByRole("button", { name: "Mark as read" })) await fireEvent.press(button);
+  const { facility, device, view } = await openHome((other) =>
+    commitNote(other, "curator", { text: "Vet visit at noon" }),
+  );
+  for (const button of screen.getAllByRole("button", { name: "Mark as read" }))
+    await fireEvent.press(button);
   await view.unmount();
 
-  await renderSignedIn(await openScreenSession(facility, { device, username: "relief" }), <HomeScreen />);
+  await renderSignedIn(
+    await openScreenSession(facility, { device, username: "relief" }),
+    <HomeScreen />,
+  );
 
   expect(await screen.findByText("Vet visit at noon")).toBeOnTheScreen();
 });

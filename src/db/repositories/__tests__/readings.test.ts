@@ -39,7 +39,9 @@ async function readAlertValues(session: Session) {
 }
 
 async function readRecentValues(session: Session, reading: WaterReading) {
-  const readings = await session.database.read((connection) => listRecentReadings(connection, [reading]));
+  const readings = await session.database.read((connection) =>
+    listRecentReadings(connection, [reading]),
+  );
   return readings.map(({ entry }) => entry.value);
 }
 
@@ -59,7 +61,11 @@ describe("listAlertReadings", () => {
   it("closes an alert after an in-range retest", async () => {
     const { session, buildReading } = await openSession();
 
-    await saveAndSettle(session, buildReading({ value: 8.7, sampledAt: getTimeBefore(1) }), buildReading());
+    await saveAndSettle(
+      session,
+      buildReading({ value: 8.7, sampledAt: getTimeBefore(1) }),
+      buildReading(),
+    );
 
     expect(await readAlertValues(session)).toEqual([]);
   });
@@ -67,7 +73,11 @@ describe("listAlertReadings", () => {
   it("keeps an alert open when an older in-range reading arrives later", async () => {
     const { session, buildReading } = await openSession();
 
-    await saveAndSettle(session, buildReading({ value: 8.7 }), buildReading({ sampledAt: getTimeBefore(1) }));
+    await saveAndSettle(
+      session,
+      buildReading({ value: 8.7 }),
+      buildReading({ sampledAt: getTimeBefore(1) }),
+    );
 
     expect(await readAlertValues(session)).toEqual([8.7]);
   });
@@ -112,7 +122,9 @@ describe("reading history", () => {
     const latest = buildReading({ value: 8.2, qualifier: ">" });
     await saveAndSettle(session, latest, buildReading({ sampledAt: getTimeBefore(1) }));
 
-    const readings = await session.database.read((connection) => getLatestReadings(connection, [latest]));
+    const readings = await session.database.read((connection) =>
+      getLatestReadings(connection, [latest]),
+    );
 
     expect(Object.values(readings)).toMatchObject([{ value: 8.2, qualifier: ">" }]);
   });
@@ -120,7 +132,10 @@ describe("reading history", () => {
   it("lists only the newest 30 readings", async () => {
     const { session, buildReading } = await openSession();
     const values = Array.from({ length: 35 }, (_, index) => index);
-    await saveAndSettle(session, ...values.map((value) => buildReading({ value, sampledAt: getTimeBefore(value) })));
+    await saveAndSettle(
+      session,
+      ...values.map((value) => buildReading({ value, sampledAt: getTimeBefore(value) })),
+    );
 
     expect(await readRecentValues(session, buildReading())).toEqual(values.slice(0, 30));
   });
@@ -130,9 +145,13 @@ describe("reading history", () => {
     const reading = buildReading();
     await saveAndSettle(session, reading, buildCorrection(session, reading, { isVoid: true }));
 
-    const versions = await session.database.read((connection) => listReadingVersions(connection, reading));
+    const versions = await session.database.read((connection) =>
+      listReadingVersions(connection, reading),
+    );
 
-    expect(groupIntoChains(versions)).toMatchObject([{ id: reading.id, head: { entry: { isVoid: true } } }]);
+    expect(groupIntoChains(versions)).toMatchObject([
+      { id: reading.id, head: { entry: { isVoid: true } } },
+    ]);
   });
 
   it("shows one current value on two devices that corrected one reading offline", async () => {
@@ -141,7 +160,10 @@ describe("reading history", () => {
     facility.server.commitEntry(reading);
     const first = await facility.openSession();
     const second = await facility.openSession({ username: "curator" });
-    for (const [device, value] of [[first, 8.1], [second, 8.2]] as const) {
+    for (const [device, value] of [
+      [first, 8.1],
+      [second, 8.2],
+    ] as const) {
       device.setOnline(false);
       await saveAndSettle(device.session, buildCorrection(device.session, reading, { value }));
     }

@@ -3,7 +3,11 @@ import { act, waitFor } from "@testing-library/react-native";
 import { listDrafts } from "@/db/repositories/drafts";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 
-import { openScreenSession, renderHookSignedIn, type SignedInDevice } from "../../../../test/fixtures/render-signed-in";
+import {
+  openScreenSession,
+  renderHookSignedIn,
+  type SignedInDevice,
+} from "../../../../test/fixtures/render-signed-in";
 import { readAllEntries } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
@@ -17,7 +21,11 @@ function readDrafts({ session }: SignedInDevice) {
 
 async function openForm(signedIn: SignedInDevice) {
   const { result, unmount } = await renderHookSignedIn(signedIn, () =>
-    useDraftForm({ draftKey: "test", defaultValues: EMPTY_VALUES, isEmpty: ({ first, second }) => first + second === "" }),
+    useDraftForm({
+      draftKey: "test",
+      defaultValues: EMPTY_VALUES,
+      isEmpty: ({ first, second }) => first + second === "",
+    }),
   );
   await waitFor(() => expect(result.current.status).toBe("ready"));
 
@@ -77,7 +85,9 @@ test("saves once on a double tap", async () => {
   const signedIn = await openOfflineDevice();
   const { result, buildEntry } = await openForm(signedIn);
 
-  await act(() => Promise.all([result.current.save([buildEntry()]), result.current.save([buildEntry()])]));
+  await act(() =>
+    Promise.all([result.current.save([buildEntry()]), result.current.save([buildEntry()])]),
+  );
 
   expect(await readAllEntries(signedIn.session)).toHaveLength(1);
 });
