@@ -86,4 +86,9 @@ module.exports = defineConfig([
     files: ["**/*.{js,cjs,mjs}"],
     languageOptions: { globals: { __dirname: "readonly", Buffer: "readonly" } },
   },
+  {
+    // The peers have their own lock file, and a normal install leaves them out.
+    files: ["bench/peers/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
 ]);
