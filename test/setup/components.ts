@@ -41,3 +41,9 @@ setUpTests();
 
 // The default of one second is too short for the first render of a screen on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Screens read a real, asynchronous database, so updates arrive between a test's `act` calls, and
+// tests wait for their outcome. Testing Library still sets the flag inside its own `act`.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
