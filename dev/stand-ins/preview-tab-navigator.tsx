@@ -3,12 +3,15 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
+import { AppText, MaxFontScaleContext } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { radii, spacing } from "@/constants/layout";
 import type { TabDefinition, TabNavigatorProps } from "@/device/control-services";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+
+/** Four labels share one line, so a larger scale truncates the longest. */
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface TabButtonProps {
   tab: TabDefinition;
@@ -72,12 +75,13 @@ export function PreviewTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
             const tab = tabs.find(({ name }) => name === route.name);
             return (
               tab && (
-                <TabButton
-                  key={route.key}
-                  tab={tab}
-                  isSelected={index === state.index}
-                  onPress={() => navigateToTab(route.key)}
-                />
+                <MaxFontScaleContext key={route.key} value={MAX_LABEL_FONT_SCALE}>
+                  <TabButton
+                    tab={tab}
+                    isSelected={index === state.index}
+                    onPress={() => navigateToTab(route.key)}
+                  />
+                </MaxFontScaleContext>
               )
             );
           })}

@@ -31,7 +31,7 @@ export function ChecklistItemInput({
     return (
       <ChoiceButtons
         label={item.label}
-        variant={item.kind === "bool" ? "compact" : "fill"}
+        variant={isWide ? "fill" : "compact"}
         options={getOptions(item)}
         value={input}
         isDisabled={isReadOnly}

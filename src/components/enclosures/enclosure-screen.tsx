@@ -13,6 +13,7 @@ import { getHabitatArtwork } from "@/constants/habitat-artwork";
 import { spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useEnclosureSummary } from "@/hooks/enclosures/use-enclosure-summary";
+import { useEntryOptions } from "@/hooks/enclosures/use-entry-options";
 import { useReference } from "@/hooks/session/use-reference";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -25,8 +26,9 @@ function EnclosureOverview({ enclosure }: { enclosure: Enclosure }): ReactElemen
   const goBack = useGoBack();
   const contentStyle = useContentStyle();
   const summary = useEnclosureSummary(enclosure);
+  const hasFooter = useEntryOptions(enclosure).length > 0;
   return (
-    <View style={[styles.screen, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}>
+    <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <ScrollView contentInsetAdjustmentBehavior="never">
         <HabitatHeader
           enclosure={enclosure}
@@ -39,7 +41,16 @@ function EnclosureOverview({ enclosure }: { enclosure: Enclosure }): ReactElemen
           <EnclosureSections enclosure={enclosure} />
         </View>
       </ScrollView>
-      <View style={contentStyle}>
+      <View
+        style={[
+          contentStyle,
+          { paddingBottom: insets.bottom },
+          hasFooter && [
+            styles.footer,
+            { backgroundColor: colors.card, borderColor: colors.border },
+          ],
+        ]}
+      >
         <NewEntryButton enclosure={enclosure} />
       </View>
       {/* Keeps the light status bar readable once the artwork has scrolled away. */}
@@ -67,5 +78,6 @@ export function EnclosureScreen({ enclosureId }: { enclosureId: string }): React
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: spacing.md, paddingVertical: spacing.lg },
+  footer: { borderTopWidth: 1 },
   statusBar: { position: "absolute", top: 0, left: 0, right: 0 },
 });

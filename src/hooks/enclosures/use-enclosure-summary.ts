@@ -11,9 +11,12 @@ export function useEnclosureSummary({ id, type }: Enclosure): string {
   if (animals.length === 0) return typeName;
   const speciesCount = new Set(animals.map(({ taxon }) => taxon)).size;
   const animalCount = animals.reduce((sum, { count }) => sum + count, 0);
+  // No-break spaces keep each count beside its noun when the line wraps.
   return [
     typeName,
     t("enclosures.speciesCount", { count: speciesCount }),
     t("queue.entry.animalCount", { count: animalCount }),
-  ].join(" · ");
+  ]
+    .map((part) => part.replaceAll(" ", "\u00a0"))
+    .join(" · ");
 }
