@@ -18,7 +18,7 @@ async function fillForm({ page, t }: SceneContext): Promise<void> {
     "Total ammonia": "<0.02",
   });
   await getReadingInput(page, "Total ammonia").blur();
-  await page.getByPlaceholder(t("water.note.placeholder")).waitFor();
+  await page.getByRole("textbox", { name: t("water.note.label", { subject: "pH" }) }).waitFor();
   await page.getByRole("tablist").scrollIntoViewIfNeeded();
 }
 

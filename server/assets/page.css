@@ -143,8 +143,11 @@ input {
   color: inherit;
 }
 
+/* Drawn as plain text. The negative margins offset the height of the touch target. */
 input[readonly] {
-  min-height: 0;
+  display: block;
+  min-height: 48px;
+  margin-block: -12px;
   padding: 0;
   border-radius: 0;
   background: none;

@@ -17,6 +17,8 @@ interface SaveFooterProps {
   onSave: () => void;
   /** Drawn beside Save, which then takes only the width that it needs. */
   children?: ReactNode;
+  /** Gives Save half of the row, for `children` that are a second button. */
+  isHalfWidth?: boolean;
 }
 
 export function SaveFooter({
@@ -27,6 +29,7 @@ export function SaveFooter({
   hasSaveFailed,
   onSave,
   children,
+  isHalfWidth = false,
 }: SaveFooterProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -51,7 +54,7 @@ export function SaveFooter({
           isDisabled={isDisabled}
           isLoading={isSaving}
           onPress={onSave}
-          style={children ? styles.sideButton : styles.fill}
+          style={children ? [styles.sideButton, isHalfWidth && styles.halfWidth] : styles.fill}
         />
       </View>
     </>
@@ -62,4 +65,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
   sideButton: { minWidth: 140, maxWidth: "50%" },
+  // Half of the row, less half of its gap.
+  halfWidth: { minWidth: "48%" },
 });

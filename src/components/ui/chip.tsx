@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { StatusPill, type StatusPillProps } from "@/components/ui/status-pill";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_TARGET } from "@/constants/layout";
+import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 
 interface ChipProps extends StatusPillProps {
   onPress: () => void;
@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     maxWidth: "100%",
+    // Separates wrapped rows of chips where large text makes a pill as tall as its target.
+    paddingVertical: spacing.xs,
   },
   disabled: { opacity: 0.5 },
 });

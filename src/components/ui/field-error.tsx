@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/icons";
+import { LARGE_FONT_SCALE } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useFontScale } from "@/hooks/use-font-scale";
 
 interface FieldErrorProps {
   message: string;
@@ -13,9 +15,10 @@ interface FieldErrorProps {
 
 export function FieldError({ message, icon = "alert-circle" }: FieldErrorProps): ReactElement {
   useAnnouncement(message);
+  const iconScale = useFontScale(LARGE_FONT_SCALE);
   return (
     <View role="alert" style={styles.row}>
-      <Icon name={icon} size={18} color="danger" />
+      <Icon name={icon} size={18 * iconScale} color="danger" />
       <AppText variant="captionStrong" color="danger" style={styles.message}>
         {message}
       </AppText>

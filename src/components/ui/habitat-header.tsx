@@ -100,7 +100,9 @@ export function HabitatHeader({
         </View>
         <View style={styles.titles}>
           {enclosure?.type === "holding" && (
-            <StatusPill tone="warning" icon={HOLDING_ICON} label={t("common.holding")} />
+            <View style={styles.pill}>
+              <StatusPill tone="warning" icon={HOLDING_ICON} label={t("common.holding")} />
+            </View>
           )}
           <AppText role="heading" variant="display" style={styles.foreground}>
             {title}
@@ -140,5 +142,6 @@ const styles = StyleSheet.create({
     backgroundColor: "rgba(0, 0, 0, 0.22)",
   },
   spacer: { flex: 1 },
+  pill: { paddingBottom: spacing.sm },
   titles: { alignItems: "flex-start", padding: SCREEN_GUTTER, paddingTop: 88 },
 });

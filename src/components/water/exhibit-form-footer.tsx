@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SaveFooter } from "@/components/forms/save-footer";
 import { Button } from "@/components/ui/button";
 import type { Enclosure } from "@/domain/reference";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrow } from "@/hooks/use-is-narrow";
 import type { ExhibitForm } from "@/hooks/water/use-exhibit-form";
 import { useWaterSummary } from "@/hooks/water/use-water-summary";
@@ -18,7 +19,9 @@ interface ExhibitFormFooterProps {
 export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterProps): ReactElement {
   const { t } = useTranslation();
   const { problemCells, canSave, saveLabel } = useWaterSummary(test, [enclosure]);
-  const hasRoomForCount = !useIsNarrow() || !form.hasNextExhibit;
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  const hasRoomForCount = !form.hasNextExhibit || !(isNarrow || isLargeText);
   const [problemCell] = problemCells;
   const readyHint = form.hasNextExhibit ? t("water.nextExhibitHint") : t("water.partialHint");
   const hint = problemCell?.problem
@@ -31,6 +34,7 @@ export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterPr
     <SaveFooter
       label={hasRoomForCount ? saveLabel : t("common.save")}
       hint={hint}
+      isHalfWidth
       isDisabled={!canSave}
       isSaving={test.draft.isSaving}
       hasSaveFailed={test.draft.hasSaveFailed}

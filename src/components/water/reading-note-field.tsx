@@ -9,6 +9,7 @@ import { TextField } from "@/components/ui/text-field";
 import { spacing } from "@/constants/layout";
 import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import { isBlank, isFlagged } from "@/domain/water-test";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { WaterCell } from "@/hooks/water/use-water-cell";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
@@ -28,6 +29,7 @@ export function ReadingNoteField({
   onFocus,
 }: ReadingNoteFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const target = test.getAttachmentTarget(cell.seriesId);
   return (
     <View>
@@ -35,7 +37,7 @@ export function ReadingNoteField({
         <TextField
           isLabelHidden
           label={t("water.note.label", { subject })}
-          placeholder={t("water.note.placeholder")}
+          placeholder={t(isLargeText ? "water.note.shortPlaceholder" : "water.note.placeholder")}
           value={cell.note}
           onChangeText={cell.setNote}
           onFocus={onFocus}
