@@ -5,18 +5,21 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { InputBox, type InputBoxProps } from "@/components/ui/input-box";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 interface SearchFieldProps extends InputBoxProps {
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <InputBox
       role="searchbox"
-      placeholder={props.label}
+      // A placeholder does not wrap, so large text gets a short one.
+      placeholder={isLargeText ? t("common.search") : (placeholder ?? props.label)}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
