@@ -8,9 +8,23 @@ import type { TestServer } from "./test-server";
 
 type StorageState = BrowserContextOptions["storageState"];
 
+// Bypasses the import, so `facility.getEnclosureId` and the like still take the short names.
+const LENGTHEN_NAMES_SQL = `
+  UPDATE enclosures SET name = name || ', Indo-Pacific Mangrove Nursery and Lower Gallery';
+  UPDATE animals SET identifier = identifier || ', MIG12-29946873 (left tag)',
+                     common_name = common_name || ', south-western subspecies';
+  UPDATE parameters SET name = name || ', at the life support outflow';
+  UPDATE checklist_templates SET name = name || ', with the life support inspection';
+  UPDATE checklist_items SET label = label || ', including the secondary backflow preventer';
+  UPDATE welfare_protocols SET name = name || ', with the husbandry and enrichment audit';
+  UPDATE welfare_criteria SET label = label || ', during voluntary husbandry training';
+  UPDATE users SET display_name = display_name || ', Life Support and Quarantine Systems';`;
+
 export interface SceneData {
   /** Whether the facility has the demo's month of entries. Default: true. */
   hasHistory: boolean;
+  /** Whether every name and label has a long suffix on the server. Default: false. */
+  hasLongNames: boolean;
   /** Edits the configuration, after the history is loaded and before the user signs in. */
   configure?: (configuration: FacilityConfiguration) => void;
 }
@@ -60,6 +74,7 @@ export function createSceneCache(browser: Browser, server: TestServer): SceneCac
   async function prepareFacility(data: SceneData): Promise<PreparedFacility> {
     if (
       cached?.hasHistory === data.hasHistory &&
+      cached.hasLongNames === data.hasLongNames &&
       cached.configure === data.configure &&
       cached.serverState === (await readServerState(cached.facility))
     ) {
@@ -68,6 +83,7 @@ export function createSceneCache(browser: Browser, server: TestServer): SceneCac
     const facility = await createTestFacility(server);
     if (data.hasHistory) await facility.loadHistory();
     if (data.configure) await facility.configure(data.configure);
+    if (data.hasLongNames) await facility.query(LENGTHEN_NAMES_SQL);
     return { ...data, facility, storageStates: new Map(), serverState: "" };
   }
 

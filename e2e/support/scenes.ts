@@ -70,11 +70,16 @@ async function captureStablePicture(page: Page): Promise<Buffer> {
 }
 
 function defineCapture(feature: string, scene: Scene, variant: Variant): void {
-  const { user = "aquarist", path: route = "/", hasHistory = true, configure } = scene;
+  const { user = "aquarist", path: route = "/" } = scene;
+  const { hasHistory = true, hasLongNames = false, configure } = scene;
   const title = `${feature}/${scene.name}-${variant}`;
 
   test(title, async ({ browser, sceneCache }) => {
-    const { facility, storageState } = await sceneCache.prepare(user, { hasHistory, configure });
+    const { facility, storageState } = await sceneCache.prepare(user, {
+      hasHistory,
+      hasLongNames,
+      configure,
+    });
     const pool = createDevicePool(browser, facility);
     try {
       const device = await pool.openDevice({

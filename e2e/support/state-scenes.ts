@@ -38,6 +38,25 @@ export function createReadStateScenes(base: SceneBase): Scene[] {
   ];
 }
 
+/** `NAME-offline`: `scene`, in an app that starts without a connection. */
+export function createOfflineScene(scene: Scene): Scene {
+  return {
+    ...scene,
+    name: `${scene.name}-offline`,
+    variants: ["390"],
+    async show(context) {
+      await context.device.goOffline();
+      await context.device.open(resolvePath(scene, context));
+      return scene.show(context);
+    },
+  };
+}
+
+/** `NAME-long-names`: `scene`, after ", ..." is appended to every name and label in the facility. */
+export function createLongNamesScene(scene: Scene): Scene {
+  return { ...scene, name: `${scene.name}-long-names`, variants: ["390"], hasLongNames: true };
+}
+
 /** A scene's `configure`, which takes `permission` from every user. */
 export function revokePermission(permission: Schemas["Permission"]): Scene["configure"] {
   return ({ users }) => {
