@@ -1,5 +1,4 @@
 import type { Animal, Enclosure, Reference } from "@/domain/reference";
-import { createSearchText } from "@/domain/search-text";
 
 /**
  * What an assessment form is for, as its route parameters: one animal, an enclosure, a taxon (within
@@ -44,11 +43,6 @@ export function listGroupMembers(
     reference,
   );
   return taxon ? animals.filter((animal) => animal.taxon === taxon) : animals;
-}
-
-export function createAnimalSearchText(animal: Animal, { enclosuresById }: Reference): string {
-  const { identifier, commonName, taxon, enclosureId } = animal;
-  return createSearchText(identifier, commonName, taxon, enclosuresById.get(enclosureId)?.name);
 }
 
 export function getSpeciesName({ commonName, taxon }: Animal): string {

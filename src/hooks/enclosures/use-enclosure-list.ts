@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
+import { searchAnimals } from "@/domain/animal-search";
 import type { Animal, Enclosure, Reference } from "@/domain/reference";
 import { createSearchMatcher, createSearchText } from "@/domain/search-text";
-import { createAnimalSearchText } from "@/domain/welfare/subjects";
 import { useOpenAlerts } from "@/hooks/alerts/use-open-alerts";
 import { useChecklistRound, type ChecklistRound } from "@/hooks/checklist/use-checklist-round";
 import { useReference } from "@/hooks/session/use-reference";
@@ -24,19 +24,11 @@ export interface EnclosureList {
   searchResults: SearchResults | null;
 }
 
-/** The index is built on the first search, so that opening the tab does not pay for it. */
-function createFacilitySearch(reference: Reference): (query: string) => SearchResults {
-  let searchTexts: { enclosures: string[]; animals: string[] } | undefined;
-  return (query) => {
-    const { enclosures, animals } = (searchTexts ??= {
-      enclosures: reference.enclosures.map(({ name }) => createSearchText(name)),
-      animals: reference.animals.map((animal) => createAnimalSearchText(animal, reference)),
-    });
-    const isMatch = createSearchMatcher(query);
-    return {
-      enclosures: reference.enclosures.filter((_, index) => isMatch(enclosures[index] ?? "")),
-      animals: reference.animals.filter((_, index) => isMatch(animals[index] ?? "")),
-    };
+function searchFacility(reference: Reference, query: string): SearchResults {
+  const isMatch = createSearchMatcher(query);
+  return {
+    enclosures: reference.enclosures.filter(({ name }) => isMatch(createSearchText(name))),
+    animals: searchAnimals(reference.animals, query, reference),
   };
 }
 
@@ -48,10 +40,9 @@ export function useEnclosureList(): EnclosureList {
   const { alerts } = useOpenAlerts(scope.enclosures);
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query.trim());
-  const searchFacility = useMemo(() => createFacilitySearch(reference), [reference]);
   const searchResults = useMemo(
-    () => (deferredQuery ? searchFacility(deferredQuery) : null),
-    [searchFacility, deferredQuery],
+    () => (deferredQuery ? searchFacility(reference, deferredQuery) : null),
+    [reference, deferredQuery],
   );
 
   return {

@@ -20,17 +20,15 @@ export function useEnclosureSearch(): EnclosureSearch {
   const [query, setQuery] = useState("");
 
   const archivedEnclosures = [...enclosuresById.values()].filter(({ isArchived }) => isArchived);
-  const candidates = [...enclosures, ...archivedEnclosures].map((enclosure) => ({
-    enclosure,
-    searchText: createSearchText(enclosure.name),
-  }));
   const isMatch = createSearchMatcher(query);
-  const matches = candidates.filter(({ searchText }) => isMatch(searchText));
+  const matches = [...enclosures, ...archivedEnclosures].filter(({ name }) =>
+    isMatch(createSearchText(name)),
+  );
 
   return {
     query,
     setQuery,
-    visibleEnclosures: matches.slice(0, MAX_VISIBLE_COUNT).map(({ enclosure }) => enclosure),
+    visibleEnclosures: matches.slice(0, MAX_VISIBLE_COUNT),
     hiddenCount: Math.max(0, matches.length - MAX_VISIBLE_COUNT),
   };
 }

@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
+import { searchAnimals } from "@/domain/animal-search";
 import { groupBy } from "@/domain/group-by";
 import type { Animal } from "@/domain/reference";
-import { createSearchMatcher } from "@/domain/search-text";
-import { createAnimalSearchText, listAnimalsIn } from "@/domain/welfare/subjects";
+import { listAnimalsIn } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
 import type { AnimalScope } from "@/hooks/welfare/use-animal-scope";
 
@@ -38,19 +38,10 @@ export function useSubjectSearch(scope: AnimalScope): SubjectSearch {
     () => listAnimalsIn(scope.enclosure ? [scope.enclosure] : reference.enclosures, reference),
     [scope.enclosure, reference],
   );
-  const isSearching = deferredQuery !== "";
-  const searchTexts = useMemo(
-    () =>
-      isSearching
-        ? searchableAnimals.map((animal) => createAnimalSearchText(animal, reference))
-        : [],
-    [isSearching, searchableAnimals, reference],
-  );
 
   const subjects = useMemo(() => {
-    const matchesQuery = createSearchMatcher(deferredQuery);
-    const animals = isSearching
-      ? searchableAnimals.filter((_, index) => matchesQuery(searchTexts[index] ?? ""))
+    const animals = deferredQuery
+      ? searchAnimals(searchableAnimals, deferredQuery, reference)
       : scope.animals;
     if (kind === "animal")
       return animals.map((animal) => ({ key: animal.id, animal, memberCount: 1 }));
@@ -62,7 +53,7 @@ export function useSubjectSearch(scope: AnimalScope): SubjectSearch {
       animal,
       memberCount: completeGroups.get(key)?.length ?? 0,
     }));
-  }, [deferredQuery, isSearching, kind, scope.animals, searchableAnimals, searchTexts]);
+  }, [deferredQuery, kind, reference, scope.animals, searchableAnimals]);
 
   return { kind, setKind, query, setQuery, subjects };
 }

@@ -25,6 +25,7 @@ test.each([
   ["identifier", "pen-014", ["PEN-014"]],
   ["common name without its accent", "PATZCUARO", ["PAT-001", "PAT-002"]],
   ["taxon", "aurelia", ["JEL-G01"]],
+  ["words from different fields", "014\u00a0cove african", ["PEN-014"]],
   ["enclosure", "quarantine 1", ["BUT-G01"]],
 ])("finds animals by %s", async (_, query, expectedIdentifiers) => {
   const subjects = await searchSubjects("animal", query);
