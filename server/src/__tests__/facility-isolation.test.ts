@@ -49,7 +49,7 @@ describe("another facility's token reads nothing", () => {
 
     const { body } = await ours.api.get("/history").query({ enclosureIds: theirs.enclosure.id });
 
-    expect(body).toEqual({ changes: [] });
+    expect(body).toEqual({ changes: [], nextCursor: null });
   });
 
   test("from a checklist conflict", async () => {

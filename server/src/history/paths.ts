@@ -10,7 +10,7 @@ export const historyPaths: RouteConfig[] = [
     summary: "Recent readings, assessments and notes of enclosures, with corrections and media",
     request: { query: historyQuerySchema },
     responses: {
-      200: describeJsonResponse("The changes, in commit order.", historySchema),
+      200: describeJsonResponse("One page, in commit order.", historySchema),
       ...describeProblems(401, 403, 422, 429),
     },
   },

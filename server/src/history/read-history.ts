@@ -1,6 +1,8 @@
 import { buildChangeLookupSql } from "../changes/change-log.js";
 import type { Database } from "../database/connect.js";
 import { selectRow } from "../database/queries.js";
+import { MAX_PAGE_BYTES } from "../limits.js";
+import type { HistoryQuery } from "./schemas.js";
 
 const READING_COUNT = 30;
 const ASSESSMENT_COUNT = 5;
@@ -8,6 +10,9 @@ const NOTE_WINDOW_MS = 30 * 24 * 60 * 60 * 1000;
 
 // Every branch ends in a bounded index range, so the cost does not depend on the age of the
 // facility. `root` holds the original of each selected chain; `entry` adds the corrections.
+//
+// New entries can change the selection between two pages. Pages therefore go chain by chain, and
+// the cursor's chain stays selected, so that no original is sent without its corrections.
 const HISTORY_SQL = `
   WITH enclosure AS (
     SELECT id FROM enclosures WHERE facility_id = $facilityId AND id = ANY ($enclosureIds::uuid[])
@@ -39,30 +44,47 @@ const HISTORY_SQL = `
     SELECT coalesce(note.root_entry_id, note.id)
     FROM enclosure
     JOIN enclosure_notes note ON note.enclosure_id = enclosure.id AND note.received_at >= $since
+    UNION
+    SELECT $cursorRootId::uuid
   ), entry AS (
-    SELECT id FROM root
+    SELECT id, id AS root_id FROM root
     UNION
-    SELECT id FROM ${buildChangeLookupSql("parent_id", "SELECT id FROM root")}
+    SELECT id, parent_id FROM ${buildChangeLookupSql("parent_id", "SELECT id FROM root")}
   ), entry_or_media AS (
-    SELECT id FROM entry
+    SELECT id, root_id FROM entry
     UNION
-    SELECT id FROM ${buildChangeLookupSql("parent_id", "SELECT id FROM entry")}
+    SELECT id, root_id FROM ${buildChangeLookupSql("parent_id", "SELECT id, root_id FROM entry")}
+  ), candidate AS (
+    SELECT root_id, sequence, payload,
+      sum(octet_length(payload)) OVER (ORDER BY root_id, sequence) - octet_length(payload)
+        AS byte_offset
+    FROM ${buildChangeLookupSql("id", "SELECT id, root_id FROM entry_or_media")}
+    WHERE $cursorRootId::uuid IS NULL OR (root_id, sequence) >= ($cursorRootId, $cursorSequence)
   )
-  SELECT string_agg(payload, ',' ORDER BY sequence) AS payloads
-  FROM ${buildChangeLookupSql("id", "SELECT id FROM entry_or_media")}`;
+  SELECT
+    (SELECT string_agg(payload, ',' ORDER BY sequence) FROM candidate
+     WHERE byte_offset < ${MAX_PAGE_BYTES}) AS payloads,
+    (SELECT root_id || ':' || sequence FROM candidate
+     WHERE byte_offset >= ${MAX_PAGE_BYTES} ORDER BY byte_offset LIMIT 1) AS "nextCursor"`;
 
-/** Returns a `History` as JSON text. An id that is not the facility's selects nothing. */
+interface PageRow {
+  payloads: string | null;
+  nextCursor: string | null;
+}
+
+/** Returns a `History` page as JSON text. An id that is not the facility's selects nothing. */
 export async function readHistory(
   database: Database,
   facilityId: string,
-  enclosureIds: string[],
+  { enclosureIds, cursor }: HistoryQuery,
 ): Promise<string> {
   const since = new Date(Date.now() - NOTE_WINDOW_MS).toISOString();
-  const bind = { facilityId, enclosureIds, since };
-  const { payloads } = await database.sequelize.transaction(async (transaction) => {
+  const [cursorRootId = null, cursorSequence = null] = cursor?.split(":") ?? [];
+  const bind = { facilityId, enclosureIds, since, cursorRootId, cursorSequence };
+  const { payloads, nextCursor } = await database.sequelize.transaction(async (transaction) => {
     // The planner overestimates the cost of the lookups, and compiling takes longer than running.
     await database.sequelize.query("SET LOCAL jit = off", { transaction });
-    return selectRow<{ payloads: string | null }>(database, HISTORY_SQL, bind, transaction);
+    return selectRow<PageRow>(database, HISTORY_SQL, bind, transaction);
   });
-  return `{"changes":[${payloads ?? ""}]}`;
+  return `{"changes":[${payloads ?? ""}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -8,8 +8,8 @@ import { historyQuerySchema } from "./schemas.js";
 
 export function createHistoryRouter({ database }: Dependencies): Router {
   return Router().get("/history", async (request, response) => {
-    const { enclosureIds } = parseInput(historyQuerySchema, request.query);
-    const history = await readHistory(database, getUser(request).facilityId, enclosureIds);
+    const query = parseInput(historyQuerySchema, request.query);
+    const history = await readHistory(database, getUser(request).facilityId, query);
     response.type("json").send(history);
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { database } from "../../../test/database.js";
 import { buildCorrection, getInstantDaysAgo, setUpFacility } from "../../../test/entries.js";
@@ -22,12 +22,19 @@ async function setUpHistory() {
     );
   }
 
-  async function listHistoryIds(enclosureIds = [facility.enclosure.id]) {
-    const response = await facility.api.get("/history").query({ enclosureIds }).expect(200);
-    return listIds(historySchema.parse(response.body).changes);
+  async function getPage(query = {}) {
+    const response = await facility.api
+      .get("/history")
+      .query({ enclosureIds: facility.enclosure.id, ...query })
+      .expect(200);
+    return historySchema.parse(response.body);
   }
 
-  return { ...facility, buildDailyReadings, listHistoryIds };
+  async function listHistoryIds(enclosureIds = [facility.enclosure.id]) {
+    return listIds((await getPage({ enclosureIds })).changes);
+  }
+
+  return { ...facility, buildDailyReadings, getPage, listHistoryIds };
 }
 
 test("has the 30 readings of each parameter that were sampled last", async () => {
@@ -153,6 +160,41 @@ test("has the finished uploads of an original and of its correction", async () =
   });
 
   expect(await listHistoryIds()).toEqual(listIds([...notes, ...uploads]));
+});
+
+describe("a history over the byte limit", () => {
+  // 6 kB in UTF-8, so that 1,000 entries with this text need two pages.
+  const LONG_TEXT = "水".repeat(2000);
+
+  test("has each change on exactly one page", async () => {
+    const { buildNote, postBatch, getPage } = await setUpHistory();
+    const notes = Array.from({ length: 1000 }, () => buildNote({ text: LONG_TEXT }));
+    await postBatch(notes);
+
+    const first = await getPage();
+    const second = await getPage({ cursor: first.nextCursor });
+
+    expect(listIds([...first.changes, ...second.changes]).sort()).toEqual(listIds(notes).sort());
+    expect(second.nextCursor).toBeNull();
+  });
+
+  test("completes a correction chain that newer readings displace between two pages", async () => {
+    const { buildReading, buildDailyReadings, postBatch, getPage } = await setUpHistory();
+    const original = buildReading({
+      note: LONG_TEXT,
+      sampledAt: getInstantDaysAgo(40).toISOString(),
+    });
+    const chain = [original, ...Array.from({ length: 999 }, () => buildCorrection(original))];
+    await postBatch(chain);
+
+    const first = await getPage();
+    await postBatch(buildDailyReadings(30));
+    const second = await getPage({ cursor: first.nextCursor });
+
+    expect(listIds([...first.changes, ...second.changes])).toEqual(
+      expect.arrayContaining(listIds(chain)),
+    );
+  });
 });
 
 test("refuses 51 enclosures", async () => {
