@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,6 +11,7 @@ import { StackHeader, type StackHeaderProps } from "@/components/ui/stack-header
 import { useContentStyle } from "@/components/ui/use-content-style";
 import { LARGE_FONT_SCALE, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useIsFooterHidden } from "@/hooks/use-is-footer-hidden";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
 interface FormScreenProps extends StackHeaderProps, ScreenBodyProps {
@@ -25,17 +26,11 @@ function KeyboardSpacer(): ReactElement {
   return <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) }} />;
 }
 
-/** Below this height above the keyboard, the header and the footer would cover the focused input. */
-const MIN_HEIGHT_FOR_FOOTER = 280;
-
-/** On a phone in landscape it gives way to the keyboard, and stays mounted for its sheets. */
+/** A hidden footer stays mounted, because it can own an open sheet. */
 function Footer({ isWide, children }: { isWide?: boolean; children: ReactNode }): ReactElement {
   const colors = useColorTokens();
   const contentStyle = useContentStyle(isWide);
-  const keyboardHeight = useKeyboardHeight();
-  const { width, height } = useWindowDimensions();
-  const isHidden =
-    keyboardHeight > 0 && width > height && height - keyboardHeight < MIN_HEIGHT_FOR_FOOTER;
+  const isHidden = useIsFooterHidden();
   return (
     <View
       style={[

@@ -1,22 +1,23 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/ui/app-text";
+import { AppText, MaxFontScaleContext } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { useSheetRegistration } from "@/components/ui/sheet-host";
 import { IsInSheetContext } from "@/components/ui/use-input-text";
-import { ANIMATION_DURATION_MS, radii, spacing } from "@/constants/layout";
+import { ANIMATION_DURATION_MS, LARGE_FONT_SCALE, radii, spacing } from "@/constants/layout";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useIsFooterHidden } from "@/hooks/use-is-footer-hidden";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 
 export interface SheetProps {
@@ -27,9 +28,13 @@ export interface SheetProps {
   message?: string;
   /** Rendered in the nearest SheetHost, so contexts that the screen provides do not reach them. */
   children?: ReactNode;
+  /** Holds Save. It stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
 }
 
 const MAX_SHEET_WIDTH = 560;
+const HANDLE_HEIGHT = 25;
+const GUTTER = 20;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 // By default the library presents each of its parts as a slider with an English label. The content
@@ -48,7 +53,11 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
 
 function Handle(): ReactElement {
   const colors = useColorTokens();
-  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleBar, { backgroundColor: colors.border }]} />
+    </View>
+  );
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -63,13 +72,58 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElement {
+function Dialog({
+  onClose,
+  title,
+  message,
+  children,
+  footer,
+  maxHeight,
+}: SheetProps & { maxHeight: number }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const isFooterHidden = useIsFooterHidden();
   // Padding lifts the content over the keyboard. The library's `bottomInset` cannot: an open sheet
   // ignores a change of it.
-  const paddingBottom = spacing.lg + Math.max(useKeyboardHeight(), insets.bottom);
+  const paddingBottom = Math.max(useKeyboardHeight(), insets.bottom);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={{ maxHeight, paddingBottom }}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          </View>
+          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+        </View>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </ScrollView>
+      {footer && !isFooterHidden ? (
+        <View style={styles.footer}>
+          <MaxFontScaleContext value={LARGE_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+function OpenSheet(props: SheetProps): ReactElement {
+  const { onClose } = props;
+  const { width, height } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + spacing.xl;
   const modalRef = useRef<BottomSheetModal>(null);
   useSheetRegistration();
   useAndroidBackButton(onClose);
@@ -89,7 +143,7 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
       ref={modalRef}
       {...NO_ACCESSIBILITY_ROLE}
       stackBehavior="push"
-      topInset={insets.top + spacing.xl}
+      topInset={topInset}
       // Dragging the content would take the gesture from a date wheel or a horizontal list.
       enableContentPanningGesture={false}
       animationConfigs={ANIMATION_CONFIG}
@@ -99,31 +153,9 @@ function OpenSheet({ onClose, title, message, children }: SheetProps): ReactElem
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom }]}
-        >
-          <View>
-            <View style={styles.titleRow}>
-              <AppText role="heading" variant="title" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton
-                icon="close"
-                color="textSecondary"
-                label={t("common.close")}
-                onPress={onClose}
-              />
-            </View>
-            {message ? <AppText color="textSecondary">{message}</AppText> : null}
-          </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <BottomSheetView>
+        <Dialog {...props} maxHeight={height - topInset - HANDLE_HEIGHT} />
+      </BottomSheetView>
     </BottomSheetModal>
   );
 }
@@ -139,14 +171,15 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 5,
-    marginVertical: 10,
-    borderRadius: radii.pill,
+  handle: { alignItems: "center", justifyContent: "center", height: HANDLE_HEIGHT },
+  handleBar: { width: 40, height: 5, borderRadius: radii.pill },
+  content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
   },
-  content: { gap: spacing.md, paddingHorizontal: 20 },
   titleRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
   title: { flex: 1 },
 });

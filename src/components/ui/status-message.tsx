@@ -21,25 +21,31 @@ type MessageOverrides = Partial<Pick<MessageProps, "title" | "message">>;
 
 const PICTURE_SIZE = 88;
 
+/** A centered heading with an explanation below it. */
+export function MessageText({ title, message }: Omit<MessageProps, "action">): ReactElement {
+  return (
+    <View style={styles.text}>
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
 function StatusMessage({
   picture,
-  title,
-  message,
   action,
+  ...textProps
 }: MessageProps & { picture: ReactNode }): ReactElement {
   return (
     <View style={styles.container}>
       {picture}
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+      <MessageText {...textProps} />
       {action && <Button variant="secondary" label={action.label} onPress={action.onPress} />}
     </View>
   );

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import type { SeriesId, TestedParameter } from "@/domain/tested-parameters";
 import { evaluateCell, isFlagged, type CellEvaluation } from "@/domain/water-test";
-import { useSettledValue } from "@/hooks/use-settled-value";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 import { playWarningHaptic } from "@/utils/haptics";
 
@@ -33,7 +33,7 @@ export function useWaterCell(
   const cellName = `samples.${enclosureId}.cells.${parameter.id}` as const;
   const text = useWatch({ control, name: `${cellName}.text` }) ?? "";
   const note = useWatch({ control, name: `${cellName}.note` }) ?? "";
-  const settledText = useSettledValue(text);
+  const settledText = useDebouncedValue(text);
   const evaluation = evaluateCell(text, parameter, decimalSeparator);
   const isUnfinished =
     evaluation.status === "invalid" &&

@@ -38,7 +38,15 @@ const form = (
 test("a sheet's content ends above the keyboard", async () => {
   await renderAboveKeyboard(<Sheet isOpen title="Note" onClose={jest.fn()} />, PORTRAIT);
 
-  expect(screen.getByLabelText("Note")).toHaveStyle({ paddingBottom: 336 + 16 });
+  expect(screen.getByLabelText("Note")).toHaveStyle({ paddingBottom: PORTRAIT.keyboardHeight });
+});
+
+test("a sheet's footer is hidden while the keyboard is open on a phone in landscape", async () => {
+  const sheet = <Sheet isOpen title="Note" footer={<Text>Save</Text>} onClose={jest.fn()} />;
+
+  await renderAboveKeyboard(sheet, LANDSCAPE);
+
+  expect(screen.queryByText("Save")).toBeNull();
 });
 
 test("a form's footer stays above the keyboard in portrait", async () => {

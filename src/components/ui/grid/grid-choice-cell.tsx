@@ -7,7 +7,6 @@ import { useGridCell } from "@/components/ui/grid/use-grid-cell";
 import { Icon } from "@/components/ui/icon";
 import { toneColorNames, type Tone } from "@/constants/color-tokens";
 import type { IconName } from "@/constants/icons";
-import { spacing } from "@/constants/layout";
 
 interface GridChoiceCellProps<Value> {
   options: readonly ChoiceOption<Value>[];
@@ -19,7 +18,7 @@ interface GridChoiceCellProps<Value> {
   isDisabled?: boolean;
 }
 
-/** A cell with a few short options, such as Yes and No. Its column needs 58 per option, plus 24. */
+/** A cell with a few short options, such as Yes and No. Its column needs 58 per option, plus 32. */
 export function GridChoiceCell<Value extends string | number | boolean>({
   tone,
   icon,
@@ -31,7 +30,11 @@ export function GridChoiceCell<Value extends string | number | boolean>({
   return (
     <GridCellFrame isActive={cell.isActive} tone={tone}>
       <View ref={contentRef} tabIndex={-1} style={styles.content}>
-        {icon && <Icon name={icon} size={16} color={tone && toneColorNames[tone].foreground} />}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={16} color={tone && toneColorNames[tone].foreground} />
+          </View>
+        )}
         <ChoiceButtons
           variant="compact"
           label={cell.label}
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.xs,
   },
+  // Outside the row's layout, so that the options do not move under a finger when it appears.
+  icon: { position: "absolute", top: 0, bottom: 0, left: 2, justifyContent: "center" },
 });
