@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { ScreenBody, type ScreenBodyProps } from "@/components/ui/screen-body";
 import { spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 interface LargeTitleProps {
   title: string;
@@ -16,10 +17,9 @@ interface LargeTitleProps {
 
 // A title is one word, which must fit beside two actions.
 const MAX_TITLE_FONT_SCALE = 1.2;
-const NARROW_SCREEN_WIDTH = 360;
 
 function LargeTitle({ title, overline, actions }: LargeTitleProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useWidthClass() === "narrow";
   return (
     <View style={styles.titleRow}>
       <View style={styles.fill}>
