@@ -5,15 +5,14 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { DemoUsername } from "../../dev/demo/accounts";
-import { ROOT_DIRECTORY } from "../../dev/tooling/paths";
 import { findAccessibilityViolations, findSmallTouchTargets } from "./accessibility";
+import { SCREENSHOT_DIRECTORY, writeCaptureRecord } from "./capture-records";
 import type { Device } from "./device";
 import { createDevicePool, type DeviceOptions } from "./device-pool";
 import { test as base, expect } from "./fixtures";
 import { createSceneCache, type SceneCache, type SceneData } from "./scene-cache";
 import type { TestFacility } from "./test-facility";
 
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const MAX_CAPTURE_COUNT = 8;
 const CAPTURE_INTERVAL_MS = 250;
 
@@ -38,6 +37,7 @@ export interface SceneContext {
 }
 
 export interface Scene extends Partial<SceneData> {
+  /** The coverage check reads the state from it, such as "loading" or "no-permission". */
   name: string;
   /** Default: "aquarist". With null, the app is freshly installed. */
   user?: DemoUsername | null;
@@ -93,11 +93,15 @@ function defineCapture(feature: string, scene: Scene, variant: Variant): void {
       const context = { device, page: device.page, facility, t: device.t, isTablet };
       const page = (await scene.show(context)) ?? device.page;
 
-      await mkdir(path.join(OUTPUT_DIRECTORY, feature), { recursive: true });
+      await mkdir(path.join(SCREENSHOT_DIRECTORY, feature), { recursive: true });
       await writeFile(
-        path.join(OUTPUT_DIRECTORY, `${title}.png`),
+        path.join(SCREENSHOT_DIRECTORY, `${title}.png`),
         await captureStablePicture(page),
       );
+      if (page === device.page) {
+        const { pathname } = new URL(page.url());
+        await writeCaptureRecord({ feature, sceneName: scene.name, variant, pathname });
+      }
       expect(await findAccessibilityViolations(page), "accessibility findings").toEqual([]);
       expect(await findSmallTouchTargets(device.page), "small touch targets").toEqual([]);
     } finally {

@@ -20,6 +20,7 @@ const artworkByHabitat = new Map<string, HabitatArtwork>([
   ["jelly", { topColor: "#6C6FC4", bottomColor: "#23255F", terrain: "waves", icon: "jellyfish" }],
   ["kelp", { topColor: "#3E9B7C", bottomColor: "#12463F", terrain: "waves", icon: "waves" }],
   ["polar", { topColor: "#7DB4D3", bottomColor: "#2B5878", terrain: "waves", icon: "penguin" }],
+  ["coast", { topColor: "#6FA8B8", bottomColor: "#3A4A63", terrain: "waves", icon: "lighthouse" }],
   ["river", { topColor: "#7FA650", bottomColor: "#23513A", terrain: "waves", icon: "turtle" }],
   ["desert", { topColor: "#DDA45A", bottomColor: "#94502B", terrain: "hills", icon: "snake" }],
   ["forest", { topColor: "#4F9A5B", bottomColor: "#173D2A", terrain: "hills", icon: "forest" }],

@@ -11,6 +11,7 @@ import { spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useIsTablet } from "@/hooks/use-is-tablet";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 export interface StackHeaderProps {
   title: string;
@@ -80,6 +81,7 @@ interface NativeTitleProps extends Pick<StackHeaderProps, "title" | "subtitle"> 
 
 function NativeTitle({ title, subtitle, actionsWidth }: NativeTitleProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const titleVariant = useWidthClass() === "narrow" ? "titleSmall" : "title";
   // The header does not shrink a custom title view, which would then run under the actions.
   const maxWidth = width - TITLE_INSET - actionsWidth;
   const textProps = {
@@ -89,7 +91,7 @@ function NativeTitle({ title, subtitle, actionsWidth }: NativeTitleProps): React
   } as const;
   return (
     <View style={[styles.titles, { maxWidth }, width > height && styles.singleLine]}>
-      <AppText role="heading" variant="title" style={styles.titles} {...textProps}>
+      <AppText role="heading" variant={titleVariant} style={styles.titles} {...textProps}>
         {title}
       </AppText>
       {subtitle ? (
@@ -170,7 +172,6 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
 });
