@@ -60,7 +60,7 @@ async function saveCorrection(context: SceneContext): Promise<void> {
   await openCorrection(context);
   await page.getByRole("button", { name: t("water.reasons.typo") }).click();
   await page.getByRole("button", { name: t("corrections.correct.save") }).click();
-  await page.getByRole("heading", { name: t("water.history.corrections") }).waitFor();
+  await page.getByRole("heading", { name: t("corrections.title") }).waitFor();
 }
 
 defineScenes("water", [

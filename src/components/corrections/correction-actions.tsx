@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CorrectionSheet } from "@/components/corrections/correction-sheet";
+import { DiscardDraftButton } from "@/components/forms/discard-draft-button";
 import { Button } from "@/components/ui/button";
 import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { NoticeBanner } from "@/components/ui/notice-banner";
+import { ErrorMessage } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
 import type { CorrectionController } from "@/hooks/corrections/use-correction";
 
@@ -21,10 +23,37 @@ export function CorrectionActions({
   controller,
   voidReasonStarters,
   onCorrect = () => controller.openSheet("correct"),
-}: CorrectionActionsProps): ReactElement {
+}: CorrectionActionsProps): ReactElement | null {
   const { t } = useTranslation();
+  const { draft, unsavedType } = controller;
+  if (draft.status === "loading") return null;
+  if (draft.status === "error") return <ErrorMessage onRetry={draft.reload} />;
+
   return (
     <View style={styles.row}>
+      {unsavedType && (
+        <View style={styles.draft}>
+          <View style={styles.banner}>
+            <NoticeBanner
+              tone="warning"
+              icon="pencil-outline"
+              title={t("common.notSaved")}
+              message={t(`corrections.${unsavedType}.finish`)}
+              onPress={unsavedType === "correct" ? onCorrect : () => controller.openSheet("void")}
+            />
+          </View>
+          <DiscardDraftButton
+            isCompact
+            label={t("forms.discard")}
+            confirmation={{
+              title: t("corrections.discard.title"),
+              message: t("corrections.discard.message"),
+              confirmLabel: t("forms.discard"),
+            }}
+            onDiscard={() => void draft.discard()}
+          />
+        </View>
+      )}
       <Button
         variant="secondary"
         icon="pencil-outline"
@@ -69,10 +98,12 @@ export function CorrectionActions({
         message={t("corrections.delete.message")}
         confirmLabel={t("corrections.delete.confirm")}
         isDestructive
-        isConfirming={controller.isSaving}
+        isConfirming={controller.isDeleting}
         onConfirm={controller.deleteEntry}
       >
-        {controller.hasFailed && <NoticeBanner tone="danger" title={t("corrections.failed")} />}
+        {controller.hasDeletionFailed && (
+          <NoticeBanner tone="danger" title={t("corrections.failed")} />
+        )}
       </ConfirmationSheet>
       <ConfirmationSheet
         isOpen={controller.openSheetName === "deleteRefused"}
@@ -91,5 +122,7 @@ export function CorrectionActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  draft: { flexDirection: "row", alignItems: "center", gap: spacing.xs, width: "100%" },
+  banner: { flex: 1 },
   button: { flexGrow: 1, flexBasis: 136 },
 });

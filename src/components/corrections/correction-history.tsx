@@ -10,7 +10,7 @@ import type { CorrectableEntry, StoredEntry } from "@/domain/entries";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 
-interface CorrectionHistoryProps<Payload extends CorrectableEntry> {
+export interface CorrectionHistoryProps<Payload extends CorrectableEntry> {
   chain: CorrectionChain<Payload>;
   /** A version's content in a few words, such as "8.70". */
   describeEntry: (entry: Payload) => string;

@@ -3,17 +3,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { TextStarters } from "@/components/corrections/text-starters";
-import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
-import { NoticeBanner } from "@/components/ui/notice-banner";
+import { SaveFooter } from "@/components/forms/save-footer";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import { MAX_NOTE_LENGTH } from "@/domain/corrections";
-import type { CorrectionController } from "@/hooks/corrections/use-correction";
+import type { CorrectionController, RevisionType } from "@/hooks/corrections/use-correction";
 
 interface CorrectionSheetProps {
   controller: CorrectionController;
-  name: "correct" | "void";
+  name: RevisionType;
   reasonStarters: string[];
   /** Why the fields in `children` cannot be saved yet. */
   blockedReason?: string | null;
@@ -31,7 +29,9 @@ export function CorrectionSheet({
   children,
 }: CorrectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const isReasonMissing = controller.reason.trim() === "";
+  const reason = controller.reasons[name];
+  const setReason = (text: string): void => controller.setReason(name, text);
+  const isReasonMissing = reason.trim() === "";
   const hint = blockedReason ?? (isReasonMissing ? t("corrections.reasonRequired") : null);
   return (
     <Sheet
@@ -44,26 +44,20 @@ export function CorrectionSheet({
       <View>
         <TextField
           label={t("corrections.reason")}
-          value={controller.reason}
-          onChangeText={controller.setReason}
+          value={reason}
+          onChangeText={setReason}
           maxLength={MAX_NOTE_LENGTH}
         />
-        {isReasonMissing && (
-          <TextStarters starters={reasonStarters} onSelect={controller.setReason} />
-        )}
+        {isReasonMissing && <TextStarters starters={reasonStarters} onSelect={setReason} />}
       </View>
-      {controller.hasFailed && <NoticeBanner tone="danger" title={t("corrections.failed")} />}
-      {hint && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {hint}
-        </AppText>
-      )}
-      <Button
+      <SaveFooter
         variant={name === "void" ? "danger" : "primary"}
         label={t(`corrections.${name}.save`)}
+        hint={hint}
         isDisabled={hint !== null}
-        isLoading={controller.isSaving}
-        onPress={onSave}
+        isSaving={controller.draft.isSaving}
+        hasSaveFailed={controller.draft.hasSaveFailed}
+        onSave={onSave}
       />
     </Sheet>
   );

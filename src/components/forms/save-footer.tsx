@@ -9,6 +9,7 @@ import { spacing } from "@/constants/layout";
 
 interface SaveFooterProps {
   label: string;
+  variant?: "primary" | "danger";
   /** Says why Save is disabled. */
   hint?: string | null;
   isDisabled?: boolean;
@@ -23,6 +24,7 @@ interface SaveFooterProps {
 
 export function SaveFooter({
   label,
+  variant,
   hint,
   isDisabled,
   isSaving,
@@ -50,6 +52,7 @@ export function SaveFooter({
       <View style={styles.row}>
         {children ? <View style={styles.fill}>{children}</View> : null}
         <Button
+          variant={variant}
           label={label}
           isDisabled={isDisabled}
           isLoading={isSaving}

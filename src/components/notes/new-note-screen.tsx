@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DiscardDraftButton } from "@/components/forms/discard-draft-button";
+import { DiscardFormButton } from "@/components/forms/discard-form-button";
 import { SaveFooter } from "@/components/forms/save-footer";
 import { AttachButton } from "@/components/media/attach-button";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
@@ -21,24 +21,20 @@ import { usePermission, useReference } from "@/hooks/session/use-reference";
 
 function NoteFormScreen({ enclosure }: { enclosure: Enclosure }): ReactElement {
   const { t } = useTranslation();
-  const { draft, text, setText, problem, canDiscard, attachmentTarget, save, discard } =
-    useNoteForm(enclosure.id);
+  const { draft, text, setText, problem, canDiscard, attachmentTarget, save } = useNoteForm(
+    enclosure.id,
+  );
   return (
     <FormScreen
       title={enclosure.name}
       subtitle={t("notes.title")}
       actions={
         canDiscard && (
-          <DiscardDraftButton
-            isCompact
-            label={t("notes.discard.action")}
-            confirmation={{
-              title: t("notes.discard.title"),
-              message: t("notes.discard.message"),
-              confirmLabel: t("notes.discard.action"),
-              cancelLabel: t("notes.discard.cancel"),
-            }}
-            onDiscard={() => void discard()}
+          <DiscardFormButton
+            draft={draft}
+            title={t("notes.discard.title")}
+            message={t("notes.discard.message")}
+            cancelLabel={t("notes.discard.cancel")}
           />
         )
       }

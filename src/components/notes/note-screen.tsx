@@ -3,9 +3,9 @@ import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CorrectionHistory } from "@/components/corrections/correction-history";
+import { ChainAttachButton } from "@/components/corrections/chain-attach-button";
+import { CorrectionSection } from "@/components/corrections/correction-section";
 import { SyncStatePill } from "@/components/entries/sync-state-pill";
-import { AttachButton } from "@/components/media/attach-button";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { NoteActions } from "@/components/notes/note-actions";
 import { AppText } from "@/components/ui/app-text";
@@ -15,7 +15,6 @@ import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage, NotFoundMessage } from "@/components/ui/status-message";
@@ -66,15 +65,12 @@ function NoteCard({
 function NoteDetails({ chain }: { chain: CorrectionChain<EnclosureNote> }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { user, enclosuresById } = useReference();
+  const { enclosuresById } = useReference();
   const canWrite = usePermission("note.write");
   const { notes: unreadNotes, markAsRead } = useUnreadNotes();
-  const { head, versions } = chain;
+  const { head } = chain;
   const { id, enclosureId, readingId } = head.entry;
   const enclosure = enclosuresById.get(enclosureId);
-  const ownVersion = versions.find(
-    ({ entry, isRejected }) => entry.userId === user.id && !isRejected,
-  );
 
   const isUnread = unreadNotes.some(({ entry }) => entry.id === id);
   useEffect(() => {
@@ -85,16 +81,7 @@ function NoteDetails({ chain }: { chain: CorrectionChain<EnclosureNote> }): Reac
     <StackScreen
       title={t("notes.title")}
       subtitle={enclosure?.name}
-      actions={
-        canWrite &&
-        ownVersion && (
-          <AttachButton
-            icon="paperclip"
-            target={{ parentType: "note", parentId: ownVersion.entry.id }}
-            subject={t("notes.title")}
-          />
-        )
-      }
+      actions={canWrite && <ChainAttachButton chain={chain} subject={t("notes.title")} />}
     >
       <NoteCard chain={chain} />
       <RowGroup>
@@ -115,15 +102,8 @@ function NoteDetails({ chain }: { chain: CorrectionChain<EnclosureNote> }): Reac
           />
         )}
       </RowGroup>
-      {canWrite && <NoteActions head={head} />}
-      {versions.length > 1 && (
-        <>
-          <SectionLabel title={t("water.history.corrections")} />
-          <Card>
-            <CorrectionHistory chain={chain} describeEntry={({ text }) => `“${text}”`} />
-          </Card>
-        </>
-      )}
+      {canWrite && <NoteActions key={chain.id} head={head} />}
+      <CorrectionSection chain={chain} describeEntry={({ text }) => `“${text}”`} />
     </StackScreen>
   );
 }

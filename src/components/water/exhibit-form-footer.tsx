@@ -23,17 +23,19 @@ export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterPr
   const isLargeText = useIsLargeText();
   const hasRoomForCount = !form.hasNextExhibit || !(isNarrow || isLargeText);
   const [problemCell] = problemCells;
-  const readyHint = form.hasNextExhibit ? t("water.nextExhibitHint") : t("water.partialHint");
-  const hint = problemCell?.problem
-    ? t(`water.problem.${problemCell.problem}`, { name: problemCell.parameter.name })
-    : canSave
-      ? readyHint
-      : t("water.emptyHint");
+
+  function getHint(): string {
+    if (problemCell?.problem) {
+      return t(`water.problem.${problemCell.problem}`, { name: problemCell.parameter.name });
+    }
+    if (!canSave) return t("water.emptyHint");
+    return t(form.hasNextExhibit ? "water.nextExhibitHint" : "water.partialHint");
+  }
 
   return (
     <SaveFooter
       label={hasRoomForCount ? saveLabel : t("common.save")}
-      hint={hint}
+      hint={getHint()}
       isHalfWidth
       isDisabled={!canSave}
       isSaving={test.draft.isSaving}

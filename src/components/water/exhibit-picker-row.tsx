@@ -8,47 +8,36 @@ import { ListRow } from "@/components/ui/list-row";
 import { StatusPill } from "@/components/ui/status-pill";
 import type { Enclosure } from "@/domain/reference";
 import { useColorTokens } from "@/hooks/use-color-tokens";
-import { useFormatters } from "@/hooks/use-formatters";
-import type { ExhibitStatus } from "@/hooks/water/use-exhibit-picker";
+import { useExhibitStatus } from "@/hooks/water/use-exhibit-status";
 
 interface ExhibitPickerRowProps {
   enclosure: Enclosure;
-  status: ExhibitStatus;
+  hasAlert: boolean;
+  hasDraft: boolean;
   /** Set beside a detail pane, where the row is a choice and not a link. */
   isSelected?: boolean;
   onPress: () => void;
 }
 
-const MAX_LISTED_DUE_COUNT = 2;
+/** Keeps the height of a row whose status is loading. */
+const BLANK_SUBTITLE = "\u00a0";
 
 export function ExhibitPickerRow({
   enclosure,
-  status,
+  hasAlert,
+  hasDraft,
   isSelected,
   onPress,
 }: ExhibitPickerRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
-  const { formatTimestamp } = useFormatters();
-  const { dueParameterNames, lastSampledAt, hasAlert, hasDraft } = status;
+  const status = useExhibitStatus(enclosure);
   const isChoice = isSelected !== undefined;
-
-  function getSubtitle(): string {
-    if (dueParameterNames.length > MAX_LISTED_DUE_COUNT) {
-      return t("water.picker.dueCount", { count: dueParameterNames.length });
-    }
-    if (dueParameterNames.length > 0)
-      return t("water.picker.dueNames", { names: dueParameterNames.join(", ") });
-    if (lastSampledAt === null) return t("water.history.noReadings");
-    return t("water.picker.tested", { time: formatTimestamp(lastSampledAt) });
-  }
-
-  const subtitle = getSubtitle();
   const labelParts = [
     enclosure.name,
     enclosure.type === "holding" && t("common.holding"),
     hasAlert && t("water.picker.hasAlert"),
-    subtitle,
+    status?.text,
     hasDraft && t("common.notSaved"),
   ];
   return (
@@ -59,8 +48,8 @@ export function ExhibitPickerRow({
         aria-label={labelParts.filter(Boolean).join(", ")}
         title={enclosure.name}
         titleAccessory={hasAlert && <Icon name="alert-circle" size={18} color="danger" />}
-        subtitle={subtitle}
-        subtitleColor={dueParameterNames.length > 0 ? "warning" : "textSecondary"}
+        subtitle={status?.text ?? BLANK_SUBTITLE}
+        subtitleColor={status?.isDue ? "warning" : "textSecondary"}
         leading={<HabitatThumbnail enclosure={enclosure} />}
         trailing={
           hasDraft && !isChoice && <StatusPill tone="warning" label={t("common.notSaved")} />

@@ -38,13 +38,13 @@ export function ExhibitPicker({
       />
       {picker.status === "pending" && <SkeletonList />}
       {picker.status === "error" && <ErrorMessage onRetry={picker.retry} />}
-      {picker.status === "success" && !hasRows && picker.query.trim() === "" && (
+      {picker.status === "success" && !hasRows && !picker.isSearching && (
         <EmptyMessage
           title={t("water.picker.noExhibits")}
           message={t("water.picker.noExhibitsMessage")}
         />
       )}
-      {picker.status === "success" && !hasRows && picker.query.trim() !== "" && (
+      {picker.status === "success" && !hasRows && picker.isSearching && (
         <EmptyMessage
           habitat="ocean"
           icon="magnify"
@@ -64,7 +64,8 @@ export function ExhibitPicker({
             <GroupedRow isFirst={index === 0} isLast={index === picker.enclosures.length - 1}>
               <ExhibitPickerRow
                 enclosure={item}
-                status={picker.getExhibitStatus(item)}
+                hasAlert={picker.hasAlert(item)}
+                hasDraft={picker.hasDraft(item)}
                 isSelected={selectedId === undefined ? undefined : item.id === selectedId}
                 onPress={() => onSelect(item)}
               />

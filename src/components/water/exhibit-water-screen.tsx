@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/ui/form-screen";
-import { EmptyMessage } from "@/components/ui/status-message";
 import { ExhibitFormFields } from "@/components/water/exhibit-form-fields";
 import { ExhibitFormFooter } from "@/components/water/exhibit-form-footer";
 import { ExhibitHistory } from "@/components/water/exhibit-history";
+import { NoParametersMessage } from "@/components/water/no-parameters-message";
 import { SampleTimeChip } from "@/components/water/sample-time-chip";
 import { SampleTimeSheet } from "@/components/water/sample-time-sheet";
 import { TestStateGate } from "@/components/water/test-state-gate";
@@ -48,7 +48,6 @@ function ExhibitWater({
           <SampleTimeChip
             test={test}
             enclosureId={enclosure.id}
-
             onPress={() => setIsTimeSheetOpen(true)}
           />
         )
@@ -56,13 +55,7 @@ function ExhibitWater({
       footer={isEditing && <ExhibitFormFooter test={test} enclosure={enclosure} form={form} />}
     >
       <WaterTabs value={tab} onChange={setTab} />
-      {!hasParameters && (
-        <EmptyMessage
-          icon="flask-empty-outline"
-          title={t("water.noParameters.title")}
-          message={t("water.noParameters.message")}
-        />
-      )}
+      {!hasParameters && <NoParametersMessage />}
       {hasParameters && tab === "history" && <ExhibitHistory enclosure={enclosure} />}
       {hasParameters && tab === "test" && (
         <TestStateGate test={test}>

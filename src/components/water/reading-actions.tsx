@@ -25,8 +25,11 @@ interface ReadingActionsProps {
 
 export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { controller, fields, changeFields, evaluation, blockedReason, save } =
-    useReadingCorrection(head, parameter);
+  const { controller, fields, evaluation, blockedReason, save } = useReadingCorrection(
+    head,
+    parameter,
+  );
+  const { editFields } = controller;
 
   return (
     <>
@@ -49,15 +52,16 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
             <NumberField
               label={parameter.name}
               unit={parameter.unit}
+              selectTextOnFocus
               value={fields.text}
-              onChangeText={(text) => changeFields({ text })}
+              onChangeText={(text) => editFields({ text })}
               isInvalid={evaluation.status === "invalid" || isFlagged(evaluation)}
               style={styles.value}
             />
             {/* A sheet has no accessory bar. */}
             <NumberPadKeys
               hasQualifierKeys
-              onKey={(key) => changeFields({ text: applyNumberPadKey(fields.text, key) })}
+              onKey={(key) => editFields({ text: applyNumberPadKey(fields.text, key) })}
             />
           </View>
           <CellMessage
@@ -73,14 +77,14 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
           </AppText>
           <SampleTimeField
             value={fields.sampledAt}
-            onChange={(sampledAt) => changeFields({ sampledAt })}
+            onChange={(sampledAt) => editFields({ sampledAt })}
           />
         </View>
         <TextField
           multiline
           label={t("water.note.title")}
           value={fields.note}
-          onChangeText={(note) => changeFields({ note })}
+          onChangeText={(note) => editFields({ note })}
           maxLength={MAX_NOTE_LENGTH}
         />
       </CorrectionSheet>

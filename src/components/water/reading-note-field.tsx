@@ -6,7 +6,7 @@ import { TextStarters } from "@/components/corrections/text-starters";
 import { AttachButton } from "@/components/media/attach-button";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { TextField } from "@/components/ui/text-field";
-import { spacing } from "@/constants/layout";
+import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import { isBlank, isFlagged } from "@/domain/water-test";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
@@ -36,6 +36,7 @@ export function ReadingNoteField({
       <View style={styles.row}>
         <TextField
           isLabelHidden
+          multiline
           label={t("water.note.label", { subject })}
           placeholder={t(isLargeText ? "water.note.shortPlaceholder" : "water.note.placeholder")}
           value={cell.note}
@@ -43,6 +44,8 @@ export function ReadingNoteField({
           onFocus={onFocus}
           maxLength={MAX_NOTE_LENGTH}
           enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          inputStyle={styles.input}
           style={styles.field}
         />
         <AttachButton isFilled target={target} subject={subject} />
@@ -59,7 +62,9 @@ export function ReadingNoteField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   field: { flex: 1 },
+  // One line that grows with the note.
+  input: { minHeight: MIN_TOUCH_TARGET, paddingVertical: 14 },
   strip: { paddingTop: spacing.md },
 });

@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CorrectionHistory } from "@/components/corrections/correction-history";
-import { AttachButton } from "@/components/media/attach-button";
+import { ChainAttachButton } from "@/components/corrections/chain-attach-button";
+import { CorrectionSection } from "@/components/corrections/correction-section";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
-import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage } from "@/components/ui/status-message";
@@ -40,31 +39,18 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
   const { t } = useTranslation();
   const { formatMeasurement, formatRange, formatTimestamp } = useFormatters();
   const getAuthorName = useAuthorName();
-  const { user } = useReference();
   const canWrite = usePermission("water.write");
   const { head, versions } = chain;
   const { entry } = head;
   const ammonia = useSampleAmmonia(enclosure, head.occurredAt, { [parameter.id]: entry });
   const range = getRecordedRange(entry);
   const rangeText = formatRange(range, parameter.unit);
-  const ownVersion = versions.find(
-    (version) => version.entry.userId === user.id && !version.isRejected,
-  );
 
   return (
     <StackScreen
       title={parameter.name}
       subtitle={enclosure.name}
-      actions={
-        canWrite &&
-        ownVersion && (
-          <AttachButton
-            icon="paperclip"
-            target={{ parentType: "reading", parentId: ownVersion.entry.id }}
-            subject={parameter.name}
-          />
-        )
-      }
+      actions={canWrite && <ChainAttachButton chain={chain} subject={parameter.name} />}
     >
       <Card>
         <View style={styles.valueLine}>
@@ -96,20 +82,11 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
       {parameter.measurementType === "totalAmmonia" && head.isCurrent && (
         <AmmoniaResult ammonia={ammonia} />
       )}
-      {canWrite && <ReadingActions head={head} parameter={parameter} />}
-      {versions.length > 1 && (
-        <>
-          <SectionLabel title={t("water.history.corrections")} />
-          <Card>
-            <CorrectionHistory
-              chain={chain}
-              describeEntry={(version) =>
-                formatMeasurement(version, parameter.decimals, parameter.unit)
-              }
-            />
-          </Card>
-        </>
-      )}
+      {canWrite && <ReadingActions key={chain.id} head={head} parameter={parameter} />}
+      <CorrectionSection
+        chain={chain}
+        describeEntry={(version) => formatMeasurement(version, parameter.decimals, parameter.unit)}
+      />
     </StackScreen>
   );
 }

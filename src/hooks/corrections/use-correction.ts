@@ -1,25 +1,42 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { createCorrection } from "@/domain/corrections";
-import type { CorrectableEntry, StoredEntry } from "@/domain/entries";
+import { getChainId, type CorrectableEntry, type StoredEntry } from "@/domain/entries";
+import { isBlank } from "@/domain/water-test";
+import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useToast } from "@/hooks/use-toast";
-import { playLightHaptic } from "@/utils/haptics";
 
-export type CorrectionSheetName = "correct" | "void" | "delete" | "deleteRefused";
+/** A correction replaces an entry's content, and a void withdraws the entry. */
+export type RevisionType = "correct" | "void";
+export type CorrectionSheetName = RevisionType | "delete" | "deleteRefused";
 
-export interface CorrectionController<Payload extends CorrectableEntry = CorrectableEntry> {
+interface CorrectionDraft {
+  reasons: Record<RevisionType, string>;
+  /** Only the fields that the user has edited, as typed. */
+  edits: object;
+}
+
+export interface CorrectionController<
+  Payload extends CorrectableEntry = CorrectableEntry,
+  Fields = unknown,
+> {
+  draft: DraftForm<CorrectionDraft>;
+  /** What the user began and has not saved. */
+  unsavedType: RevisionType | null;
   openSheetName: CorrectionSheetName | null;
   openSheet(name: CorrectionSheetName): void;
   closeSheet(): void;
-  /** Kept when a sheet is dismissed, so that a stray swipe loses no text. */
-  reason: string;
-  setReason(reason: string): void;
-  isSaving: boolean;
-  hasFailed: boolean;
+  reasons: Record<RevisionType, string>;
+  setReason(type: RevisionType, reason: string): void;
+  edits: Partial<Fields>;
+  editFields(changes: Partial<Fields>): void;
+  isDeleting: boolean;
+  hasDeletionFailed: boolean;
   isVoid: boolean;
   isCorrection: boolean;
   /** The entry is the user's own and not known to be on the server. */
@@ -36,32 +53,33 @@ interface CorrectionOptions<Payload extends CorrectableEntry> {
   onDeleted?: () => void;
 }
 
-/** Corrects, voids or deletes `head`, the version in force of a reading, assessment or note. */
-export function useCorrection<Payload extends CorrectableEntry>(
+function getUnsavedType({ reasons, edits }: CorrectionDraft): RevisionType | null {
+  if (Object.keys(edits).length > 0 || !isBlank(reasons.correct)) return "correct";
+  return isBlank(reasons.void) ? null : "void";
+}
+
+/**
+ * Corrects, voids or deletes `head`, the version in force of a reading, assessment or note. What
+ * the user types is a draft of the whole chain, so it outlasts a colleague's correction.
+ */
+export function useCorrection<Payload extends CorrectableEntry, Fields = unknown>(
   head: StoredEntry<Payload>,
   { renewNestedIds = (entry) => entry, onSaved, onDeleted }: CorrectionOptions<Payload> = {},
-): CorrectionController<Payload> {
+): CorrectionController<Payload, Fields> {
   const { t } = useTranslation();
-  const { clock, device, reportError } = useAppServices();
+  const { clock, reportError } = useAppServices();
   const session = useSession();
   const showToast = useToast();
   const [openSheetName, setOpenSheetName] = useState<CorrectionSheetName | null>(null);
-  const [reason, setReason] = useState("");
-  // The id exists before the press, so that a double tap saves once.
-  const [correctionId, setCorrectionId] = useState(() => device.random.createUuid());
-
-  const saving = useMutation({
-    mutationFn: (correction: Payload) => session.saveEntries({ entries: [correction] }),
-    onError: (error) => reportError(error),
-    onSuccess(_result, correction) {
-      setOpenSheetName(null);
-      setReason("");
-      setCorrectionId(device.random.createUuid());
-      playLightHaptic();
-      showToast({ message: t("common.savedOnDevice") });
-      onSaved?.(correction);
-    },
+  const draft = useDraftForm<CorrectionDraft>({
+    draftKey: `correction/${getChainId(head.entry)}`,
+    defaultValues: { reasons: { correct: "", void: "" }, edits: {} },
+    isEmpty: (values) => getUnsavedType(values) === null,
   });
+  const { control, getValues, setValue } = draft.form;
+  const reasons = useWatch({ control, name: "reasons" });
+  const edits = useWatch({ control, name: "edits" });
+  const isCorrection = head.entry.rootEntryId !== null;
 
   const deletion = useMutation({
     mutationFn: () => session.deleteEntry(head.entry.id),
@@ -69,39 +87,46 @@ export function useCorrection<Payload extends CorrectableEntry>(
     onSuccess(wasDeleted) {
       setOpenSheetName(wasDeleted ? null : "deleteRefused");
       if (!wasDeleted) return;
+      if (!isCorrection) void draft.discard();
       showToast({ message: t("corrections.deleted") });
       onDeleted?.();
     },
   });
 
-  function save(changes: Partial<Payload>, isVoid: boolean): void {
+  async function save(type: RevisionType, changes: Partial<Payload>): Promise<void> {
     const correction = createCorrection(renewNestedIds({ ...head.entry, ...changes }), {
-      id: correctionId,
+      id: draft.getEntryId("correction"),
       userId: session.userId,
       recordedAt: new Date(clock.now()).toISOString(),
-      correctionReason: reason.trim(),
-      isVoid,
+      correctionReason: reasons[type].trim(),
+      isVoid: type === "void",
     });
-    saving.mutate(correction);
+    if (!(await draft.save([correction]))) return;
+    setOpenSheetName(null);
+    showToast({ message: t("common.savedOnDevice") });
+    onSaved?.(correction);
   }
 
   return {
-    openSheetName,
+    draft,
+    unsavedType: getUnsavedType({ reasons, edits }),
+    openSheetName: draft.status === "ready" ? openSheetName : null,
     openSheet(name) {
-      saving.reset();
       deletion.reset();
       setOpenSheetName(name);
     },
     closeSheet: () => setOpenSheetName(null),
-    reason,
-    setReason,
-    isSaving: saving.isPending || deletion.isPending,
-    hasFailed: saving.isError || deletion.isError,
+    reasons,
+    setReason: (type, reason) => setValue("reasons", { ...getValues("reasons"), [type]: reason }),
+    edits,
+    editFields: (changes) => setValue("edits", { ...getValues("edits"), ...changes }),
+    isDeleting: deletion.isPending,
+    hasDeletionFailed: deletion.isError,
     isVoid: head.entry.isVoid,
-    isCorrection: head.entry.rootEntryId !== null,
+    isCorrection,
     canRequestDeletion: head.entry.userId === session.userId && head.syncState !== "synced",
-    saveCorrection: (changes) => save(changes, false),
-    saveVoid: () => save({}, true),
+    saveCorrection: (changes) => void save("correct", changes),
+    saveVoid: () => void save("void", {}),
     deleteEntry: () => deletion.mutate(),
   };
 }

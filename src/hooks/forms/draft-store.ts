@@ -1,3 +1,4 @@
+import type { FieldValues } from "react-hook-form";
 import { v5 as deriveUuid } from "uuid";
 
 import type { Transaction } from "@/db/database";
@@ -6,6 +7,7 @@ import { hasDraftAttachments } from "@/db/repositories/attachments";
 import { deleteDraft, findDraft, saveDraft } from "@/db/repositories/drafts";
 import type { Clock, RandomSource, Unsubscribe } from "@/device/core-services";
 import type { Entry } from "@/domain/entries";
+import { isSameJson, mergeEdits } from "@/hooks/forms/merge-edits";
 import type { Session } from "@/sync/open-session";
 
 /** Determines the uuids that a draft's entries are saved under, so that a repeated save is one save. */
@@ -30,10 +32,11 @@ export interface DraftStoreOptions<Values> {
   clock: Clock;
   random: RandomSource;
   draftKey: string;
+  defaultValues: Values;
   getValues(): Values;
   isEmpty(values: Values): boolean;
-  /** The form must show `values`, or its defaults if they are null. */
-  onReplace(identity: DraftIdentity, values: Values | null): void;
+  /** The form must show `values`. */
+  onReplace(identity: DraftIdentity, values: Values): void;
   onWriteError(error: unknown): void;
 }
 
@@ -53,8 +56,17 @@ export function deriveEntryId({ seed, savedEntryIds }: DraftIdentity, fieldKey: 
   return entryId;
 }
 
-export function createDraftStore<Values>(options: DraftStoreOptions<Values>): DraftStore<Values> {
-  const { session, clock, random, draftKey, getValues, isEmpty, onReplace, onWriteError } = options;
+export function createDraftStore<Values extends FieldValues>({
+  session,
+  clock,
+  random,
+  draftKey,
+  defaultValues,
+  getValues,
+  isEmpty,
+  onReplace,
+  onWriteError,
+}: DraftStoreOptions<Values>): DraftStore<Values> {
   const { database, userId } = session;
   const draftId = { userId, key: draftKey };
 
@@ -68,13 +80,15 @@ export function createDraftStore<Values>(options: DraftStoreOptions<Values>): Dr
 
   const isAheadOfDatabase = (): boolean => activeWriteCount > 0 || isSaving || hasWriteFailed;
 
-  function replaceDraft(draft: StoredDraft<Values> | null): void {
+  function createEmptyDraft(): StoredDraft<Values> {
+    return { seed: random.createUuid(), savedEntryIds: [], values: defaultValues };
+  }
+
+  function showDraft({ values, ...nextIdentity }: StoredDraft<Values>): void {
     // Null while the form resets, because the reset reports a change that needs no write.
     identity = null;
-    const { seed, savedEntryIds } = draft ?? { seed: random.createUuid(), savedEntryIds: [] };
-    onReplace({ seed, savedEntryIds }, draft?.values ?? null);
-    identity = { seed, savedEntryIds };
-    isStored = draft !== null;
+    onReplace(nextIdentity, values);
+    identity = nextIdentity;
   }
 
   async function load(): Promise<void> {
@@ -83,9 +97,10 @@ export function createDraftStore<Values>(options: DraftStoreOptions<Values>): Dr
     );
     if (identity) {
       const shownDraft = isStored ? { ...identity, values: getValues() } : undefined;
-      if (isAheadOfDatabase() || JSON.stringify(row?.values) === JSON.stringify(shownDraft)) return;
+      if (isAheadOfDatabase() || isSameJson(row?.values, shownDraft)) return;
     }
-    replaceDraft(row?.values ?? null);
+    showDraft(row?.values ?? createEmptyDraft());
+    isStored = row !== null;
   }
 
   async function writeDraft(): Promise<void> {
@@ -116,15 +131,21 @@ export function createDraftStore<Values>(options: DraftStoreOptions<Values>): Dr
     void writeDraft();
   }
 
-  /** Runs a transaction that leaves `nextDraft` in the database, then shows `nextDraft`. */
+  /**
+   * Runs a transaction that leaves `nextDraft` in the database, then shows `nextDraft` with
+   * the edits that the user made meanwhile.
+   */
   async function commitDraft(
     runTransaction: () => Promise<unknown>,
     nextDraft: StoredDraft<Values> | null,
   ): Promise<void> {
+    // A copy, because react-hook-form edits nested values in place.
+    const submittedValues = JSON.parse(JSON.stringify(getValues())) as Values;
     isSaving = true;
     try {
       await runTransaction();
-      replaceDraft(nextDraft);
+      const draft = nextDraft ?? createEmptyDraft();
+      showDraft({ ...draft, values: mergeEdits(draft.values, submittedValues, getValues()) });
     } finally {
       isSaving = false;
       scheduleWrite();

@@ -36,6 +36,7 @@ export interface DraftForm<Values extends FieldValues> {
   /**
    * Stores `entries` and, in the same transaction, deletes the draft or replaces it with
    * `remainingValues`. Resolves with false if nothing was saved; the form then keeps its values.
+   * An edit made during the transaction stays in the form as a draft.
    */
   save(entries: Entry[], remainingValues?: Values): Promise<boolean>;
   /** Deletes the draft, or only `part` of it, with its attachments. */
@@ -65,10 +66,11 @@ export function useDraftForm<Values extends FieldValues>({
       clock,
       random: device.random,
       draftKey,
+      defaultValues,
       getValues: form.getValues,
       isEmpty,
       onReplace(nextIdentity, values) {
-        form.reset(values ?? defaultValues);
+        form.reset(values);
         setIdentity(nextIdentity);
       },
       onWriteError(error) {

@@ -20,7 +20,6 @@ export interface NoteForm {
   canDiscard: boolean;
   attachmentTarget: AttachmentTarget;
   save(): Promise<void>;
-  discard(): Promise<void>;
 }
 
 export function useNoteForm(enclosureId: string): NoteForm {
@@ -51,10 +50,6 @@ export function useNoteForm(enclosureId: string): NoteForm {
       if (!(await draft.save([note]))) return;
       goBack();
       showToast({ message: t("common.savedOnDevice") });
-    },
-    async discard() {
-      await draft.discard();
-      goBack();
     },
   };
 }

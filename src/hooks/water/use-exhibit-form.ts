@@ -1,5 +1,4 @@
 import { useRouter } from "expo-router";
-import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { Enclosure } from "@/domain/reference";
@@ -11,7 +10,7 @@ import {
 import { getSampledAt, hasValues, isBlank, listEnteredParameterIds } from "@/domain/water-test";
 import { useReference } from "@/hooks/session/use-reference";
 import { useGoBack } from "@/hooks/use-go-back";
-import { useLatestReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
+import { useEnclosureReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 export interface ExhibitForm {
@@ -33,8 +32,7 @@ export function useExhibitForm(
   const router = useRouter();
   const goBack = useGoBack();
   const reference = useReference();
-  const enclosures = useMemo(() => [enclosure], [enclosure]);
-  const latestReadings = useLatestReadings(enclosures);
+  const latestReadings = useEnclosureReadings(enclosure);
   const enteredParameterIds = useWatch({
     control: test.draft.form.control,
     name: `samples.${enclosure.id}`,
@@ -49,7 +47,7 @@ export function useExhibitForm(
   );
 
   async function save(): Promise<void> {
-    if (await test.save(enclosures)) goBack();
+    if (await test.save([enclosure])) goBack();
   }
 
   async function goToNextExhibit(): Promise<void> {
@@ -63,7 +61,7 @@ export function useExhibitForm(
         listTestedParameters(candidate, reference).some(({ id }) => id === parameterId),
       ) ?? laterEnclosures[0];
     if (!nextEnclosure) return;
-    if (hasValues(sample) && !(await test.save(enclosures))) return;
+    if (hasValues(sample) && !(await test.save([enclosure]))) return;
 
     // An exhibit that already has unsaved values keeps the time of its own sample.
     if (sampledAt !== null && !hasValues(getValues(`samples.${nextEnclosure.id}`))) {

@@ -7,6 +7,7 @@ import {
   createDueCheck,
   getSeriesKey,
   listSeriesIds,
+  type DueCheck,
   type TestedParameter,
 } from "@/domain/tested-parameters";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
@@ -23,10 +24,16 @@ export interface LatestReadings {
   isDue: (enclosureId: string, parameter: TestedParameter) => boolean;
 }
 
+export function useDueCheck(): DueCheck {
+  const today = useFacilityDate();
+  const { timezone } = useReference().facility;
+  return useMemo(() => createDueCheck(today, timezone), [today, timezone]);
+}
+
 /** The latest current reading of each parameter that `enclosures` test. */
 export function useLatestReadings(enclosures: Enclosure[]): LatestReadings {
   const reference = useReference();
-  const today = useFacilityDate();
+  const checkDue = useDueCheck();
   const seriesIds = useMemo(
     () => enclosures.flatMap((enclosure) => listSeriesIds(enclosure, reference)),
     [enclosures, reference],
@@ -40,7 +47,6 @@ export function useLatestReadings(enclosures: Enclosure[]): LatestReadings {
   });
 
   return useMemo(() => {
-    const checkDue = createDueCheck(today, reference.facility.timezone);
     const getLatest = (enclosureId: string, parameterId: string) =>
       data?.[getSeriesKey({ enclosureId, parameterId })];
     return {
@@ -56,5 +62,9 @@ export function useLatestReadings(enclosures: Enclosure[]): LatestReadings {
       isDue: (enclosureId, { id, intervalDays }) =>
         data !== undefined && checkDue(intervalDays, getLatest(enclosureId, id)?.occurredAt),
     };
-  }, [data, status, refetch, today, reference]);
+  }, [data, status, refetch, checkDue, reference]);
+}
+
+export function useEnclosureReadings(enclosure: Enclosure): LatestReadings {
+  return useLatestReadings(useMemo(() => [enclosure], [enclosure]));
 }

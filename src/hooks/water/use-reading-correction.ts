@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { WaterReading } from "@/domain/entries";
@@ -19,9 +18,8 @@ interface ReadingFields {
 }
 
 export interface ReadingCorrection {
-  controller: CorrectionController<WaterReading>;
+  controller: CorrectionController<WaterReading, ReadingFields>;
   fields: ReadingFields;
-  changeFields: (changes: Partial<ReadingFields>) => void;
   evaluation: CellEvaluation;
   blockedReason: string | null;
   save: () => void;
@@ -33,11 +31,9 @@ export function useReadingCorrection(head: StoredReading, parameter: Parameter):
   const { decimalSeparator, formatMeasurement } = useFormatters();
   const showSavedNotice = useReadingsSavedNotice();
   const goBack = useGoBack();
-  const [edits, setEdits] = useState<Partial<ReadingFields>>({});
-  const controller = useCorrection(head, {
+  const controller = useCorrection<WaterReading, ReadingFields>(head, {
     onDeleted: goBack,
     onSaved(correction) {
-      setEdits({});
       if (!correction.isVoid) showSavedNotice([correction]);
     },
   });
@@ -48,7 +44,7 @@ export function useReadingCorrection(head: StoredReading, parameter: Parameter):
     note: entry.note ?? "",
     // The capped time, so that correcting a future-dated reading does not make it the latest.
     sampledAt: head.occurredAt,
-    ...edits,
+    ...controller.edits,
   };
   const evaluation = evaluateCell(
     fields.text,
@@ -70,7 +66,6 @@ export function useReadingCorrection(head: StoredReading, parameter: Parameter):
   return {
     controller,
     fields,
-    changeFields: (changes) => setEdits((current) => ({ ...current, ...changes })),
     evaluation,
     blockedReason: problem && t(`water.problem.${problem}`, { name: parameter.name }),
     save,

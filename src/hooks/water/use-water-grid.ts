@@ -1,10 +1,17 @@
 import { useMemo } from "react";
 
+import { getLatestReadings } from "@/db/repositories/readings";
+import type { LatestReading } from "@/domain/readings";
 import type { Enclosure } from "@/domain/reference";
-import { listSampleParameters, type TestedParameter } from "@/domain/tested-parameters";
+import {
+  listSampleParameters,
+  type DueCheck,
+  type TestedParameter,
+} from "@/domain/tested-parameters";
 import { includeDraftEnclosures, listEnteredParameterIds } from "@/domain/water-test";
+import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
-import { useLatestReadings, type LatestReadings } from "@/hooks/water/use-latest-readings";
+import { useDueCheck } from "@/hooks/water/use-latest-readings";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 export interface WaterGridRow {
@@ -25,7 +32,7 @@ export interface WaterGridModel {
   enclosures: Enclosure[];
   rows: WaterGridRow[];
   columns: WaterGridColumn[];
-  latestReadings: LatestReadings;
+  checkDue: DueCheck;
 }
 
 const MIN_COLUMN_WIDTH = 104;
@@ -68,5 +75,22 @@ export function useWaterGrid(test: WaterTest, scopedEnclosures: Enclosure[]): Wa
     return { enclosures, rows, columns };
   }, [reference, scopedEnclosures, form, status]);
 
-  return { ...layout, latestReadings: useLatestReadings(layout.enclosures) };
+  return { ...layout, checkDue: useDueCheck() };
+}
+
+/**
+ * The row's latest readings by `getSeriesKey`, or undefined while they load. The cells of a row
+ * share the query, and only mounted rows run one, so the cost does not grow with the facility.
+ */
+export function useRowReadings(row: WaterGridRow): Record<string, LatestReading> | undefined {
+  const parameterIds = [...row.parametersById.keys()];
+  return useDatabaseQuery({
+    key: ["row-readings", row.id, parameterIds],
+    topics: ["reading"],
+    query: (connection) =>
+      getLatestReadings(
+        connection,
+        parameterIds.map((parameterId) => ({ enclosureId: row.id, parameterId })),
+      ),
+  }).data;
 }

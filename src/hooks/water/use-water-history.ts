@@ -20,6 +20,11 @@ export interface ParameterHistory {
   readings: StoredReading[];
 }
 
+function hasAlert({ readings }: ParameterHistory): boolean {
+  return readings.at(-1)?.entry.outOfRange ?? false;
+}
+
+/** The parameters that are out of range come first. Each group keeps the facility's order. */
 export function useWaterHistory(enclosure: Enclosure): UseQueryResult<ParameterHistory[]> {
   const reference = useReference();
   const parameters = listTestedParameters(enclosure, reference);
@@ -28,10 +33,11 @@ export function useWaterHistory(enclosure: Enclosure): UseQueryResult<ParameterH
     topics: ["reading"],
     async query(connection) {
       const readings = await listRecentReadings(connection, listSeriesIds(enclosure, reference));
-      return parameters.map((parameter) => ({
+      const histories = parameters.map((parameter) => ({
         parameter,
         readings: readings.filter(({ entry }) => entry.parameterId === parameter.id).reverse(),
       }));
+      return [...histories.filter(hasAlert), ...histories.filter((history) => !hasAlert(history))];
     },
   });
 }

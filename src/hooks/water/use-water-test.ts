@@ -20,9 +20,8 @@ import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useReadingsSavedNotice } from "@/hooks/water/use-readings-saved-notice";
+import { WATER_DRAFT_KEY } from "@/hooks/water/use-water-draft";
 import type { Formatters } from "@/utils/formatters";
-
-export const WATER_DRAFT_KEY = "water";
 
 type Samples = WaterDraft["samples"];
 

@@ -3,7 +3,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { ExhibitWaterScreen } from "@/components/water/exhibit-water-screen";
 import { saveDraft } from "@/db/repositories/drafts";
-import { WATER_DRAFT_KEY } from "@/hooks/water/use-water-test";
+import { WATER_DRAFT_KEY } from "@/hooks/water/use-water-draft";
 
 import { findByName, findUser } from "../../../../dev/demo/facility-definitions";
 import { openScreenSession, renderSignedIn } from "../../../../test/fixtures/render-signed-in";
@@ -210,6 +210,21 @@ describe("ExhibitWaterScreen", () => {
     ]);
   });
 
+  it("keeps only the value that was typed while a save commits", async () => {
+    const { device } = await renderForm();
+    await typeInto("pH", "8.1");
+    const salinityInput = screen.getByLabelText("Salinity");
+    device.disk.beforeStatement = (sql) => {
+      if (sql.includes("insert into entries")) salinityInput.props.onChangeText("35");
+    };
+
+    await fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
+    await screen.findByText("Saved on this device");
+
+    expect(screen.getByLabelText("Salinity")).toHaveDisplayValue("35");
+    expect(screen.getByLabelText("pH")).toHaveDisplayValue("");
+  });
+
   it("clears the inputs after a confirmed discard", async () => {
     await renderForm();
     await typeInto("pH", "8.1");
@@ -218,6 +233,17 @@ describe("ExhibitWaterScreen", () => {
     await fireEvent.press(screen.getByRole("button", { name: "Discard" }));
 
     await waitFor(() => expect(screen.getByLabelText("pH")).toHaveDisplayValue(""));
+  });
+
+  it("charts a parameter that is out of range first", async () => {
+    const facility = createTestFacility({ time: NOW });
+    facility.server.commitEntry(facility.getEntryFactory("relief").buildReading({ value: 8.7 }));
+    await renderForm("Coral Reef", facility);
+
+    await fireEvent.press(await screen.findByRole("tab", { name: "History" }));
+
+    const [firstChart] = await screen.findAllByRole("button", { name: /all readings$/ });
+    expect(firstChart).toHaveAccessibleName("pH: all readings");
   });
 
   it("shows no inputs without water.write", async () => {

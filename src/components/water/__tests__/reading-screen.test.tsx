@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ReadingScreen } from "@/components/water/reading-screen";
 
@@ -22,8 +22,14 @@ async function renderColleaguesReading(value = 8.1) {
   facility.server.commitEntry(reading);
   const signedIn = await openScreenSession(facility);
   signedIn.setOnline(false);
-  await renderSignedIn(signedIn, <ReadingScreen readingId={reading.id} />);
-  return signedIn;
+  const element = <ReadingScreen readingId={reading.id} />;
+  const view = await renderSignedIn(signedIn, element);
+
+  async function reopenScreen() {
+    await view.unmount();
+    await renderSignedIn(signedIn, element);
+  }
+  return { ...signedIn, reopenScreen };
 }
 
 async function renderSentReading(handler: RequestHandler) {
@@ -104,6 +110,55 @@ describe("ReadingScreen", () => {
     await pressButton("Typing mistake");
 
     expect(screen.getByRole("button", { name: "Save correction" })).toBeDisabled();
+  });
+
+  it("restores an unsaved correction when the screen opens again", async () => {
+    const { reopenScreen } = await renderColleaguesReading();
+    await pressButton("Correct");
+    await fireEvent.changeText(screen.getByLabelText("pH"), "8.2");
+    await fireEvent.changeText(screen.getByLabelText("Reason"), "Read the wrong vial");
+
+    await reopenScreen();
+    await fireEvent.press(await screen.findByText("Finish your correction"));
+
+    expect(screen.getByLabelText("pH")).toHaveDisplayValue("8.2");
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Read the wrong vial");
+  });
+
+  it("leaves no unsaved correction after a save", async () => {
+    await renderColleaguesReading();
+    await pressButton("Correct");
+    await pressButton("Typing mistake");
+
+    await pressButton("Save correction");
+    await screen.findByText("Saved on this device");
+
+    expect(screen.queryByText("Finish your correction")).toBeNull();
+  });
+
+  it("shows the saved value again after an unsaved correction is discarded", async () => {
+    await renderColleaguesReading();
+    await pressButton("Correct");
+    await fireEvent.changeText(screen.getByLabelText("pH"), "8.2");
+    await pressButton("Close");
+
+    await pressButton("Discard");
+    await fireEvent.press(await screen.findByText("Discard"));
+    await waitFor(() => expect(screen.queryByText("Not saved")).toBeNull());
+    await pressButton("Correct");
+
+    expect(screen.getByLabelText("pH")).toHaveDisplayValue("8.10");
+  });
+
+  it("does not offer a correction's reason as the reason for a void", async () => {
+    await renderColleaguesReading();
+    await pressButton("Correct");
+    await pressButton("Typing mistake");
+    await pressButton("Close");
+
+    await pressButton("Void");
+
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("");
   });
 
   it("leaves no current reading after a void", async () => {

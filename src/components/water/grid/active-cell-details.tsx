@@ -10,7 +10,7 @@ import type { Enclosure } from "@/domain/reference";
 import type { TestedParameter } from "@/domain/tested-parameters";
 import { isBlank, isFlagged } from "@/domain/water-test";
 import { useAmmoniaText } from "@/hooks/water/use-ammonia-text";
-import type { LatestReadings } from "@/hooks/water/use-latest-readings";
+import { useEnclosureReadings } from "@/hooks/water/use-latest-readings";
 import { useDraftAmmonia } from "@/hooks/water/use-sample-ammonia";
 import { useWaterCell } from "@/hooks/water/use-water-cell";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -19,7 +19,6 @@ interface ActiveCellDetailsProps {
   test: WaterTest;
   enclosure: Enclosure;
   parameter: TestedParameter;
-  latestReadings: LatestReadings;
   onOpenNote: () => void;
 }
 
@@ -28,14 +27,13 @@ export function ActiveCellDetails({
   test,
   enclosure,
   parameter,
-  latestReadings,
   onOpenNote,
 }: ActiveCellDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatMeasurement, formatRange } = test.formatters;
   const cell = useWaterCell(test, enclosure.id, parameter);
   const ammoniaText = useAmmoniaText(useDraftAmmonia(test, enclosure));
-  const latest = latestReadings.getLatest(enclosure.id, parameter.id);
+  const latest = useEnclosureReadings(enclosure).getLatest(enclosure.id, parameter.id);
   const range = formatRange(parameter, parameter.unit);
   const captionParts = [
     range

@@ -5,33 +5,37 @@ import { StyleSheet } from "react-native";
 import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
 import { Icon } from "@/components/ui/icon";
 import { rangeStatusIcons } from "@/components/water/range-status-pill";
-import type { TestedParameter } from "@/domain/tested-parameters";
+import { getSeriesKey, type DueCheck, type TestedParameter } from "@/domain/tested-parameters";
 import { isBlank } from "@/domain/water-test";
-import type { LatestReadings } from "@/hooks/water/use-latest-readings";
 import { useOutOfRangeHaptic, useWaterCell } from "@/hooks/water/use-water-cell";
+import { useRowReadings, type WaterGridRow } from "@/hooks/water/use-water-grid";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
 interface WaterGridCellProps {
   test: WaterTest;
-  enclosureId: string;
+  row: WaterGridRow;
   parameter: TestedParameter;
-  latestReadings: LatestReadings;
+  checkDue: DueCheck;
 }
 
 export function WaterGridCell({
   test,
-  enclosureId,
+  row,
   parameter,
-  latestReadings,
+  checkDue,
 }: WaterGridCellProps): ReactElement {
   const { t } = useTranslation();
   const { formatMeasurement } = test.formatters;
-  const cell = useWaterCell(test, enclosureId, parameter);
+  const cell = useWaterCell(test, row.id, parameter);
+  const rowReadings = useRowReadings(row);
   useOutOfRangeHaptic(cell);
 
   const { status } = cell.evaluation;
-  const latest = latestReadings.getLatest(enclosureId, parameter.id);
-  const isDue = status === "empty" && latestReadings.isDue(enclosureId, parameter);
+  const latest = rowReadings?.[getSeriesKey(cell.seriesId)];
+  const isDue =
+    status === "empty" &&
+    rowReadings !== undefined &&
+    checkDue(parameter.intervalDays, latest?.occurredAt);
   const hintLines = [
     isDue && t("water.due"),
     latest && t("water.grid.last", { value: formatMeasurement(latest, parameter.decimals) }),

@@ -54,7 +54,6 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
               test={test}
               enclosure={activeRow.enclosure}
               parameter={activeParameter}
-              latestReadings={grid.latestReadings}
               onOpenNote={() =>
                 setNoteSubjects([{ enclosure: activeRow.enclosure, parameter: activeParameter }])
               }

@@ -6,6 +6,7 @@ import { DataGrid } from "@/components/ui/grid/data-grid";
 import { EmptyMessage } from "@/components/ui/status-message";
 import { WaterGridCell } from "@/components/water/grid/water-grid-cell";
 import { WaterGridRowHeader } from "@/components/water/grid/water-grid-row-header";
+import { NoParametersMessage } from "@/components/water/no-parameters-message";
 import { SampleTimeSheet } from "@/components/water/sample-time-sheet";
 import type { Enclosure } from "@/domain/reference";
 import { useAppServices } from "@/hooks/use-app-services";
@@ -36,15 +37,7 @@ export function WaterGrid({ test, grid, selection }: WaterGridProps): ReactEleme
       />
     );
   }
-  if (grid.columns.length === 0) {
-    return (
-      <EmptyMessage
-        icon="flask-empty-outline"
-        title={t("water.noParameters.title")}
-        message={t("water.noParameters.message")}
-      />
-    );
-  }
+  if (grid.columns.length === 0) return <NoParametersMessage />;
   return (
     <>
       <DataGrid
@@ -67,12 +60,7 @@ export function WaterGrid({ test, grid, selection }: WaterGridProps): ReactEleme
           const parameter = row.parametersById.get(column.id);
           return (
             parameter && (
-              <WaterGridCell
-                test={test}
-                enclosureId={row.id}
-                parameter={parameter}
-                latestReadings={grid.latestReadings}
-              />
+              <WaterGridCell test={test} row={row} parameter={parameter} checkDue={grid.checkDue} />
             )
           );
         }}

@@ -104,6 +104,36 @@ test("after a partial save, renews the ids of the saved fields only", async () =
   expect(result.current.getEntryId("second")).toBe(remainingId);
 });
 
+test("keeps text typed while a save commits", async () => {
+  const signedIn = await openOfflineDevice();
+  const firstForm = await openForm(signedIn);
+  await firstForm.typeText("first", "8");
+
+  await act(async () => {
+    const saving = firstForm.result.current.save([firstForm.buildEntry()]);
+    firstForm.result.current.form.setValue("first", "8.1");
+    await saving;
+  });
+
+  await firstForm.unmount();
+  const { result } = await openForm(signedIn);
+  expect(result.current.form.getValues("first")).toBe("8.1");
+});
+
+test("gives text typed while a save commits an entry id of its own", async () => {
+  const signedIn = await openOfflineDevice();
+  const { result, buildEntry } = await openForm(signedIn);
+  const entry = buildEntry();
+
+  await act(async () => {
+    const saving = result.current.save([entry]);
+    result.current.form.setValue("first", "8.1");
+    await saving;
+  });
+
+  expect(result.current.getEntryId("first")).not.toBe(entry.id);
+});
+
 test("follows an edit made by a second form with the same key", async () => {
   const signedIn = await openOfflineDevice();
   const firstForm = await openForm(signedIn);
