@@ -53,7 +53,7 @@ export const DEMO_ENCLOSURES: FacilityConfiguration["enclosures"] = [
   {
     name: "Sea Lion Point",
     type: "exhibit",
-    habitat: "ocean",
+    habitat: "coast",
     assignedUsers: ["keeper"],
   },
   {

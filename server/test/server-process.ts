@@ -1,10 +1,13 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
+import { createRequire } from "node:module";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 
 export const PACKAGE_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
+
+const { scripts } = createRequire(import.meta.url)("../package.json");
 
 /** Runs the compiled CLI with only `environment`, and returns its standard output. */
 export async function runCompiledAdmin(
@@ -22,9 +25,10 @@ export async function runCompiledAdmin(
   return stdout;
 }
 
-/** Starts the compiled server on a free loopback port. `stop` resolves with its exit code. */
+/** Runs the command of `npm start` on a free loopback port. `stop` resolves with the exit code. */
 export async function startCompiledServer(environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ["dist/src/main.js"], {
+  const [, ...nodeArguments] = scripts.start.split(" ");
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: PACKAGE_DIRECTORY,
     env: { ...environment, HOST: "127.0.0.1", PORT: "0" },
     stdio: ["ignore", "pipe", "inherit"],

@@ -10,7 +10,7 @@ export async function insertEntries(
   database: Database,
   facilityId: string,
   changes: Change[],
-  { animals }: Definitions,
+  animals: Definitions["animals"],
   transaction: Transaction,
 ): Promise<void> {
   const { models } = database;

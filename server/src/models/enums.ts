@@ -15,6 +15,7 @@ export type EnclosureType = (typeof ENCLOSURE_TYPES)[number];
 export const HABITATS = [
   "reef",
   "ocean",
+  "coast",
   "jelly",
   "kelp",
   "polar",
