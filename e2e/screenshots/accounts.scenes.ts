@@ -6,15 +6,56 @@ import {
   getButton,
   switchUser,
   switchUserKeepingQueue,
+  WRONG_PIN,
 } from "../support/accounts";
+import { API_URL } from "../support/addresses";
 import { getEnclosureRow, saveTemperature } from "../support/checklist-actions";
-import { defineScenes, type SceneContext } from "../support/scenes";
+import { defineScenes, type Scene, type SceneContext } from "../support/scenes";
+import { createLongNamesScene, createOfflineScene, createReadStateScenes } from "../support/state-scenes";
 
-async function openPinScreen({ device, page, t }: SceneContext): Promise<void> {
-  await switchUser(device, "aquarist");
-  await getAccountRow(device, "aquarist").click();
-  await page.getByText(t("auth.pin.enterTitle")).waitFor();
+/** Unlike `switchUser`, it does not depend on the user's display name. */
+async function signOut({ device, page, t }: SceneContext): Promise<void> {
+  await page.getByText(t("auth.switch.syncedTitle")).waitFor();
+  await getButton(device, t("auth.switch.title")).click();
+  await getAccountRow(device, "aquarist").waitFor();
 }
+
+const switchUserScene: Scene = {
+  name: "switch-user",
+  variants: "all",
+  path: "/switch-user",
+  show: ({ page, t }) => page.getByText(t("auth.switch.syncedTitle")).waitFor(),
+};
+
+const enterPinScene: Scene = {
+  name: "enter-pin",
+  variants: "all",
+  path: "/switch-user",
+  async show(context) {
+    await signOut(context);
+    await getAccountRow(context.device, "aquarist").click();
+    await context.page.getByText(context.t("auth.pin.enterTitle")).waitFor();
+  },
+};
+
+const changePinScene: Scene = {
+  name: "change-pin",
+  variants: "all",
+  path: "/change-pin",
+  show: ({ page, t }) => page.getByText(t("auth.pin.currentTitle")).waitFor(),
+};
+
+const choosePinScene: Scene = {
+  name: "choose-pin",
+  user: null,
+  hasHistory: false,
+  variants: "all",
+  async show({ device, page, t }) {
+    await device.submitCredentials("keeper");
+    await page.getByText(t("auth.pin.chooseTitle")).waitFor();
+    await device.enterPin("48");
+  },
+};
 
 defineScenes("accounts", [
   {
@@ -24,7 +65,7 @@ defineScenes("accounts", [
     show: ({ page, t }) => page.getByText(t("auth.tagline")).waitFor(),
   },
   {
-    name: "sign-in-unknown-facility",
+    name: "sign-in-not-found",
     user: null,
     async show({ device, page, t }) {
       await page.getByRole("textbox").fill("Atlantis Zoo");
@@ -43,7 +84,7 @@ defineScenes("accounts", [
     },
   },
   {
-    name: "sign-in-no-access",
+    name: "sign-in-no-permission",
     user: null,
     async show({ device, page, t }) {
       await device.submitCredentials("registrar");
@@ -51,60 +92,89 @@ defineScenes("accounts", [
     },
   },
   {
-    name: "choose-pin",
+    name: "sign-in-loading",
     user: null,
-    variants: "all",
+    async show({ device, page, t }) {
+      // A route that is never fulfilled keeps the request pending.
+      await device.context.route(`${API_URL}/facilities/resolve*`, () => {});
+      await page.getByRole("textbox").fill(DEMO_FACILITY_NAME);
+      await getButton(device, t("auth.continue")).click();
+      await page.getByRole("progressbar").waitFor();
+    },
+  },
+  choosePinScene,
+  {
+    name: "choose-pin-error",
+    user: null,
+    hasHistory: false,
     async show({ device, page, t }) {
       await device.submitCredentials("keeper");
-      await page.getByText(t("auth.pin.chooseTitle")).waitFor();
-      await device.enterPin("48");
+      await device.enterPin();
+      await page.getByText(t("auth.pin.confirmTitle")).waitFor();
+      await device.enterPin(WRONG_PIN);
+      await page.getByText(t("auth.pin.mismatch")).waitFor();
     },
   },
   {
     name: "sign-in-accounts",
     user: "curator",
-    variants: ["390", "dark", "320", "820", "1180"],
-    async show({ device, page, isTablet }) {
+    variants: "all",
+    async show({ device, page, facility, t }) {
       await switchUser(device, "curator");
       await device.submitCredentials("aquarist");
       await device.choosePin();
       await getAvatarButton(device, "aquarist").waitFor();
-      // A tablet opens the checklist as a grid, so only a phone queues an entry here.
-      if (isTablet) return switchUser(device, "aquarist");
       await device.goOffline();
-      await saveTemperature(page, "Moon Jellies", "16");
+      await device.open(`/checklists/${facility.getEnclosureId("Moon Jellies")}`);
+      await page.getByRole("textbox", { name: "Temperature" }).fill("16");
+      await getButton(device, t("checklist.saveCount", { count: 1 })).click();
       await switchUserKeepingQueue(device, "aquarist");
     },
   },
-  { name: "enter-pin", variants: "all", show: openPinScreen },
+  enterPinScene,
   {
-    name: "enter-pin-wrong",
+    ...enterPinScene,
+    name: "enter-pin-error",
+    variants: ["390"],
     async show(context) {
-      await openPinScreen(context);
+      await enterPinScene.show(context);
       await enterWrongPins(context.device, 1);
     },
   },
   {
+    ...enterPinScene,
     name: "enter-pin-locked",
+    variants: ["390"],
     async show(context) {
-      await openPinScreen(context);
+      await enterPinScene.show(context);
       await enterWrongPins(context.device, 5);
     },
   },
   {
-    name: "remove-account",
+    ...enterPinScene,
+    name: "enter-pin-offline",
+    variants: ["390"],
     async show(context) {
-      await openPinScreen(context);
+      const { device, page, t } = context;
+      await enterPinScene.show(context);
+      await device.goOffline();
+      await getButton(device, t("auth.pin.forgot")).click();
+      await page.getByText(t("auth.errors.pageOffline")).waitFor();
+    },
+  },
+  {
+    ...enterPinScene,
+    name: "remove-account",
+    variants: ["390"],
+    async show(context) {
+      await enterPinScene.show(context);
       await getButton(context.device, context.t("auth.remove.action")).click();
       await context.page.getByRole("dialog").waitFor();
     },
   },
-  {
-    name: "switch-user-synced",
-    variants: "all",
-    path: "/switch-user",
-    show: ({ page, t }) => page.getByText(t("auth.switch.syncedTitle")).waitFor(),
-  },
+  switchUserScene,
+  createOfflineScene(switchUserScene),
+  ...createReadStateScenes({ name: "switch-user", path: "/switch-user" }),
   {
     name: "switch-user-unsynced",
     variants: ["390", "dark"],
@@ -119,14 +189,21 @@ defineScenes("accounts", [
       await getButton(device, t("auth.switch.keepQueued")).waitFor();
     },
   },
+  changePinScene,
   {
-    name: "change-pin",
-    variants: "all",
+    name: "change-pin-error",
     path: "/change-pin",
-    show: ({ page, t }) => page.getByText(t("auth.pin.currentTitle")).waitFor(),
+    show: ({ device }) => enterWrongPins(device, 1),
   },
   {
-    name: "sign-in-deactivated",
+    name: "change-pin-locked",
+    path: "/change-pin",
+    show: ({ device }) => enterWrongPins(device, 5),
+  },
+  createLongNamesScene({ name: "sign-in", path: "/switch-user", show: signOut }),
+  ...[enterPinScene, switchUserScene, changePinScene, choosePinScene].map(createLongNamesScene),
+  {
+    name: "sign-in-error-deactivated",
     async show({ device, facility, page, t }) {
       await facility.runAdminCommand("deactivate-user", "aquarist");
       await device.restart();

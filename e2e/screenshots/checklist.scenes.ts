@@ -1,19 +1,33 @@
 import { getChoice } from "../support/checklist-actions";
 import { expect } from "../support/fixtures";
 import { defineScenes, type Scene } from "../support/scenes";
-import { createReadStateScenes, revokePermission } from "../support/state-scenes";
+import { createLongNamesScene, createOfflineScene, createReadStateScenes, revokePermission } from "../support/state-scenes";
 
 const coralReefPath: Scene["path"] = (facility) =>
   `/checklists/${facility.getEnclosureId("Coral Reef")}`;
+const revokeWritePermission = revokePermission("checklist.write");
 const LONG_LABEL = "Emergency overflow standpipe and secondary backflow preventer inspected";
 
+const formScene: Scene = {
+  name: "form",
+  variants: "all",
+  path: coralReefPath,
+  show: ({ page, t }) => getChoice(page, "Windows cleaned", t("common.yes")).click(),
+};
+
+/** A phone shows the form of the first unfinished enclosure, and a tablet the grid. */
+const roundScene: Scene = {
+  name: "round",
+  variants: "all",
+  path: "/checklists",
+  show: ({ page }) => page.getByRole("radiogroup", { name: "Pumps running" }).first().waitFor(),
+};
+
 defineScenes("checklist", [
-  {
-    name: "form",
-    variants: "all",
-    path: coralReefPath,
-    show: ({ page, t }) => getChoice(page, "Windows cleaned", t("common.yes")).click(),
-  },
+  formScene,
+  createOfflineScene(formScene),
+  roundScene,
+  createOfflineScene(roundScene),
   {
     name: "grid",
     variants: ["820", "1180"],
@@ -55,7 +69,7 @@ defineScenes("checklist", [
     },
   },
   {
-    name: "long-names",
+    name: "form-long-names",
     hasHistory: false,
     path: coralReefPath,
     configure(configuration) {
@@ -73,24 +87,39 @@ defineScenes("checklist", [
     show: ({ page }) => expect(page.getByText(LONG_LABEL)).toBeVisible(),
   },
   {
-    name: "empty",
+    name: "form-empty",
     hasHistory: false,
     path: coralReefPath,
     configure: (configuration) => void configuration.checklists.shift(),
     show: ({ page, t }) => expect(page.getByText(t("checklist.noChecklistMessage"))).toBeVisible(),
   },
   {
-    name: "not-found",
+    name: "form-not-found",
     path: "/checklists/unknown",
     show: ({ page, t }) => expect(page.getByText(t("common.notFound.title"))).toBeVisible(),
   },
   ...createReadStateScenes({ name: "form", path: coralReefPath }),
-  ...createReadStateScenes({ name: "grid", path: "/checklists", variants: ["1180"] }),
+  ...createReadStateScenes({ name: "round", path: "/checklists", variants: ["390", "1180"] }),
   {
-    name: "no-permission",
+    name: "round-empty",
+    variants: ["390", "1180"],
+    user: "trainee",
+    path: "/checklists",
+    show: ({ page, t }) => expect(page.getByText(t("home.empty.title"))).toBeVisible(),
+  },
+  { ...createLongNamesScene(roundScene), variants: ["390", "1180"] },
+  {
+    name: "form-no-permission",
+    hasHistory: false,
+    path: coralReefPath,
+    configure: revokeWritePermission,
+    show: ({ page, t }) => expect(page.getByText(t("checklist.readOnlyPermission"))).toBeVisible(),
+  },
+  {
+    name: "round-no-permission",
     hasHistory: false,
     path: "/checklists",
-    configure: revokePermission("checklist.write"),
+    configure: revokeWritePermission,
     show: ({ page, t }) => expect(page.getByText(t("common.noPermission.title"))).toBeVisible(),
   },
 ]);

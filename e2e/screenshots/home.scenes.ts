@@ -17,6 +17,7 @@ defineScenes("home", [
   },
   {
     name: "empty",
+    variants: ["390", "1180"],
     user: "trainee",
     show: ({ page, t }) => expect(page.getByText(t("home.empty.title"))).toBeVisible(),
   },
@@ -41,6 +42,7 @@ defineScenes("home", [
   },
   {
     name: "long-names",
+    variants: ["390", "820"],
     hasHistory: false,
     configure(configuration) {
       configuration.enclosures.push({

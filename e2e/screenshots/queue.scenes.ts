@@ -2,7 +2,7 @@ import { API_URL } from "../support/addresses";
 import { getChoice } from "../support/checklist-actions";
 import { expect } from "../support/fixtures";
 import { defineScenes, type SceneContext } from "../support/scenes";
-import { createReadStateScenes } from "../support/state-scenes";
+import { createLongNamesScene, createReadStateScenes } from "../support/state-scenes";
 
 async function saveAnswers({ page, device, facility, t }: SceneContext) {
   await device.open(`/checklists/${facility.getEnclosureId("Coral Reef")}`);
@@ -31,6 +31,7 @@ defineScenes("queue", [
   },
   {
     name: "failed",
+    variants: ["390", "320"],
     async show(context) {
       await context.device.context.route(`${API_URL}/entries/batch`, (route) =>
         route.fulfill({
@@ -57,7 +58,7 @@ defineScenes("queue", [
   },
   {
     name: "conflict",
-    variants: ["390", "dark", "320"],
+    variants: ["390", "dark", "large-text", "320", "1180"],
     hasHistory: false,
     configure: () => {},
     async show(context) {
@@ -76,4 +77,9 @@ defineScenes("queue", [
     },
   },
   ...createReadStateScenes({ name: "list", path: "/sync" }),
+  createLongNamesScene({
+    name: "list",
+    path: "/sync",
+    show: ({ page, t }) => expect(page.getByText(t("queue.sections.synced"))).toBeVisible(),
+  }),
 ]);

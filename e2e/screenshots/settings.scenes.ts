@@ -1,13 +1,23 @@
-import { defineScenes } from "../support/scenes";
+import { defineScenes, type Scene } from "../support/scenes";
+import { createLongNamesScene, createOfflineScene } from "../support/state-scenes";
+
+const settingsScene: Scene = {
+  name: "settings",
+  user: "curator",
+  path: "/settings",
+  variants: "all",
+  show: ({ page, t }) => page.getByText(t("settings.data.title")).waitFor(),
+};
 
 defineScenes("settings", [
-  {
-    name: "settings",
-    user: "curator",
-    path: "/settings",
-    variants: "all",
-    show: ({ page, t }) => page.getByText(t("settings.data.title")).waitFor(),
-  },
+  settingsScene,
+  createOfflineScene({
+    ...settingsScene,
+    async show({ page, t }) {
+      await page.getByText(t("settings.data.title")).click();
+      await page.getByText(t("settings.data.refreshFailedDetail")).waitFor();
+    },
+  }),
   {
     name: "theme",
     path: "/settings",
@@ -36,4 +46,5 @@ defineScenes("settings", [
       await page.getByRole("dialog").waitFor();
     },
   },
+  createLongNamesScene(settingsScene),
 ]);

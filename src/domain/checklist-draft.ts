@@ -33,7 +33,7 @@ export interface ChecklistCellAddress {
   item: ChecklistItem;
 }
 
-export type ParsedInput = { value: ChecklistValue; error: InvalidNumberReason | null };
+type ParsedInput = { value: ChecklistValue; error: InvalidNumberReason | null };
 
 export const CHECKLIST_DRAFT_KEY_PREFIX = "checklist/";
 export const MAX_TEXT_ANSWER_LENGTH = 2000;

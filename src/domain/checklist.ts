@@ -42,7 +42,7 @@ function matchesExpectedValue(value: ChecklistValue, expectedValue: ChecklistVal
     : value === expectedValue;
 }
 
-export function getActiveItems(template: ChecklistTemplate): ChecklistItem[] {
+function getActiveItems(template: ChecklistTemplate): ChecklistItem[] {
   return template.items.filter((item) => !item.isArchived);
 }
 
@@ -122,6 +122,15 @@ export function calculateSavedProgress(
   answers: EnclosureAnswers | undefined,
 ): ChecklistProgress {
   return calculateProgress(items, (item) => answers?.[item.id]?.value ?? null);
+}
+
+export function listOpenItems(
+  items: ChecklistItem[],
+  answers: EnclosureAnswers | undefined,
+): ChecklistItem[] {
+  return items.filter(
+    (item) => item.required && getItemStatus(item, answers?.[item.id]?.value ?? null) === "open",
+  );
 }
 
 export function sumProgress(progressList: ChecklistProgress[]): ChecklistProgress {

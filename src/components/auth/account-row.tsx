@@ -28,11 +28,8 @@ export function AccountRow({ account, hasFacilityName }: AccountRowProps): React
   const access = refusal
     ? t(`auth.refusals.${refusal}.title`)
     : t("auth.offlineUntil", { date: formatMonthDay(deadline), time: formatTime(deadline) });
-  const waiting = counts?.entryCount
-    ? t("auth.waitingEntries", { count: counts.entryCount })
-    : counts?.mediaCount
-      ? t("auth.waitingMedia", { count: counts.mediaCount })
-      : null;
+  const { entryCount = 0, mediaCount = 0 } = counts ?? {};
+  const waitingText = entryCount > 0 ? t("auth.waitingEntries", { count: entryCount }) : t("auth.waitingMedia", { count: mediaCount });
 
   return (
     <ListRow
@@ -43,11 +40,11 @@ export function AccountRow({ account, hasFacilityName }: AccountRowProps): React
       hasChevron
       onPress={() => router.navigate({ pathname: "/enter-pin", params: { accountId: account.id } })}
     >
-      {waiting ? (
+      {entryCount + mediaCount > 0 && (
         <AppText variant="captionStrong" color="warning" style={styles.waiting}>
-          {waiting}
+          {waitingText}
         </AppText>
-      ) : null}
+      )}
     </ListRow>
   );
 }

@@ -2,9 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
-import { SelectableRow } from "@/components/ui/selectable-row";
-import { RowGroup } from "@/components/ui/row-group";
-import { Sheet } from "@/components/ui/sheet";
+import { OptionSheet } from "@/components/ui/option-sheet";
 import { EDITABLE_DAY_COUNT, READABLE_DAY_COUNT } from "@/domain/checklist";
 import { addDays, type CalendarDate } from "@/domain/facility-time";
 import type { ChecklistDate } from "@/hooks/checklist/use-checklist-date";
@@ -37,24 +35,9 @@ export function ChecklistDateChip({
         aria-label={t("checklist.changeDay", { date: getLabel(date) })}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={t("checklist.chooseDay")} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {dates.map((option, ageInDays) => (
-            <SelectableRow
-              key={option}
-              title={getLabel(option)}
-              subtitle={
-                ageInDays < EDITABLE_DAY_COUNT ? formatShortDate(option) : t("checklist.readOnly")
-              }
-              isSelected={option === date}
-              onPress={() => {
-                setIsOpen(false);
-                setDate(option);
-              }}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionSheet isOpen={isOpen} title={t("checklist.chooseDay")} options={dates.map((option, ageInDays) => ({
+  value: option, label: getLabel(option), caption: ageInDays < EDITABLE_DAY_COUNT ? formatShortDate(option) : t("checklist.readOnly") }))}
+  value={date} onSelect={setDate} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -29,7 +29,7 @@ function DatedForm({ enclosure, checklistDate, onSwitchEnclosure }: DatedFormPro
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const enclosures = useMemo(() => [enclosure], [enclosure]);
-  const editor = useChecklistEditor(enclosures, checklistDate);
+  const editor = useChecklistEditor({ enclosures, checklistDate });
   const [isAttaching, setIsAttaching] = useState(false);
   const hasItems = useHasChecklistItems(editor, enclosure.id);
   const isEditable = editor.status === "ready" && hasItems && editor.readOnlyReason === null;

@@ -6,9 +6,7 @@ import { GridButtonCell } from "@/components/ui/grid/grid-button-cell";
 import { GridChoiceCell } from "@/components/ui/grid/grid-choice-cell";
 import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
 import { Icon } from "@/components/ui/icon";
-import { SelectableRow } from "@/components/ui/selectable-row";
-import { RowGroup } from "@/components/ui/row-group";
-import { Sheet } from "@/components/ui/sheet";
+import { OptionSheet } from "@/components/ui/option-sheet";
 import type { Tone } from "@/constants/color-tokens";
 import type { IconName } from "@/constants/icons";
 import { MAX_TEXT_ANSWER_LENGTH } from "@/domain/checklist-draft";
@@ -35,11 +33,6 @@ function ChoiceSheetCell({
   const { tone, icon } = getAppearance(cell);
   const isAnswered = input !== "";
 
-  function selectChoice(choice: string): void {
-    setIsOpen(false);
-    cell.setInput(choice);
-  }
-
   return (
     <>
       <GridButtonCell
@@ -60,23 +53,8 @@ function ChoiceSheetCell({
         )}
         {!cell.isReadOnly && <Icon name="chevron-down" size={18} color="textSecondary" />}
       </GridButtonCell>
-      <Sheet
-        isOpen={isOpen}
-        title={item.label}
-        message={enclosureName}
-        onClose={() => setIsOpen(false)}
-      >
-        <RowGroup>
-          {item.choices?.map((choice) => (
-            <SelectableRow
-              key={choice}
-              title={choice}
-              isSelected={choice === input}
-              onPress={() => selectChoice(choice)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionSheet isOpen={isOpen} title={item.label} message={enclosureName} options={(item.choices ?? []).map((choice) => ({ value: choice, label: choice }))}
+ value={String(input)} onSelect={cell.setInput} onClose={() => setIsOpen(false)} />
     </>
   );
 }

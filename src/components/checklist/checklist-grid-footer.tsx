@@ -107,7 +107,7 @@ export function ChecklistGridFooter({
       onSave={() => void saveAndLeave()}
     >
       <View style={styles.row}>
-        {enclosure && item ? (
+        {enclosure && item && enclosure.id in editor.answers ? (
           <ActiveCellDetails
             key={`${enclosure.id}/${item.id}`}
             editor={editor}

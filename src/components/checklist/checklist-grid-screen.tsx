@@ -14,6 +14,8 @@ import { ErrorMessage } from "@/components/ui/status-message";
 import { useChecklistDate, type ChecklistDate } from "@/hooks/checklist/use-checklist-date";
 import { useChecklistEditor, type ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistGrid, type ChecklistGridLayout } from "@/hooks/checklist/use-checklist-grid";
+import { useRequestedRows } from "@/hooks/checklist/use-requested-rows";
+import { useTemplateProgress, type ProgressByTemplateId } from "@/hooks/checklist/use-template-progress";
 import { useExhibitScope, type ExhibitScopeState } from "@/hooks/use-exhibit-scope";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
@@ -22,9 +24,11 @@ interface GridBodyProps {
   editor: ChecklistEditor;
   layout: ChecklistGridLayout;
   selection: GridSelection;
+  progressByTemplateId: ProgressByTemplateId;
+  onRowMount: (rowIndex: number) => void;
 }
 
-function GridBody({ editor, layout, selection }: GridBodyProps): ReactElement {
+function GridBody({ editor, layout, selection, progressByTemplateId, onRowMount }: GridBodyProps): ReactElement {
   const { template, templates } = layout;
 
   if (editor.status === "loading") return <SkeletonList rowCount={6} />;
@@ -35,8 +39,8 @@ function GridBody({ editor, layout, selection }: GridBodyProps): ReactElement {
     <>
       <ChecklistNotice editor={editor} />
       <TemplateTabs
-        editor={editor}
         templates={templates}
+        progressByTemplateId={progressByTemplateId}
         selectedId={template.id}
         onSelect={(templateId) => {
           selection.selectCell(null);
@@ -49,6 +53,7 @@ function GridBody({ editor, layout, selection }: GridBodyProps): ReactElement {
         layout={layout}
         template={template}
         selection={selection}
+        onRowMount={onRowMount}
       />
     </>
   );
@@ -62,8 +67,12 @@ interface DatedGridProps {
 function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
-  const editor = useChecklistEditor(scope.enclosures, checklistDate);
-  const layout = useChecklistGrid(scope.enclosures, editor.date);
+  const { enclosures } = scope;
+  const layout = useChecklistGrid(enclosures, checklistDate.date);
+  const { requestedRows, requestRow } = useRequestedRows(layout.enclosures);
+  const editor = useChecklistEditor({ enclosures, checklistDate, requestedEnclosures: requestedRows });
+  // Reads run in hook order, so the count over all rows does not delay the visible ones.
+  const progressByTemplateId = useTemplateProgress(layout.templates, enclosures, editor.date);
   const selection = useGridSelection();
   return (
     <FormScreen
@@ -84,7 +93,7 @@ function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
         )
       }
     >
-      <GridBody editor={editor} layout={layout} selection={selection} />
+      <GridBody editor={editor} layout={layout} selection={selection} progressByTemplateId={progressByTemplateId} onRowMount={requestRow} />
     </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
-import { useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChecklistGridCell } from "@/components/checklist/checklist-grid-cell";
-import { AppText } from "@/components/ui/app-text";
+import { ProgressCount } from "@/components/checklist/progress-count";
 import { DataGrid } from "@/components/ui/grid/data-grid";
 import { GridRowHeader } from "@/components/ui/grid/grid-headers";
 import type { GridColumn } from "@/components/ui/grid/grid-types";
@@ -25,28 +25,21 @@ interface EnclosureHeaderProps {
   editor: ChecklistEditor;
   enclosure: Enclosure;
   items: ChecklistItem[];
+  rowIndex: number;
+  onMount: (rowIndex: number) => void;
 }
 
-function EnclosureHeader({ editor, enclosure, items }: EnclosureHeaderProps): ReactElement {
+function EnclosureHeader({ editor, enclosure, items, rowIndex, onMount }: EnclosureHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { hasDraft, getProgress } = useLiveValues(editor, enclosure.id);
-  const { doneCount, requiredCount } = getProgress(items);
+  useEffect(() => onMount(rowIndex), [onMount, rowIndex]);
   return (
     <GridRowHeader
       title={enclosure.name}
       subtitle={hasDraft ? t("common.notSaved") : undefined}
       subtitleColor="warning"
       leading={<HabitatThumbnail enclosure={enclosure} size={36} />}
-      trailing={
-        requiredCount > 0 && (
-          <AppText
-            variant="value"
-            color={doneCount === requiredCount ? "success" : "textSecondary"}
-          >
-            {`${doneCount}/${requiredCount}`}
-          </AppText>
-        )
-      }
+      trailing={<ProgressCount progress={getProgress(items)} />}
     />
   );
 }
@@ -56,6 +49,7 @@ interface ChecklistGridProps {
   layout: ChecklistGridLayout;
   template: ChecklistTemplate;
   selection: GridSelection;
+  onRowMount: (rowIndex: number) => void;
 }
 
 export function ChecklistGrid({
@@ -63,11 +57,12 @@ export function ChecklistGrid({
   layout,
   template,
   selection,
+  onRowMount,
 }: ChecklistGridProps): ReactElement {
   const { t } = useTranslation();
   const { enclosures, items, appliesTo } = layout;
   const rows = useMemo(
-    () => enclosures.map((enclosure) => ({ id: enclosure.id, label: enclosure.name, enclosure })),
+    () => enclosures.map((enclosure, index) => ({ id: enclosure.id, label: enclosure.name, enclosure, index })),
     [enclosures],
   );
   const columns = useMemo(
@@ -81,6 +76,7 @@ export function ChecklistGrid({
       })),
     [items],
   );
+  const isLoaded = (enclosureId: string): boolean => enclosureId in editor.answers;
   return (
     <DataGrid
       label={template.name}
@@ -90,15 +86,16 @@ export function ChecklistGrid({
       selection={selection}
       rowHeaderWidth={ROW_HEADER_WIDTH}
       isCellEnabled={(row) => appliesTo(row.id)}
-      renderRowHeader={({ id, enclosure }) => (
+      renderRowHeader={({ id, enclosure, index }) => (
         <EnclosureHeader
           key={id}
           editor={editor}
           enclosure={enclosure}
-          items={appliesTo(id) ? items : []}
+          items={appliesTo(id) && isLoaded(id) ? items : []}
+ rowIndex={index} onMount={onRowMount}
         />
       )}
-      renderCell={(row, { item }) => (
+      renderCell={(row, { item }) => isLoaded(row.id) && (
         <ChecklistGridCell
           editor={editor}
           enclosure={row.enclosure}

@@ -3,33 +3,27 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { calculateSavedProgress, sumProgress } from "@/domain/checklist";
 import type { ChecklistTemplate } from "@/domain/reference";
-import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import type { ProgressByTemplateId } from "@/hooks/checklist/use-template-progress";
 
 interface TemplateTabsProps {
-  editor: ChecklistEditor;
   templates: ChecklistTemplate[];
+  progressByTemplateId: ProgressByTemplateId;
   selectedId: string;
   onSelect: (templateId: string) => void;
 }
 
 /** The grid shows one template at a time, so each tab says how much of its template is saved. */
 export function TemplateTabs({
-  editor: { answers, enclosures },
   templates,
+  progressByTemplateId,
   selectedId,
   onSelect,
 }: TemplateTabsProps): ReactElement {
   const { t } = useTranslation();
-  const visibleIds = new Set(enclosures.map(({ id }) => id));
 
-  function getLabel({ name, items, enclosureIds }: ChecklistTemplate): string {
-    const { doneCount, requiredCount } = sumProgress(
-      enclosureIds
-        .filter((id) => visibleIds.has(id))
-        .map((id) => calculateSavedProgress(items, answers[id])),
-    );
+  function getLabel({ id, name }: ChecklistTemplate): string {
+    const { doneCount, requiredCount = 0 } = progressByTemplateId[id] ?? {};
     return requiredCount > 0 ? `${name} · ${doneCount}/${requiredCount}` : name;
   }
 

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { HomeEnclosures } from "@/components/home/home-enclosures";
 import { HomeNotices } from "@/components/home/home-notices";
@@ -17,14 +17,17 @@ import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 
+/** A tablet in landscape. A narrower window has room for two cards in a row, and nothing beside them. */
+const MIN_TWO_COLUMN_WIDTH = 1000;
+
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatLongDate } = useFormatters();
   const { displayName } = useReference().user;
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const isTablet = useIsTablet();
   const home = useHome();
-  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   return (
     <TabScreen
@@ -41,13 +44,13 @@ export function HomeScreen(): ReactElement {
       }
     >
       <SyncBadge />
-      <View style={isTablet ? styles.tabletColumns : styles.column}>
-        <View style={columnStyle}>
+      <View style={hasTwoColumns ? styles.columns : styles.column}>
+        <View style={[styles.column, hasTwoColumns && styles.sideColumn]}>
           <HomeNotices home={home} />
-          <HomeTiles home={home} />
+          <HomeTiles home={home} isSingleRow={isTablet && !hasTwoColumns} />
           <UnreadNotes />
         </View>
-        <View style={columnStyle}>
+        <View style={[styles.column, hasTwoColumns && styles.mainColumn]}>
           <HomeEnclosures home={home} />
         </View>
       </View>
@@ -57,6 +60,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
-  tabletColumns: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xl },
-  tabletColumn: { flex: 1 },
+  columns: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xl },
+  sideColumn: { flex: 3 },
+  mainColumn: { flex: 5 },
 });

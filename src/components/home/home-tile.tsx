@@ -10,7 +10,12 @@ import { radii, spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 
-interface HomeTileProps {
+export interface HomeTileLayout {
+  /** All tiles share one row, each with a larger icon above its text. */
+  isSingleRow: boolean;
+}
+
+interface HomeTileProps extends HomeTileLayout {
   feature: Feature;
   title: string;
   /** Undefined while it loads, or if its read failed. */
@@ -18,20 +23,23 @@ interface HomeTileProps {
   href: Href;
 }
 
-export function HomeTile({ feature, title, caption, href }: HomeTileProps): ReactElement {
+const LARGE_ICON_SIZE = 48;
+
+export function HomeTile({ feature, title, caption, href, isSingleRow }: HomeTileProps): ReactElement {
   const router = useRouter();
   const isLargeText = useIsLargeText();
   // In a narrow window, two tiles share a row only with their icons above their text.
-  const isStacked = useIsNarrowWindow() && !isLargeText;
+  const isStacked = (useIsNarrowWindow() || isSingleRow) && !isLargeText;
+  const isLarge = isSingleRow && !isLargeText;
   return (
     <Card
       aria-label={caption ? `${title}, ${caption}` : title}
       onPress={() => router.navigate(href)}
-      style={[styles.tile, isStacked && styles.stacked, isLargeText && styles.fullWidth]}
+      style={[styles.tile, isStacked && styles.stacked, isLarge && styles.large, isLargeText && styles.fullWidth]}
     >
-      <IconBadge feature={feature} />
+      <IconBadge feature={feature} size={isLarge ? LARGE_ICON_SIZE : undefined} />
       <View style={!isStacked && styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant={isLarge ? "titleSmall" : "bodyStrong"}>{title}</AppText>
         {caption ? (
           <AppText variant="caption" color="textSecondary">
             {caption}
@@ -57,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   stacked: { flexDirection: "column", alignItems: "flex-start", gap: spacing.sm, minWidth: 0 },
+  large: { flexBasis: 0, gap: spacing.md, padding: spacing.lg },
   fullWidth: { flexBasis: "100%" },
   text: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { HomeTile } from "@/components/home/home-tile";
+import { HomeTile, type HomeTileLayout } from "@/components/home/home-tile";
 import { spacing } from "@/constants/layout";
 import { countOpenItems } from "@/domain/checklist";
 import type { Home } from "@/hooks/home/use-home";
@@ -11,7 +11,11 @@ import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useDueEnclosures } from "@/hooks/water/use-due-enclosures";
 import { useDueAnimalCount } from "@/hooks/welfare/use-due-assessments";
 
-function ChecklistTile({ home }: { home: Home }): ReactElement {
+interface HomeTilesProps extends HomeTileLayout {
+  home: Home;
+}
+
+function ChecklistTile({ home, ...layout }: HomeTilesProps): ReactElement {
   const { t } = useTranslation();
   const caption =
     home.round.status === "success"
@@ -22,47 +26,47 @@ function ChecklistTile({ home }: { home: Home }): ReactElement {
       feature="checklist"
       title={t("home.tiles.checklists")}
       caption={caption}
-      href="/checklists"
+      href="/checklists" {...layout}
     />
   );
 }
 
-function WaterTile(): ReactElement {
+function WaterTile(layout: HomeTileLayout): ReactElement {
   const { t } = useTranslation();
   const dueEnclosures = useDueEnclosures();
   const caption = dueEnclosures && t("home.tiles.dueTankCount", { count: dueEnclosures.length });
-  return <HomeTile feature="water" title={t("home.tiles.water")} caption={caption} href="/water" />;
+  return <HomeTile feature="water" title={t("home.tiles.water")} caption={caption} href="/water" {...layout} />;
 }
 
-function WelfareTile(): ReactElement {
+function WelfareTile(layout: HomeTileLayout): ReactElement {
   const { t } = useTranslation();
   const count = useDueAnimalCount();
   const caption = count === undefined ? undefined : t("home.tiles.dueAnimalCount", { count });
   return (
-    <HomeTile feature="welfare" title={t("home.tiles.welfare")} caption={caption} href="/welfare" />
+    <HomeTile feature="welfare" title={t("home.tiles.welfare")} caption={caption} href="/welfare" {...layout} />
   );
 }
 
-function SyncTile(): ReactElement {
+function SyncTile(layout: HomeTileLayout): ReactElement {
   const { t } = useTranslation();
   const { pendingCount, pendingMediaCount } = useSyncStatus();
   const caption =
     pendingCount === 0 && pendingMediaCount > 0
       ? t("home.tiles.uploadCount", { count: pendingMediaCount })
       : t("home.tiles.waitingCount", { count: pendingCount });
-  return <HomeTile feature="sync" title={t("home.tiles.sync")} caption={caption} href="/sync" />;
+  return <HomeTile feature="sync" title={t("home.tiles.sync")} caption={caption} href="/sync" {...layout} />;
 }
 
-export function HomeTiles({ home }: { home: Home }): ReactElement {
+export function HomeTiles({ home, ...layout }: HomeTilesProps): ReactElement {
   const canWriteChecklists = usePermission("checklist.write");
   const canWriteReadings = usePermission("water.write");
   const canWriteAssessments = usePermission("welfare.write");
   return (
     <View style={styles.tiles}>
-      {canWriteChecklists && <ChecklistTile home={home} />}
-      {canWriteReadings && <WaterTile />}
-      {canWriteAssessments && <WelfareTile />}
-      <SyncTile />
+      {canWriteChecklists && <ChecklistTile home={home} {...layout} />}
+      {canWriteReadings && <WaterTile {...layout} />}
+      {canWriteAssessments && <WelfareTile {...layout} />}
+      <SyncTile {...layout} />
     </View>
   );
 }

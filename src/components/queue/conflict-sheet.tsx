@@ -25,11 +25,10 @@ interface ConflictSheetProps {
 function VersionCard({ label, entry }: { label: string; entry: Entry }): ReactElement {
   const { formatTimestamp } = useFormatters();
   const getAuthorName = useAuthorName();
-  const { value } = useEntryDescription()(entry);
   return (
     <EntryValueCard
       label={label}
-      value={value ?? ""}
+      entry={entry}
       caption={`${getAuthorName(entry.userId)} · ${formatTimestamp(entry.recordedAt)}`}
     />
   );

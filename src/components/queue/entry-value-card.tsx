@@ -3,19 +3,25 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { radii, spacing } from "@/constants/layout";
+import type { Entry } from "@/domain/entries";
+import { useEntryDescription } from "@/hooks/entries/use-entry-description";
+import { useEntryMeasurement } from "@/hooks/queue/use-entry-measurement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 interface EntryValueCardProps {
   label: string;
-  value: string;
+  entry: Entry;
   caption: string;
 }
 
 /** A longer value is a sentence, which reads better in the body font. */
 const MAX_LARGE_VALUE_LENGTH = 14;
 
-export function EntryValueCard({ label, value, caption }: EntryValueCardProps): ReactElement {
+export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): ReactElement {
   const colors = useColorTokens();
+  const description = useEntryDescription()(entry);
+  const measurement = useEntryMeasurement(entry);
+  const value = description.value ?? description.subject;
   return (
     <View
       accessible
@@ -26,9 +32,14 @@ export function EntryValueCard({ label, value, caption }: EntryValueCardProps): 
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant={value.length > MAX_LARGE_VALUE_LENGTH ? "body" : "valueLarge"}>
-        {value}
-      </AppText>
+      {measurement ? (
+        <View style={styles.measurement}>
+          <AppText variant="valueDisplay">{measurement.number}</AppText>
+          <AppText variant="caption" color="textSecondary">{measurement.unit}</AppText>
+        </View>
+      ) : (
+        <AppText variant={value.length > MAX_LARGE_VALUE_LENGTH ? "body" : "title"}>{value}</AppText>
+      )}
       <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>
@@ -38,4 +49,5 @@ export function EntryValueCard({ label, value, caption }: EntryValueCardProps): 
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  measurement: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
 });

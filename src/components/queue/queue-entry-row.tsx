@@ -13,6 +13,8 @@ import { useFailureText } from "@/hooks/queue/use-failure-text";
 import { useQueueActions } from "@/hooks/queue/use-queue-actions";
 import type { QueueEntry } from "@/hooks/queue/use-sync-queue";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 
 interface QueueEntryRowProps {
   queueEntry: QueueEntry;
@@ -26,6 +28,9 @@ export function QueueEntryRow({ queueEntry, onPress }: QueueEntryRowProps): Reac
   const { entry, syncState } = queueEntry;
   const { feature, title, subject, revision } = useEntryDescription()(entry);
   const failureText = useFailureText(queueEntry);
+  const isLargeText = useIsLargeText();
+  // A cramped row gives its width to the text. Its section's label already names the state.
+  const isCramped = useIsNarrowWindow() || isLargeText;
   const subtitle = [revision, subject, formatTimestamp(entry.recordedAt)]
     .filter(Boolean)
     .join(" · ");
@@ -34,14 +39,15 @@ export function QueueEntryRow({ queueEntry, onPress }: QueueEntryRowProps): Reac
     .join(", ");
 
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
+    <View style={!isCramped && styles.row}>
+      <View style={!isCramped && styles.fill}>
         <ListRow
           aria-label={accessibleName}
           title={title}
           subtitle={subtitle}
           leading={<IconBadge feature={feature} />}
-          trailing={failureText === null && <SyncStatePill stored={queueEntry} />}
+          trailing={failureText === null && !isCramped && <SyncStatePill stored={queueEntry} />}
+          hasChevron={isCramped}
           onPress={onPress}
         >
           {failureText !== null && (
@@ -56,7 +62,7 @@ export function QueueEntryRow({ queueEntry, onPress }: QueueEntryRowProps): Reac
         </ListRow>
       </View>
       {failureText !== null && (
-        <View style={styles.retry}>
+        <View style={[styles.retry, isCramped && styles.retryBelow]}>
           <Chip
             tone="accent"
             label={t("queue.retry")}
@@ -74,4 +80,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   failure: { marginTop: -spacing.xs },
   retry: { paddingRight: spacing.lg },
+  retryBelow: { alignItems: "flex-end", marginTop: -spacing.md, paddingBottom: spacing.xs },
 });

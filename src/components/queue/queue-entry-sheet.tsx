@@ -28,7 +28,7 @@ export function QueueEntrySheet({ queueEntry, onClose }: QueueEntrySheetProps): 
   const { formatTimestamp } = useFormatters();
   const { retryEntry, deleteEntry } = useQueueActions();
   const { entry, syncState, isRejected, isDeletable, errorDetail } = queueEntry;
-  const { title, subject, value } = useEntryDescription()(entry);
+  const { title, subject } = useEntryDescription()(entry);
   const failureText = useFailureText(queueEntry);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -55,7 +55,7 @@ export function QueueEntrySheet({ queueEntry, onClose }: QueueEntrySheetProps): 
       <View style={styles.row}>
         <EntryValueCard
           label={t(`queue.states.${syncState}`)}
-          value={value ?? subject}
+          entry={entry}
           caption={formatTimestamp(entry.recordedAt)}
         />
       </View>

@@ -34,7 +34,7 @@ function SyncedMessage(): ReactElement {
 function QueueHeader(): ReactElement {
   const { t } = useTranslation();
   const describeEntry = useEntryDescription();
-  const { isOnline, pendingCount, pendingMediaCount } = useSyncStatus();
+  const { isOnline, isSyncing, pendingCount, pendingMediaCount } = useSyncStatus();
 
   function describeParent(entry: Entry): string {
     const { title, subject } = describeEntry(entry);
@@ -48,7 +48,7 @@ function QueueHeader(): ReactElement {
         <NoticeBanner
           tone="neutral"
           icon="cloud-off-outline"
-          title={t("queue.offline")}
+          title={t(isSyncing ? "queue.reconnecting" : "queue.offline")}
           message={t("queue.offlineMessage")}
         />
       )}
@@ -60,7 +60,7 @@ function QueueHeader(): ReactElement {
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const syncCaption = useSyncCaption();
-  const { isSyncing, pendingMediaCount } = useSyncStatus();
+  const { isOnline, isSyncing, pendingMediaCount } = useSyncStatus();
   const { syncNow } = useQueueActions();
   const queue = useSyncQueue();
   // The id, not the entry: an open sheet then follows the entry's state as it changes.
@@ -74,7 +74,7 @@ export function SyncQueueScreen(): ReactElement {
     <StackScreen
       isScrollable={false}
       title={t("queue.title")}
-      subtitle={isSyncing ? t("queue.syncing") : syncCaption}
+      subtitle={isSyncing && isOnline ? t("queue.syncing") : syncCaption}
       actions={<Chip tone="accent" icon="sync" label={t("queue.syncNow")} onPress={syncNow} />}
     >
       {queue.status === "pending" && <SkeletonList />}
@@ -87,7 +87,8 @@ export function SyncQueueScreen(): ReactElement {
             key: name,
             header: (
               <SectionLabel
-                title={t(`queue.sections.${name}`)} // The synced section is capped, so its length is no count of anything.
+                title={t(`queue.sections.${name}`)}
+                // The synced section is capped at a fixed length, so it shows no count.
                 count={name === "synced" ? undefined : entries.length}
               />
             ),

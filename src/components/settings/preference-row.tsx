@@ -1,12 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
-import { SelectableRow } from "@/components/ui/selectable-row";
-import { RowGroup } from "@/components/ui/row-group";
-import { Sheet } from "@/components/ui/sheet";
+import { OptionSheet } from "@/components/ui/option-sheet";
 import type { IconName } from "@/constants/icons";
 
 interface PreferenceRowProps<Value> {
@@ -31,11 +28,6 @@ export function PreferenceRow<Value extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
-  function selectOption(selectedValue: Value): void {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
-
   return (
     <>
       <ListRow
@@ -45,20 +37,7 @@ export function PreferenceRow<Value extends string>({
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} message={message}>
-        <View role="radiogroup" aria-label={title}>
-          <RowGroup>
-            {options.map((option) => (
-              <SelectableRow
-                key={option.value}
-                title={option.label}
-                isSelected={option.value === value}
-                onPress={() => selectOption(option.value)}
-              />
-            ))}
-          </RowGroup>
-        </View>
-      </Sheet>
+      <OptionSheet isOpen={isOpen} title={title} message={message} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
     </>
   );
 }

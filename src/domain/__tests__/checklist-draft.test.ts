@@ -1,6 +1,7 @@
-import type { ChecklistAnswer, ChecklistValue } from "@/domain/checklist";
+import type { ChecklistAnswer } from "@/domain/checklist";
 import { listChecklistChanges } from "@/domain/checklist-changes";
 import { applyInput, parseChecklistInput } from "@/domain/checklist-draft";
+import type { ChecklistValue } from "@/domain/entries";
 
 import { buildItem } from "../../../test/fixtures/checklist-definitions";
 
@@ -16,8 +17,8 @@ describe("parseChecklistInput", () => {
     ["8,7", 8.7],
     ["0", 0],
     ["", null],
-  ])("reads %j as %j", (input, value) => {
-    expect(parseChecklistInput(numberItem, input, ".")).toEqual({ value, error: null });
+  ])("reads %j as %j", (input, expectedValue) => {
+    expect(parseChecklistInput(numberItem, input, ".")).toEqual({ value: expectedValue, error: null });
   });
 
   test("refuses a detection limit, which a checklist cannot store", () => {

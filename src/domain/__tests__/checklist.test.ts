@@ -4,6 +4,8 @@ import {
   getChecklistSections,
   getItemsByEnclosureId,
   getItemStatus,
+  listOpenItems,
+  type ChecklistAnswer,
 } from "@/domain/checklist";
 
 import { buildItem, buildTemplate } from "../../../test/fixtures/checklist-definitions";
@@ -37,6 +39,20 @@ describe("calculateProgress", () => {
     const progress = calculateProgress([buildItem({ expectedValue: true })], () => false);
 
     expect(progress).toEqual({ doneCount: 1, requiredCount: 1, unexpectedCount: 1 });
+  });
+});
+
+describe("listOpenItems", () => {
+  test("omits an optional item", () => {
+    const requiredItem = buildItem();
+
+    expect(listOpenItems([requiredItem, buildItem({ required: false })], {})).toEqual([requiredItem]);
+  });
+
+  test("omits an answered item", () => {
+    const item = buildItem();
+
+    expect(listOpenItems([item], { [item.id]: { value: false } as ChecklistAnswer })).toEqual([]);
   });
 });
 

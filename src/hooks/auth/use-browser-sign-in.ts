@@ -5,7 +5,7 @@ import type { BrowserSignInRequest } from "@/auth/auth-service";
 import type { SignInFailure } from "@/auth/browser-sign-in";
 import { useAppServices } from "@/hooks/use-app-services";
 
-export type SignInError = Exclude<SignInFailure, "canceled"> | "deviceFailure";
+type SignInError = Exclude<SignInFailure, "canceled"> | "deviceFailure";
 
 export interface BrowserSignIn {
   isPending: boolean;

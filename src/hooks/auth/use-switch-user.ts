@@ -42,7 +42,7 @@ export function useSwitchUser(): SwitchUser {
     isError,
     refetch,
   } = useDatabaseQuery({
-    key: ["userWorkCounts", userId],
+    key: ["user-work-counts", userId],
     topics: ["outbox", "attachments", "drafts"],
     query: (connection) => getUserWorkCounts(connection, userId),
   });

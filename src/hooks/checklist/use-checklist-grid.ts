@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 
-import { getActiveItems, getTemplatesOnDate } from "@/domain/checklist";
+import { getTemplatesOnDate } from "@/domain/checklist";
 import type { CalendarDate } from "@/domain/facility-time";
 import type { ChecklistItem, ChecklistTemplate, Enclosure } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
@@ -32,7 +32,7 @@ export function useChecklistGrid(enclosures: Enclosure[], date: CalendarDate): C
       templates,
       template,
       selectTemplate,
-      items: template ? getActiveItems(template) : [],
+      items: template?.items ?? [],
       enclosures: [
         ...enclosures.filter(({ id }) => appliesTo(id)),
         ...enclosures.filter(({ id }) => !appliesTo(id)),

@@ -1,13 +1,15 @@
 import { useMemo } from "react";
 
+import { listChecklistAnswers } from "@/db/repositories/checklists";
 import {
   calculateSavedProgress,
   getItemsByEnclosureId,
+  listOpenItems,
   type ChecklistProgress,
 } from "@/domain/checklist";
 import type { CalendarDate } from "@/domain/facility-time";
-import type { Enclosure } from "@/domain/reference";
-import { useChecklistAnswers } from "@/hooks/checklist/use-checklist-answers";
+import type { ChecklistItem, Enclosure } from "@/domain/reference";
+import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
 
 export interface EnclosureProgress {
@@ -15,6 +17,8 @@ export interface EnclosureProgress {
   /** False if no template applies to the enclosure on this date. */
   hasChecklist: boolean;
   progress: ChecklistProgress;
+  /** The required items without an answer. */
+  openItems: ChecklistItem[];
 }
 
 export interface ChecklistRound {
@@ -26,8 +30,14 @@ export interface ChecklistRound {
 
 /** The progress of the saved answers. A draft never counts here. */
 export function useChecklistRound(enclosures: Enclosure[], date: CalendarDate): ChecklistRound {
-  const { templates } = useReference();
-  const { data: answers, status, refetch } = useChecklistAnswers(enclosures, date);
+  const { facility, templates } = useReference();
+  const { timezone } = facility;
+  const enclosureIds = enclosures.map(({ id }) => id);
+  const { data: answers, status, refetch } = useDatabaseQuery({
+    key: ["checklist-answers", date, timezone, enclosureIds],
+    topics: ["checklist"],
+    query: (connection) => listChecklistAnswers(connection, { date, timezone, enclosureIds }),
+  });
   const itemsByEnclosureId = useMemo(
     () => getItemsByEnclosureId(templates, date),
     [templates, date],
@@ -41,6 +51,7 @@ export function useChecklistRound(enclosures: Enclosure[], date: CalendarDate): 
         enclosure,
         hasChecklist: items.length > 0,
         progress: calculateSavedProgress(items, answers[enclosure.id]),
+ openItems: listOpenItems(items, answers[enclosure.id]),
       };
     });
   }, [answers, enclosures, itemsByEnclosureId]);

@@ -2,12 +2,10 @@ import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { findAttachedItemIds } from "@/domain/checklist-attachments";
 import { listChecklistChanges, type ChecklistChange } from "@/domain/checklist-changes";
 import { getCellKey, omitEnclosures, type ChecklistCellAddress } from "@/domain/checklist-draft";
 import type { ChecklistEntry } from "@/domain/entries";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
-import { useDraftAttachmentCounts } from "@/hooks/media/use-attachments";
 import { useReference } from "@/hooks/session/use-reference";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -40,31 +38,14 @@ function useCellFinder(): (
   }, [templatesById]);
 }
 
-function useAttachedItemIds({ draft, enclosures }: ChecklistEditor): ReadonlyMap<string, string[]> {
-  const { templatesById } = useReference();
-  const countsByEntryId = useDraftAttachmentCounts(draft.draftKey);
-  const { getEntryId } = draft;
-  return useMemo(
-    () =>
-      findAttachedItemIds({
-        parentIds: countsByEntryId.keys(),
-        enclosureIds: enclosures.map(({ id }) => id),
-        templates: [...templatesById.values()],
-        getEntryId,
-      }),
-    [countsByEntryId, enclosures, templatesById, getEntryId],
-  );
-}
-
 /** Covers the editor's enclosures only. It re-renders on every edit: call it in the footer. */
 export function useChecklistSave(editor: ChecklistEditor): ChecklistSave {
   const { t } = useTranslation();
   const { clock } = useAppServices();
   const { user, enclosuresById } = useReference();
   const { decimalSeparator } = useFormatters();
-  const { draft, date, answers, enclosures } = editor;
+  const { draft, date, answers, enclosures, attachedItemIds } = editor;
   const edits = useWatch({ control: draft.form.control, name: "edits" });
-  const attachedItemIds = useAttachedItemIds(editor);
   const findCell = useCellFinder();
 
   const enclosureIds = enclosures.map(({ id }) => id);

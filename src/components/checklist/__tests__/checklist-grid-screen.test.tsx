@@ -2,11 +2,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { ChecklistGridScreen } from "@/components/checklist/checklist-grid-screen";
+import { listChecklistAnswers } from "@/db/repositories/checklists";
+import type { ChecklistEntry } from "@/domain/entries";
+import { getFacilityDate } from "@/domain/facility-time";
 import { useChecklistCell } from "@/hooks/checklist/use-checklist-cell";
 
 import { findUser } from "../../../../dev/demo/facility-definitions";
 import { createFakeFacility } from "../../../../dev/fake-server/create-fake-facility";
-import { openScreenSession, renderSignedIn } from "../../../../test/fixtures/render-signed-in";
+import { openScreenSession, renderSignedIn, type SignedInDevice } from "../../../../test/fixtures/render-signed-in";
 import { readQueue } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
@@ -15,7 +18,14 @@ jest.mock("@/hooks/checklist/use-checklist-cell", () => {
   return { useChecklistCell: jest.fn(actual.useChecklistCell) };
 });
 
-/** 400 enclosures that share one template of 12 numbers. */
+jest.mock("@/db/repositories/checklists", () => {
+  const actual = jest.requireActual("@/db/repositories/checklists");
+  return { ...actual, listChecklistAnswers: jest.fn(actual.listChecklistAnswers) };
+});
+
+const ROW_HEIGHT = 56;
+
+/** 400 enclosures that share one template of 12 numbers. "Tank 300, Gauge 2" is answered with 7. */
 async function openLargeGrid() {
   const facility = createFakeFacility();
   const [enclosure] = facility.enclosures;
@@ -39,12 +49,71 @@ async function openLargeGrid() {
   ];
 
   const signedIn = await openScreenSession(createTestFacility({ facility }), { isOnline: false });
+  const itemId = items[2]!.id;
+  const distantAnswer: ChecklistEntry = {
+    kind: "checklist",
+    id: randomUUID(),
+    userId: signedIn.session.userId,
+    recordedAt: new Date(signedIn.clock.now()).toISOString(),
+    templateId: template!.id,
+    enclosureId: facility.enclosures[300]!.id,
+    itemId,
+    date: getFacilityDate(new Date(signedIn.clock.now()), facility.facility.timezone),
+    value: 7,
+    baseVersion: 0,
+    supersedesId: null,
+  };
+  await signedIn.session.saveEntries({ entries: [distantAnswer] });
+  await renderGrid(signedIn);
+  return { signedIn, distantAnswer, address: { enclosureId: facility.enclosures[1]!.id, itemId } };
+}
+
+async function renderGrid(signedIn: SignedInDevice) {
   await renderSignedIn(signedIn, <ChecklistGridScreen />);
   await screen.findByLabelText("Tank 1, Gauge 2");
   // FlashList sets state on the frame after its first layout.
   await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
-  return { signedIn, address: { enclosureId: facility.enclosures[1]!.id, itemId: items[2]!.id } };
 }
+
+async function scrollToDistantCell() {
+  await fireEvent.scroll(screen.getByLabelText("Tank 1, Gauge 2"), {
+    nativeEvent: { contentOffset: { x: 0, y: 300 * ROW_HEIGHT } },
+  });
+  return screen.findByLabelText("Tank 300, Gauge 2");
+}
+
+async function saveChanges({ session }: SignedInDevice) {
+  await fireEvent.press(screen.getByRole("button", { name: "Save 1 change" }));
+  await screen.findByText("Saved on this device");
+  return (await readQueue(session)).map(({ entry }) => entry);
+}
+
+test("reads the answers of only the leading rows", async () => {
+  const readSpy = jest.mocked(listChecklistAnswers).mockClear();
+
+  await openLargeGrid();
+
+  const rowCounts = readSpy.mock.calls.map(([, { enclosureIds }]) => enclosureIds.length);
+  expect(new Set(rowCounts)).toEqual(new Set([32]));
+});
+
+test("shows the answer of a row that is scrolled into view", async () => {
+  await openLargeGrid();
+
+  expect(await scrollToDistantCell()).toHaveDisplayValue("7");
+});
+
+test("saves a restored edit, with its base, of a row that was not read", async () => {
+  const { signedIn, distantAnswer } = await openLargeGrid();
+  await fireEvent.changeText(await scrollToDistantCell(), "8");
+  await screen.unmount();
+
+  await renderGrid(signedIn);
+
+  expect(await saveChanges(signedIn)).toContainEqual(
+    expect.objectContaining({ enclosureId: distantAnswer.enclosureId, value: 8, supersedesId: distantAnswer.id }),
+  );
+});
 
 test("a keystroke in a 400 × 12 grid re-renders no other cell", async () => {
   const { address } = await openLargeGrid();
@@ -66,21 +135,16 @@ test("a keystroke updates its row's progress", async () => {
   expect(screen.getAllByText("1/12")).toHaveLength(1);
 });
 
-test("a template's tab shows the saved progress of all its rows", async () => {
-  const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
-  await signedIn.session.saveEntries({ entries: [signedIn.buildAnswer()] });
+test("a template's tab counts the saved answers of rows that were not read", async () => {
+  await openLargeGrid();
 
-  await renderSignedIn(signedIn, <ChecklistGridScreen />);
-
-  expect(await screen.findByRole("tab", { name: "Morning round · 1/7" })).toBeSelected();
+  expect(await screen.findByRole("tab", { name: "Morning round · 1/4800" })).toBeSelected();
 });
 
 test("saves a value under its own row and column", async () => {
   const { signedIn, address } = await openLargeGrid();
+
   await fireEvent.changeText(screen.getByLabelText("Tank 1, Gauge 2"), "8");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Save 1 change" }));
-  await screen.findByText("Saved on this device");
-
-  expect(await readQueue(signedIn.session)).toMatchObject([{ entry: { ...address, value: 8 } }]);
+  expect(await saveChanges(signedIn)).toContainEqual(expect.objectContaining({ ...address, value: 8 }));
 });

@@ -1,4 +1,4 @@
-import { listChecklistAnswers } from "@/db/repositories/checklists";
+import { countChecklistAnswers, listChecklistAnswers } from "@/db/repositories/checklists";
 import type { ChecklistEntry } from "@/domain/entries";
 import type { Session } from "@/sync/open-session";
 
@@ -10,6 +10,12 @@ async function readAnswer(session: Session, { date, enclosureId, itemId }: Check
     listChecklistAnswers(connection, { date, timezone, enclosureIds: [enclosureId] }),
   );
   return answers[enclosureId]?.[itemId];
+}
+
+function countAnswers(session: Session, { date, enclosureId, itemId }: ChecklistEntry) {
+  const { timezone } = session.reference$.peek().facility;
+  const query = { date, timezone, enclosureIds: [enclosureId], itemIds: [itemId] };
+  return session.database.read((connection) => countChecklistAnswers(connection, query));
 }
 
 test("includes another user's unsynced answer on a shared device", async () => {
@@ -43,4 +49,43 @@ test("an answer dated after the day of its receipt has no value", async () => {
   const { session } = await facility.openSession();
 
   expect(await readAnswer(session, entry)).toMatchObject({ value: null, version: 1 });
+});
+
+describe("countChecklistAnswers", () => {
+  test.each([
+    [false, 1],
+    [0, 1],
+    ["Keen", 1],
+    [" ", 0],
+    [null, 0],
+  ])("counts the value %j as %i", async (value, expectedCount) => {
+    const { session, buildAnswer } = await createTestFacility().openSession({ isOnline: false });
+    const entry = buildAnswer({ value });
+
+    await session.saveEntries({ entries: [entry] });
+
+    expect(await countAnswers(session, entry)).toBe(expectedCount);
+  });
+
+  test("counts a cell that was answered twice once", async () => {
+    const facility = createTestFacility();
+    const { buildAnswer } = facility.getEntryFactory("relief");
+    const entry = buildAnswer();
+    facility.server.commitEntry(entry);
+    facility.server.commitEntry(buildAnswer({ value: false, baseVersion: 1 }));
+
+    const { session } = await facility.openSession();
+
+    expect(await countAnswers(session, entry)).toBe(1);
+  });
+
+  test("omits an answer dated after the day of its receipt", async () => {
+    const facility = createTestFacility({ time: "2027-01-10T20:00:00Z" });
+    const entry = facility.getEntryFactory("relief").buildAnswer({ date: "2027-01-12" });
+    facility.server.commitEntry(entry);
+
+    const { session } = await facility.openSession();
+
+    expect(await countAnswers(session, entry)).toBe(0);
+  });
 });
