@@ -74,6 +74,7 @@ test("check 7: on a phone, Checklists opens the form of one enclosure", async ({
 
   await expect(device.page.getByRole("heading", { name: "Coral Reef" })).toBeVisible();
   await expect(getChoice(device.page, "All animals seen", "Yes")).toBeVisible();
+  await expect(device.page.getByRole("radiogroup", { name: "Pumps running" })).toHaveCount(1);
 });
 
 test("check 10: an item edited on another device meanwhile conflicts, and shows both values", async ({

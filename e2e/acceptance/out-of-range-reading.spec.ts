@@ -1,7 +1,10 @@
+import { colorTokens } from "@/constants/color-tokens";
+
+import { convertToCssColor } from "../support/css-color";
 import { expect, test } from "../support/fixtures";
 import { getReadingInput, getSaveButton, openWaterForm } from "../support/water";
 
-const DANGER_COLOR = "rgb(174, 50, 35)";
+const DANGER_COLOR = convertToCssColor(colorTokens.light.danger);
 
 test("check 4: a pH of 8.7 turns red, and Save stays disabled until a note is entered", async ({
   openDevice,

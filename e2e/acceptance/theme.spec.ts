@@ -1,7 +1,10 @@
+import { colorTokens } from "@/constants/color-tokens";
+
 import { getAvatarButton } from "../support/accounts";
+import { convertToCssColor } from "../support/css-color";
 import { expect, test } from "../support/fixtures";
 
-const DARK_SCHEME_TEXT_COLOR = "rgb(234, 241, 232)";
+const DARK_SCHEME_TEXT_COLOR = convertToCssColor(colorTokens.dark.text);
 
 test("check 12: the app opens in dark mode after the theme is set to Dark", async ({
   openDevice,

@@ -31,6 +31,7 @@ test("check 5: Save with one of four criteria unscored is blocked and highlights
   );
   await expect(page.getByRole("alert")).toHaveCount(1);
   await expect(page.getByRole("radiogroup", { name: "Behavior" })).toBeInViewport({ ratio: 1 });
+  await expect(getScoreButton(page, "Nutrition", 4)).toBeChecked();
   expect(await facility.query("SELECT id FROM welfare_assessments")).toEqual([]);
 });
 

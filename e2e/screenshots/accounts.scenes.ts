@@ -11,7 +11,11 @@ import {
 import { API_URL } from "../support/addresses";
 import { getEnclosureRow, saveTemperature } from "../support/checklist-actions";
 import { defineScenes, type Scene, type SceneContext } from "../support/scenes";
-import { createLongNamesScene, createOfflineScene, createReadStateScenes } from "../support/state-scenes";
+import {
+  createLongNamesScene,
+  createOfflineScene,
+  createReadStateScenes,
+} from "../support/state-scenes";
 
 /** Unlike `switchUser`, it does not depend on the user's display name. */
 async function signOut({ device, page, t }: SceneContext): Promise<void> {
@@ -99,7 +103,7 @@ defineScenes("accounts", [
       await device.context.route(`${API_URL}/facilities/resolve*`, () => {});
       await page.getByRole("textbox").fill(DEMO_FACILITY_NAME);
       await getButton(device, t("auth.continue")).click();
-      await page.getByRole("progressbar").waitFor();
+      await page.locator("[aria-busy=true]").waitFor();
     },
   },
   choosePinScene,

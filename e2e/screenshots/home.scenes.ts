@@ -50,7 +50,7 @@ defineScenes("home", [
         type: "holding",
         assignedUsers: ["aquarist"],
       });
-      configuration.checklists[0]?.enclosures.push(LONG_NAME);
+      configuration.checklists[0]!.enclosures = ["Coral Reef", LONG_NAME];
       for (const user of configuration.users)
         user.displayName += " for Life Support and Quarantine Systems";
     },

@@ -1,5 +1,5 @@
 import type { ChecklistAnswer } from "@/domain/checklist";
-import { getChecklistBase, type ChecklistValue } from "@/domain/entries";
+import { getChecklistBase, type ChecklistEntry, type ChecklistValue } from "@/domain/entries";
 import type { CalendarDate } from "@/domain/facility-time";
 import {
   parseNumberInput,
@@ -89,6 +89,20 @@ export function applyInput({
   // If a colleague's answer arrived during the edit, the user's own answer stays an edit.
   const isUndone = nextInput === base.baseInput && (nextInput === savedInput || isBlank);
   return isUndone ? null : { ...base, input: nextInput };
+}
+
+/** An edit that was made while `entry` was being saved follows that entry, and not its old base. */
+export function rebaseEdit(
+  { input }: ChecklistEdit,
+  entry: ChecklistEntry,
+  decimalSeparator: DecimalSeparator,
+): ChecklistEdit {
+  return {
+    input,
+    baseInput: convertValueToInput(entry.value, decimalSeparator),
+    baseVersion: entry.baseVersion,
+    supersedesId: entry.id,
+  };
 }
 
 export function hasEdits(enclosureEdits: EnclosureEdits | undefined): boolean {

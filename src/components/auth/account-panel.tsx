@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
 import { Avatar } from "@/components/ui/avatar";
+import { MessageText } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 
@@ -34,16 +34,7 @@ export function AccountPanel({
     <View style={styles.panel}>
       <View style={[styles.prompt, !isTablet && styles.fill]}>
         {hasAvatar && <Avatar name={name} size={72} />}
-        <View style={styles.text}>
-          <AppText role="heading" variant="title" align="center">
-            {title}
-          </AppText>
-          {message ? (
-            <AppText color="textSecondary" align="center">
-              {message}
-            </AppText>
-          ) : null}
-        </View>
+        <MessageText title={title} message={message} />
         {status}
       </View>
       {children}
@@ -67,5 +58,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   fill: { flexGrow: 1 },
-  text: { alignSelf: "stretch", gap: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { PinKeypad } from "@/components/auth/pin-keypad";
 import { FieldError } from "@/components/ui/field-error";
 import { radii, spacing } from "@/constants/layout";
 import type { PinInput } from "@/hooks/auth/use-pin-input";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 interface PinPromptProps {
@@ -22,16 +23,12 @@ interface PinPromptProps {
 function PinDots({ input }: { input: PinInput }): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
+  const progressText = t("auth.pin.progress", { entered: input.digitCount, total: PIN_LENGTH });
+  useChangeAnnouncement(input.digitCount > 0 ? progressText : null);
   const emptyStyle = { borderColor: input.errorMessage ? colors.danger : colors.textSecondary };
   const filledStyle = { borderColor: colors.accent, backgroundColor: colors.accent };
   return (
-    <View
-      accessible
-      role="img"
-      aria-live="polite"
-      aria-label={t("auth.pin.progress", { entered: input.digitCount, total: PIN_LENGTH })}
-      style={styles.dots}
-    >
+    <View accessible role="img" aria-label={progressText} style={styles.dots}>
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View
           key={index}

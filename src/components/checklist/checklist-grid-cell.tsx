@@ -53,8 +53,15 @@ function ChoiceSheetCell({
         )}
         {!cell.isReadOnly && <Icon name="chevron-down" size={18} color="textSecondary" />}
       </GridButtonCell>
-      <OptionSheet isOpen={isOpen} title={item.label} message={enclosureName} options={(item.choices ?? []).map((choice) => ({ value: choice, label: choice }))}
- value={String(input)} onSelect={cell.setInput} onClose={() => setIsOpen(false)} />
+      <OptionSheet
+        isOpen={isOpen}
+        title={item.label}
+        message={enclosureName}
+        options={(item.choices ?? []).map((choice) => ({ value: choice, label: choice }))}
+        value={String(input)}
+        onSelect={cell.setInput}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }
@@ -100,6 +107,7 @@ export function ChecklistGridCell({
           ? t("checklist.grid.lastValue", { value: formatValue(previousValue) })
           : undefined
       }
+      accessibilityHint={cell.error ?? undefined}
       onChangeText={setInput}
       {...getAppearance(cell)}
     />

@@ -52,6 +52,7 @@ export function ChecklistItemInput({
     <NumberField
       unit={item.unit}
       isInvalid={cell.error !== null}
+      accessibilityHint={cell.error ?? undefined}
       style={isWide ? styles.wideNumber : styles.number}
       {...textProps}
     />

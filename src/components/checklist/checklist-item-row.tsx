@@ -17,7 +17,7 @@ import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistText } from "@/hooks/checklist/use-checklist-text";
 import type { OpenOnlyFilter } from "@/hooks/checklist/use-open-only-filter";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 interface ChecklistItemRowProps {
   editor: ChecklistEditor;
@@ -29,7 +29,7 @@ interface ChecklistItemRowProps {
 /** Whether the input needs a line of its own, because the label would be crowded beside it. */
 function useIsInputBelow({ kind, unit }: ChecklistItem): boolean {
   const isLargeText = useIsLargeText();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isNarrowWindow = useWidthClass() === "narrow";
   if (isLargeText || kind === "choice" || kind === "text") return true;
   return kind === "number" && (isNarrowWindow || hasLongUnit(unit));
 }

@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { IconBadge } from "@/components/ui/icon-badge";
-import type { Feature } from "@/constants/color-tokens";
+import type { ColorName, Feature } from "@/constants/color-tokens";
 import { radii, spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 export interface HomeTileLayout {
   /** All tiles share one row, each with a larger icon above its text. */
@@ -20,28 +20,41 @@ interface HomeTileProps extends HomeTileLayout {
   title: string;
   /** Undefined while it loads, or if its read failed. */
   caption: string | undefined;
+  captionColor?: ColorName;
   href: Href;
 }
 
 const LARGE_ICON_SIZE = 48;
 
-export function HomeTile({ feature, title, caption, href, isSingleRow }: HomeTileProps): ReactElement {
+export function HomeTile({
+  feature,
+  title,
+  caption,
+  captionColor = "textSecondary",
+  href,
+  isSingleRow,
+}: HomeTileProps): ReactElement {
   const router = useRouter();
   const isLargeText = useIsLargeText();
   // In a narrow window, two tiles share a row only with their icons above their text.
-  const isStacked = (useIsNarrowWindow() || isSingleRow) && !isLargeText;
+  const isStacked = (useWidthClass() === "narrow" || isSingleRow) && !isLargeText;
   const isLarge = isSingleRow && !isLargeText;
   return (
     <Card
       aria-label={caption ? `${title}, ${caption}` : title}
       onPress={() => router.navigate(href)}
-      style={[styles.tile, isStacked && styles.stacked, isLarge && styles.large, isLargeText && styles.fullWidth]}
+      style={[
+        styles.tile,
+        isStacked && styles.stacked,
+        isLarge && styles.large,
+        isLargeText && styles.fullWidth,
+      ]}
     >
       <IconBadge feature={feature} size={isLarge ? LARGE_ICON_SIZE : undefined} />
       <View style={!isStacked && styles.text}>
         <AppText variant={isLarge ? "titleSmall" : "bodyStrong"}>{title}</AppText>
         {caption ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color={captionColor}>
             {caption}
           </AppText>
         ) : null}

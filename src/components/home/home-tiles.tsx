@@ -9,6 +9,7 @@ import type { Home } from "@/hooks/home/use-home";
 import { usePermission } from "@/hooks/session/use-reference";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useDueEnclosures } from "@/hooks/water/use-due-enclosures";
+import { useHasWaterDraft } from "@/hooks/water/use-water-draft";
 import { useDueAnimalCount } from "@/hooks/welfare/use-due-assessments";
 
 interface HomeTilesProps extends HomeTileLayout {
@@ -26,7 +27,8 @@ function ChecklistTile({ home, ...layout }: HomeTilesProps): ReactElement {
       feature="checklist"
       title={t("home.tiles.checklists")}
       caption={caption}
-      href="/checklists" {...layout}
+      href="/checklists"
+      {...layout}
     />
   );
 }
@@ -34,8 +36,18 @@ function ChecklistTile({ home, ...layout }: HomeTilesProps): ReactElement {
 function WaterTile(layout: HomeTileLayout): ReactElement {
   const { t } = useTranslation();
   const dueEnclosures = useDueEnclosures();
-  const caption = dueEnclosures && t("home.tiles.dueTankCount", { count: dueEnclosures.length });
-  return <HomeTile feature="water" title={t("home.tiles.water")} caption={caption} href="/water" {...layout} />;
+  const hasDraft = useHasWaterDraft();
+  const dueText = dueEnclosures && t("home.tiles.dueTankCount", { count: dueEnclosures.length });
+  return (
+    <HomeTile
+      feature="water"
+      title={t("home.tiles.water")}
+      caption={hasDraft ? t("common.notSaved") : dueText}
+      captionColor={hasDraft ? "warning" : undefined}
+      href="/water"
+      {...layout}
+    />
+  );
 }
 
 function WelfareTile(layout: HomeTileLayout): ReactElement {
@@ -43,7 +55,13 @@ function WelfareTile(layout: HomeTileLayout): ReactElement {
   const count = useDueAnimalCount();
   const caption = count === undefined ? undefined : t("home.tiles.dueAnimalCount", { count });
   return (
-    <HomeTile feature="welfare" title={t("home.tiles.welfare")} caption={caption} href="/welfare" {...layout} />
+    <HomeTile
+      feature="welfare"
+      title={t("home.tiles.welfare")}
+      caption={caption}
+      href="/welfare"
+      {...layout}
+    />
   );
 }
 
@@ -54,7 +72,15 @@ function SyncTile(layout: HomeTileLayout): ReactElement {
     pendingCount === 0 && pendingMediaCount > 0
       ? t("home.tiles.uploadCount", { count: pendingMediaCount })
       : t("home.tiles.waitingCount", { count: pendingCount });
-  return <HomeTile feature="sync" title={t("home.tiles.sync")} caption={caption} href="/sync" {...layout} />;
+  return (
+    <HomeTile
+      feature="sync"
+      title={t("home.tiles.sync")}
+      caption={caption}
+      href="/sync"
+      {...layout}
+    />
+  );
 }
 
 export function HomeTiles({ home, ...layout }: HomeTilesProps): ReactElement {

@@ -14,7 +14,7 @@ import { useQueueActions } from "@/hooks/queue/use-queue-actions";
 import type { QueueEntry } from "@/hooks/queue/use-sync-queue";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 interface QueueEntryRowProps {
   queueEntry: QueueEntry;
@@ -30,7 +30,7 @@ export function QueueEntryRow({ queueEntry, onPress }: QueueEntryRowProps): Reac
   const failureText = useFailureText(queueEntry);
   const isLargeText = useIsLargeText();
   // A cramped row gives its width to the text. Its section's label already names the state.
-  const isCramped = useIsNarrowWindow() || isLargeText;
+  const isCramped = useWidthClass() !== "regular" || isLargeText;
   const subtitle = [revision, subject, formatTimestamp(entry.recordedAt)]
     .filter(Boolean)
     .join(" · ");

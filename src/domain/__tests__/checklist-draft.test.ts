@@ -1,7 +1,7 @@
 import type { ChecklistAnswer } from "@/domain/checklist";
 import { listChecklistChanges } from "@/domain/checklist-changes";
-import { applyInput, parseChecklistInput } from "@/domain/checklist-draft";
-import type { ChecklistValue } from "@/domain/entries";
+import { applyInput, parseChecklistInput, rebaseEdit } from "@/domain/checklist-draft";
+import type { ChecklistEntry, ChecklistValue } from "@/domain/entries";
 
 import { buildItem } from "../../../test/fixtures/checklist-definitions";
 
@@ -18,7 +18,10 @@ describe("parseChecklistInput", () => {
     ["0", 0],
     ["", null],
   ])("reads %j as %j", (input, expectedValue) => {
-    expect(parseChecklistInput(numberItem, input, ".")).toEqual({ value: expectedValue, error: null });
+    expect(parseChecklistInput(numberItem, input, ".")).toEqual({
+      value: expectedValue,
+      error: null,
+    });
   });
 
   test("refuses a detection limit, which a checklist cannot store", () => {
@@ -42,6 +45,18 @@ describe("applyInput", () => {
     expect(applyInput({ input: "", edit, answer, decimalSeparator: "," })).toMatchObject({
       input: "",
     });
+  });
+});
+
+test("rebaseEdit makes a late edit follow the entry that was saved before it", () => {
+  const edit = { input: "25,6", baseInput: "", baseVersion: 0, supersedesId: null };
+  const entry = { id: "saved", value: 25.4, baseVersion: 0 } as ChecklistEntry;
+
+  expect(rebaseEdit(edit, entry, ",")).toEqual({
+    input: "25,6",
+    baseInput: "25,4",
+    baseVersion: 0,
+    supersedesId: "saved",
   });
 });
 

@@ -20,7 +20,7 @@ export function usePinInput(submitPin: (pin: string) => Promise<string | null>):
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isSubmitting = digits.length === PIN_LENGTH;
 
-  async function submit(pin: string): Promise<void> {
+  async function handleCompletePin(pin: string): Promise<void> {
     const message = await submitPin(pin).catch((error: unknown) => {
       reportError(error);
       return t("auth.errors.deviceFailure");
@@ -40,7 +40,7 @@ export function usePinInput(submitPin: (pin: string) => Promise<string | null>):
       playLightHaptic();
       setErrorMessage(null);
       setDigits(pin);
-      if (pin.length === PIN_LENGTH) void submit(pin);
+      if (pin.length === PIN_LENGTH) void handleCompletePin(pin);
     },
 
     deleteDigit() {

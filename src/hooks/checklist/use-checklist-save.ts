@@ -3,7 +3,12 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { listChecklistChanges, type ChecklistChange } from "@/domain/checklist-changes";
-import { getCellKey, omitEnclosures, type ChecklistCellAddress } from "@/domain/checklist-draft";
+import {
+  getCellKey,
+  omitEnclosures,
+  rebaseEdit,
+  type ChecklistCellAddress,
+} from "@/domain/checklist-draft";
 import type { ChecklistEntry } from "@/domain/entries";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useReference } from "@/hooks/session/use-reference";
@@ -77,6 +82,17 @@ export function useChecklistSave(editor: ChecklistEditor): ChecklistSave {
     };
   }
 
+  async function saveChanges(): Promise<boolean> {
+    const entries = changes.map(createEntry);
+    if (!(await draft.save(entries, omitEnclosures({ edits }, enclosureIds)))) return false;
+    for (const entry of entries) {
+      const name = `edits.${entry.enclosureId}.${entry.itemId}` as const;
+      const keptEdit = draft.form.getValues(name);
+      if (keptEdit) draft.form.setValue(name, rebaseEdit(keptEdit, entry, decimalSeparator));
+    }
+    return true;
+  }
+
   function describeProblem({ cell, problem }: ChecklistChange): string | null {
     const enclosureName = enclosures.length > 1 && enclosuresById.get(cell.enclosureId)?.name;
     const item = enclosureName ? `${cell.item.label} (${enclosureName})` : cell.item.label;
@@ -89,7 +105,7 @@ export function useChecklistSave(editor: ChecklistEditor): ChecklistSave {
     label: t("checklist.saveCount", { count: changes.length }),
     hint: blockedChange ? describeProblem(blockedChange) : null,
     isDisabled: changes.length === 0 || blockedChange !== undefined,
-    save: () => draft.save(changes.map(createEntry), omitEnclosures({ edits }, enclosureIds)),
+    save: saveChanges,
     discard: () =>
       draft.discard({
         entryIds: changes.map(getEntryId),
