@@ -23,11 +23,15 @@ export interface Database {
   subscribe(listener: (topics: ReadonlySet<ChangeTopic>) => void): Unsubscribe;
 }
 
-// A negative cache_size is in KiB. A pulled page touches more index pages than the default 2 MB holds.
+// Random uuids spread a batch over most pages of two indexes, so a commit is cheaper with fewer,
+// larger pages and a cache that holds them. page_size must precede WAL mode; a negative cache_size
+// is in KiB.
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000`;
 
 function createConnection(driver: SqlDriver): Connection {

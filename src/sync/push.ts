@@ -87,7 +87,10 @@ async function sendBatch(
   return outcome;
 }
 
-async function storeOutcome({ database, clock, userId }: SyncContext, outcome: BatchOutcome) {
+async function storeOutcome(
+  { database, clock, userId }: SyncContext,
+  outcome: BatchOutcome,
+): Promise<void> {
   const { accepted, rejected, failure } = outcome;
   await database.write(async (transaction) => {
     await recordResults(transaction, accepted, rejected);
@@ -104,31 +107,35 @@ async function storeOutcome({ database, clock, userId }: SyncContext, outcome: B
  * If any of the user's entries is due, sends all that are not rejected, in order. Resolves with the
  * number of rejections, or rejects with the `ApiError` that interrupted the push.
  *
- * Two batches are in flight at a time, so that round trips overlap the server's work and the
- * device's. Results are stored in order. After a failure, those of the later batch are dropped.
+ * Two batches are in flight at a time, also while results are stored, so that round trips overlap
+ * the server's work and the device's. Results are stored in order. After a failure, those of the
+ * later batch are dropped.
  */
 export async function pushEntries(context: SyncContext): Promise<number> {
   const { database, api, clock, userId } = context;
   if (!(await database.read((connection) => hasDueEntry(connection, userId, clock.now()))))
     return 0;
 
-  async function sendNextBatch(previous?: SentBatch): Promise<SentBatch | null> {
+  const batchesInFlight: SentBatch[] = [];
+
+  async function sendNextBatch(): Promise<void> {
     const batch = await database.write((transaction) =>
       claimBatch(transaction, userId, BATCH_LIMITS),
     );
-    if (batch.length === 0) return null;
-    return { lastEntryId: batch.at(-1)?.id, outcome: sendBatch(api, batch, previous) };
+    if (batch.length === 0) return;
+    const outcome = sendBatch(api, batch, batchesInFlight.at(-1));
+    batchesInFlight.push({ lastEntryId: batch.at(-1)?.id, outcome });
   }
 
+  await sendNextBatch();
+  await sendNextBatch();
   let rejectionCount = 0;
-  let current = await sendNextBatch();
-  while (current) {
-    const next = await sendNextBatch(current);
-    const outcome = await current.outcome;
+  for (let sent = batchesInFlight.shift(); sent; sent = batchesInFlight.shift()) {
+    const outcome = await sent.outcome;
+    if (!outcome.failure) await sendNextBatch();
     await storeOutcome(context, outcome);
     if (outcome.failure) throw outcome.failure;
     rejectionCount += outcome.rejected.length;
-    current = next;
   }
   return rejectionCount;
 }

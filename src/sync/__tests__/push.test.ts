@@ -111,6 +111,16 @@ describe("pushing entries", () => {
     },
   );
 
+  it("sends no third batch after the first has failed", async () => {
+    const { session, device, buildReading } = await createTestFacility().openSession();
+    interceptRequests(device, /batch/, resetConnection);
+    const paths = recordRequestPaths(device);
+
+    await saveAndSettle(session, ...Array.from({ length: 2500 }, () => buildReading()));
+
+    expect(paths).toEqual(["/entries/batch", "/entries/batch"]);
+  });
+
   it("sends the second batch when the first is rejected", async () => {
     const facility = createTestFacility();
     const { session, buildReading, buildNote } = await facility.openSession();
@@ -238,7 +248,7 @@ describe("pushing entries", () => {
     expect(getServerIds(facility.server)).toEqual([reading.id]);
   });
 
-  it("settles another user's entry when the feed shows that it arrived", async () => {
+  it("dequeues another user's entry when the feed shows that it arrived", async () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession();
     const reading = buildReading();
