@@ -1,6 +1,7 @@
 import moment from "moment-timezone";
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./durations.js";
+
 const DATE_FORMAT = "YYYY-MM-DD";
 
 export function getToday(timezone: string): string {

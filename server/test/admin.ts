@@ -1,11 +1,6 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { PassThrough, Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
-
-import { onTestFinished } from "vitest";
 
 import { createProgram } from "../src/cli/program.js";
 import {
@@ -17,18 +12,9 @@ import { loadSnapshot } from "../src/configuration/snapshot.js";
 import { importCsvDirectory } from "../src/csv-import/import-csv-directory.js";
 import { database } from "./database.js";
 import { createFacility } from "./factories.js";
+import { createTemporaryDirectory } from "./temporary-directory.js";
 
 export const EXAMPLE_DIRECTORY = fileURLToPath(new URL("../examples/facility", import.meta.url));
-
-/** Writes `files` into a directory that is deleted when the test ends. */
-export async function createTemporaryDirectory(files: Record<string, string | Buffer> = {}) {
-  const directory = await mkdtemp(path.join(tmpdir(), "tidefern-test-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  for (const [name, content] of Object.entries(files)) {
-    await writeFile(path.join(directory, name), content);
-  }
-  return directory;
-}
 
 /** Runs the CLI in this process and returns its standard output. */
 export async function runAdmin(commandArguments: string[], input = "") {

@@ -8,6 +8,7 @@ export const routes = apiPaths.map((route) => ({
   method: route.method as "get" | "post" | "put",
   template: route.path,
   path: route.path.replace(/\{\w+\}/g, UNKNOWN_ID),
+  contentType: Object.keys(route.request?.body?.content ?? {})[0],
   isPublic: route.security?.length === 0,
 }));
 

@@ -5,8 +5,9 @@ import { describe, expect, test } from "vitest";
 
 import { startApp } from "../../test/app.js";
 import { createTestConfig } from "../../test/config.js";
-import { authenticatedRoutes } from "../../test/routes.js";
-import { MAX_ENTRY_BODY_BYTES } from "../limits.js";
+import { authenticatedRoutes, routes } from "../../test/routes.js";
+import { ENTRY_PATH_BY_KIND } from "../entries/schemas.js";
+import { MAX_ENTRY_BODY_BYTES, MAX_SMALL_BODY_BYTES } from "../limits.js";
 import { createOpenApiDocument } from "../openapi/document.js";
 
 const ORIGIN = "http://localhost:8082";
@@ -76,7 +77,6 @@ describe("in production", () => {
 });
 
 describe("an entry body", () => {
-  const oversizedBody = Buffer.alloc(MAX_ENTRY_BODY_BYTES + 1, " ");
   const gzipHeaders = { "Content-Encoding": "gzip" };
 
   test.each([
@@ -89,14 +89,8 @@ describe("an entry body", () => {
       "unsupported_media_type",
     ],
     [
-      "over the limit after decompression",
-      gzipHeaders,
-      gzipSync(oversizedBody),
-      "payload_too_large",
-    ],
-    [
       "that is announced as over the limit",
-      { "Content-Length": String(oversizedBody.length) },
+      { "Content-Length": String(MAX_ENTRY_BODY_BYTES + 1) },
       Buffer.from("{"),
       "payload_too_large",
     ],
@@ -113,6 +107,23 @@ describe("an entry body", () => {
   });
 });
 
+test.each(routes.filter(({ method }) => method === "post"))(
+  "$title refuses a body that is over its limit after decompression",
+  async ({ path, contentType }) => {
+    const { api } = await (await startApp()).signIn();
+    const isEntryRoute = ["/entries/batch", ...Object.values(ENTRY_PATH_BY_KIND)].includes(path);
+    const limit = isEntryRoute ? MAX_ENTRY_BODY_BYTES : MAX_SMALL_BODY_BYTES;
+
+    const response = await api
+      .post(path)
+      .set({ "Content-Type": contentType, "Content-Encoding": "gzip" })
+      .serialize((bytes) => bytes)
+      .send(gzipSync(Buffer.alloc(limit + 1, " ")));
+
+    expect(response.status).toBe(413);
+  },
+);
+
 describe("the request limit", () => {
   function startLimitedApp() {
     const { rateLimits } = createTestConfig();
@@ -127,6 +138,13 @@ describe("the request limit", () => {
 
     expect(response.body).toMatchObject({ status: 429, code: "rate_limited" });
     expect(Number(response.get("Retry-After"))).toBeGreaterThan(0);
+  });
+
+  test.each(routes)("applies to $title", async ({ method, path }) => {
+    const { api } = await (await startLimitedApp()).signIn();
+    await api.get("/health").expect(200);
+
+    expect((await api[method](path)).status).toBe(429);
   });
 
   test("is separate for each user at one address", async () => {

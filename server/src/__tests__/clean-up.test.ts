@@ -3,11 +3,11 @@ import path from "node:path";
 
 import { expect, test } from "vitest";
 
-import { createTemporaryDirectory } from "../../test/admin.js";
 import { createTestConfig } from "../../test/config.js";
 import { database } from "../../test/database.js";
 import { createUser } from "../../test/factories.js";
 import { setUpOAuthClient } from "../../test/oauth.js";
+import { createTemporaryDirectory } from "../../test/temporary-directory.js";
 import { scheduleCleanUp } from "../clean-up.js";
 import { createLogger } from "../logger.js";
 import { issuePasswordLink } from "../password-links/password-links.js";

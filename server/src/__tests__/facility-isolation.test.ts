@@ -7,56 +7,68 @@ import { authenticatedRoutes } from "../../test/routes.js";
 
 // The media and export routes have the same tests beside their routers.
 
-/** `theirs` has one stored entry of each kind. `ours` makes the requests. */
+/** `otherFacility` has one stored entry of each kind. `ownFacility` makes the requests. */
 async function setUpFacilities() {
-  const [ours, theirs] = [await setUpFacility(), await setUpFacility()];
-  const theirReading = theirs.buildReading();
-  await theirs.postBatch([
-    theirReading,
-    theirs.buildAnswer(),
-    theirs.buildAssessment(),
-    theirs.buildNote(),
+  const [ownFacility, otherFacility] = [await setUpFacility(), await setUpFacility()];
+  const otherReading = otherFacility.buildReading();
+  await otherFacility.postBatch([
+    otherReading,
+    otherFacility.buildAnswer(),
+    otherFacility.buildAssessment(),
+    otherFacility.buildNote(),
   ]);
-  return { ours, theirs, theirReading };
+  return { ownFacility, otherFacility, otherReading };
 }
 
 describe("another facility's token reads nothing", () => {
   test("from /reference", async () => {
-    const { ours, theirs } = await setUpFacilities();
-    const { user, enclosure, animal, parameter, template, item, protocol, criteria } = theirs;
+    const { ownFacility, otherFacility } = await setUpFacilities();
+    const { user, enclosure, animal, parameter, template, item, protocol, criteria } =
+      otherFacility;
     const records = [user, enclosure, animal, parameter, template, item, protocol, ...criteria];
 
-    const { text } = await ours.api.get("/reference").expect(200);
+    const { text } = await ownFacility.api.get("/reference").expect(200);
 
     expect(records.filter(({ id }) => text.includes(id))).toEqual([]);
   });
 
   test("from /changes", async () => {
-    const { ours } = await setUpFacilities();
+    const { ownFacility } = await setUpFacilities();
 
-    expect(await ours.listChanges()).toEqual([]);
+    expect(await ownFacility.listChanges()).toEqual([]);
   });
 
   test("from /changes with that facility's cursor", async () => {
-    const { ours, theirs } = await setUpFacilities();
-    const { cursor } = (await theirs.api.get("/changes?limit=1")).body;
+    const { ownFacility, otherFacility } = await setUpFacilities();
+    const { cursor } = (await otherFacility.api.get("/changes?limit=1")).body;
 
-    expect((await ours.api.get("/changes").query({ cursor })).status).toBe(410);
+    expect((await ownFacility.api.get("/changes").query({ cursor })).status).toBe(410);
   });
 
   test("from /history", async () => {
-    const { ours, theirs } = await setUpFacilities();
+    const { ownFacility, otherFacility } = await setUpFacilities();
 
-    const { body } = await ours.api.get("/history").query({ enclosureIds: theirs.enclosure.id });
+    const { body } = await ownFacility.api
+      .get("/history")
+      .query({ enclosureIds: otherFacility.enclosure.id });
 
     expect(body).toEqual({ changes: [], nextCursor: null });
   });
 
-  test("from a checklist conflict", async () => {
-    const { ours, theirs } = await setUpFacilities();
+  test("from /history with a cursor that names that facility's entry", async () => {
+    const { ownFacility, otherReading } = await setUpFacilities();
+    const query = { enclosureIds: ownFacility.enclosure.id, cursor: `${otherReading.id}:1` };
 
-    const { body } = await ours.postEntry(
-      theirs.buildAnswer({ userId: ours.user.id, value: false }),
+    const { body } = await ownFacility.api.get("/history").query(query);
+
+    expect(body.changes).toEqual([]);
+  });
+
+  test("from a checklist conflict", async () => {
+    const { ownFacility, otherFacility } = await setUpFacilities();
+
+    const { body } = await ownFacility.postEntry(
+      otherFacility.buildAnswer({ userId: ownFacility.user.id, value: false }),
     );
 
     expect(body.code).toBe("unknown_reference");
@@ -64,9 +76,9 @@ describe("another facility's token reads nothing", () => {
   });
 
   test("from reusing an entry's id", async () => {
-    const { ours, theirReading } = await setUpFacilities();
+    const { ownFacility, otherReading } = await setUpFacilities();
 
-    const response = await ours.postEntry(ours.buildReading({ id: theirReading.id }));
+    const response = await ownFacility.postEntry(ownFacility.buildReading({ id: otherReading.id }));
 
     expect(response.status).toBe(201);
   });
@@ -82,41 +94,42 @@ describe("another facility's token writes nothing", () => {
     ["welfare", "animalIds"],
     ["note", "enclosureId"],
   ] as const)("through a %s entry's %s, alone or in a batch", async (kind, field) => {
-    const { ours, theirs } = await setUpFacilities();
+    const { ownFacility, otherFacility } = await setUpFacilities();
     const entry = {
-      ...ours.buildEntry(kind),
-      [field]: Reflect.get(theirs.buildEntry(kind), field),
+      ...ownFacility.buildEntry(kind),
+      [field]: Reflect.get(otherFacility.buildEntry(kind), field),
     };
 
     const problems = [
-      (await ours.postEntry(entry)).body,
-      (await ours.postBatch([entry])).body.results[0].problem,
+      (await ownFacility.postEntry(entry)).body,
+      (await ownFacility.postBatch([entry])).body.results[0].problem,
     ];
 
     expect(problems).toMatchObject(
       Array(2).fill({ code: "unknown_reference", errors: [{ field }] }),
     );
-    expect(await ours.listChanges()).toEqual([]);
-    expect(await theirs.listChanges()).toHaveLength(4);
+    expect(await ownFacility.listChanges()).toEqual([]);
+    expect(await otherFacility.listChanges()).toHaveLength(4);
   });
 
   test("by posting an entry under that facility's user", async () => {
-    const { ours, theirs } = await setUpFacilities();
+    const { ownFacility, otherFacility } = await setUpFacilities();
 
-    expect((await ours.postEntry(theirs.buildReading())).status).toBe(403);
+    expect((await ownFacility.postEntry(otherFacility.buildReading())).status).toBe(403);
   });
 
   test("by voiding that facility's reading", async () => {
-    const { ours, theirs, theirReading } = await setUpFacilities();
-    const getTheirHistory = async () =>
-      (await theirs.api.get("/history").query({ enclosureIds: theirs.enclosure.id })).body;
-    const historyBefore = await getTheirHistory();
+    const { ownFacility, otherFacility, otherReading } = await setUpFacilities();
+    const getOtherHistory = async () =>
+      (await otherFacility.api.get("/history").query({ enclosureIds: otherFacility.enclosure.id }))
+        .body;
+    const historyBefore = await getOtherHistory();
 
-    await ours.postEntry(
-      buildCorrection(ours.buildReading({ id: theirReading.id }), { isVoid: true }),
+    await ownFacility.postEntry(
+      buildCorrection(ownFacility.buildReading({ id: otherReading.id }), { isVoid: true }),
     );
 
-    expect(await getTheirHistory()).toEqual(historyBefore);
+    expect(await getOtherHistory()).toEqual(historyBefore);
   });
 });
 

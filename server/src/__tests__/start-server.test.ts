@@ -3,10 +3,10 @@ import http from "node:http";
 
 import { expect, onTestFinished, test } from "vitest";
 
-import { createTemporaryDirectory } from "../../test/admin.js";
 import { createTestConfig } from "../../test/config.js";
 import { database } from "../../test/database.js";
 import { createTemporaryDatabase } from "../../test/temporary-database.js";
+import { createTemporaryDirectory } from "../../test/temporary-directory.js";
 import type { Config } from "../config.js";
 import { connectDatabase } from "../database/connect.js";
 import { createLogger } from "../logger.js";

@@ -1,11 +1,12 @@
 import type { Database } from "../database/connect.js";
 import { selectRow } from "../database/queries.js";
+import { DAY_MS } from "../durations.js";
 import { ProblemError } from "../errors.js";
 import { MAX_PAGE_BYTES } from "../limits.js";
 import type { ChangesQuery } from "./schemas.js";
 
 const START_CURSOR = "0";
-const INITIAL_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+const INITIAL_WINDOW_MS = 7 * DAY_MS;
 
 // After a restore, a resent entry can get its old sequence again, but not its old receipt time.
 const CURSOR_SQL = `sequence || ':' || id || ':' || (extract(epoch FROM received_at) * 1000)::bigint`;

@@ -31,7 +31,7 @@ const NON_CONTENT_FIELDS = new Set([
   "supersedesId",
 ]);
 
-/** What an entry is judged against, including the earlier entries of its own batch. */
+/** What an entry is validated against, including the earlier entries of its own batch. */
 export interface DecisionContext {
   user: AuthenticatedUser;
   definitions: Definitions;
@@ -55,7 +55,7 @@ function getContent(entry: Entry | Change): unknown {
   return JSON.parse(JSON.stringify(Object.fromEntries(fields)));
 }
 
-function reject(problem: Problem): Decision {
+function createRejection(problem: Problem): Decision {
   return { outcome: "rejected", problem };
 }
 
@@ -83,7 +83,7 @@ function decideValidEntry(entry: Entry, context: DecisionContext, receipt: Recei
   const version = getNextVersion(entry, current, context.changes);
   if (version === null) {
     const detail = `baseVersion (${entry.baseVersion}) is not the cell's version (${current?.version}).`;
-    return reject(createProblem("version_conflict", detail, { current }));
+    return createRejection(createProblem("version_conflict", detail, { current }));
   }
   return { outcome: "accepted", change: { ...entry, version, ...receipt } };
 }
@@ -91,7 +91,9 @@ function decideValidEntry(entry: Entry, context: DecisionContext, receipt: Recei
 export function decideEntry(entry: Entry, context: DecisionContext, receipt: Receipt): Decision {
   const { user, changes } = context;
   if (entry.userId !== user.id) {
-    return reject(createProblem("forbidden", `userId (${entry.userId}) is not the token's user.`));
+    return createRejection(
+      createProblem("forbidden", `userId (${entry.userId}) is not the token's user.`),
+    );
   }
 
   // A repeat comes before the other checks: the first response can have been lost, and the user's
@@ -100,13 +102,17 @@ export function decideEntry(entry: Entry, context: DecisionContext, receipt: Rec
   if (stored) {
     return isDeepStrictEqual(getContent(stored), getContent(entry))
       ? { outcome: "repeated", change: stored }
-      : reject(createProblem("id_reused", `id (${entry.id}) belongs to different content.`));
+      : createRejection(
+          createProblem("id_reused", `id (${entry.id}) belongs to different content.`),
+        );
   }
 
   const permission = WRITE_PERMISSION_BY_KIND[entry.kind];
   if (!user.permissions.includes(permission)) {
-    return reject(createProblem("forbidden", `The user lacks the permission ${permission}.`));
+    return createRejection(
+      createProblem("forbidden", `The user lacks the permission ${permission}.`),
+    );
   }
   const problem = checkRules(entry, context);
-  return problem ? reject(problem) : decideValidEntry(entry, context, receipt);
+  return problem ? createRejection(problem) : decideValidEntry(entry, context, receipt);
 }

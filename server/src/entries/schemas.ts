@@ -121,7 +121,6 @@ export type WelfareAssessment = z.infer<typeof welfareAssessmentSchema>;
 export type EnclosureNote = z.infer<typeof enclosureNoteSchema>;
 export type Entry = z.infer<typeof entrySchema>;
 export type EntryKind = Entry["kind"];
-export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
 export const ENTRY_PATH_BY_KIND = {
   checklist: "/checklist-entries",

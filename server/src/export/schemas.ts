@@ -1,12 +1,11 @@
 import { z } from "zod";
 
+import { DAY_MS } from "../durations.js";
 import { MAX_EXPORT_DAY_COUNT, MAX_EXPORT_ENCLOSURE_COUNT } from "../limits.js";
 import { createUuidListSchema, dateSchema } from "../validation/scalars.js";
 
 export const EXPORT_KINDS = ["readings", "checklists", "welfare", "notes"] as const;
 export const EXPORT_DELIMITERS = ["comma", "semicolon"] as const;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const exportParamsSchema = z.object({
   kind: z.enum(EXPORT_KINDS).meta({ id: "ExportKind" }),

@@ -1,12 +1,13 @@
 import { buildChangeLookupSql } from "../changes/change-log.js";
 import type { Database } from "../database/connect.js";
 import { selectRow } from "../database/queries.js";
+import { DAY_MS } from "../durations.js";
 import { MAX_PAGE_BYTES } from "../limits.js";
 import type { HistoryQuery } from "./schemas.js";
 
 const READING_COUNT = 30;
 const ASSESSMENT_COUNT = 5;
-const NOTE_WINDOW_MS = 30 * 24 * 60 * 60 * 1000;
+const NOTE_WINDOW_MS = 30 * DAY_MS;
 
 // Every branch ends in a bounded index range, so the cost does not depend on the age of the
 // facility. `root` holds the original of each selected chain; `entry` adds the corrections.

@@ -1,9 +1,10 @@
 import { Op } from "sequelize";
 
 import type { Database } from "../database/connect.js";
+import { HOUR_MS } from "../durations.js";
 import { deleteTemporaryFiles } from "./media-storage.js";
 
-const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
+const ABANDONED_AFTER_MS = 24 * HOUR_MS;
 
 /**
  * Deletes partial files, and registrations whose file never arrived. A device that comes back later

@@ -1,5 +1,5 @@
 export const MEDIA_KINDS = ["photo", "video", "audio"] as const;
-export type MediaKind = (typeof MEDIA_KINDS)[number];
+type MediaKind = (typeof MEDIA_KINDS)[number];
 
 /** The number of leading bytes that `matchesFileSignature` needs. */
 export const FILE_SIGNATURE_BYTES = 8;

@@ -15,7 +15,7 @@ export interface MediaAttachment extends Omit<MediaAttachmentInput, "recordedAt"
 }
 
 export function defineMediaAttachment(sequelize: Sequelize): ModelOf<MediaAttachment> {
-  return sequelize.define("media_attachment", {
+  return sequelize.define("mediaAttachment", {
     id: { type: DataTypes.UUID, primaryKey: true },
     facilityId: { type: DataTypes.UUID, primaryKey: true },
     userId: createRequiredColumn(DataTypes.UUID),

@@ -1,4 +1,4 @@
-import { type Request, type Response, Router } from "express";
+import { type Request, type RequestHandler, type Response, Router } from "express";
 
 import type { Database } from "../database/connect.js";
 import type { Dependencies } from "../dependencies.js";
@@ -20,6 +20,12 @@ interface AuthorizationRequest {
   query: AuthorizeQuery;
   facility: Facility;
 }
+
+type AuthorizationHandler = (
+  request: Request,
+  response: Response,
+  authorization: AuthorizationRequest,
+) => Promise<void> | void;
 
 /** Returns the redirect URI with `state`, and a new code or the reason for refusing one. */
 async function authorizeUser(
@@ -59,27 +65,21 @@ export function createAuthorizeRouter(dependencies: Dependencies): Router {
     return facility && { query, facility };
   }
 
-  async function showForm(request: Request, response: Response): Promise<void> {
-    const language = getLanguage(request);
-    const authorization = await parseAuthorizationRequest(request);
-    if (!authorization) {
-      response.status(400).send(renderInvalidLinkPage(config, language));
-      return;
-    }
-    const { facility, query } = authorization;
-    const form = { facilityName: facility.name, username: query.login_hint ?? "" };
-    response.send(renderSignInPage(config, language, form));
+  /** Calls `handle` if the query is valid, and otherwise shows the invalid link page. */
+  function requireValidQuery(handle: AuthorizationHandler): RequestHandler {
+    return async (request, response) => {
+      const authorization = await parseAuthorizationRequest(request);
+      if (authorization) await handle(request, response, authorization);
+      else response.status(400).send(renderInvalidLinkPage(config, getLanguage(request)));
+    };
   }
 
-  async function submitForm(request: Request, response: Response): Promise<void> {
-    const language = getLanguage(request);
-    const authorization = await parseAuthorizationRequest(request);
-    if (!authorization) {
-      response.status(400).send(renderInvalidLinkPage(config, language));
-      return;
-    }
+  const showForm: AuthorizationHandler = (request, response, { facility, query }) => {
+    const form = { facilityName: facility.name, username: query.login_hint ?? "" };
+    response.send(renderSignInPage(config, getLanguage(request), form));
+  };
 
-    const { facility, query } = authorization;
+  const submitForm: AuthorizationHandler = async (request, response, { facility, query }) => {
     const credentials = credentialsSchema.safeParse(request.body).data;
     const verification =
       credentials &&
@@ -100,11 +100,11 @@ export function createAuthorizeRouter(dependencies: Dependencies): Router {
       response.status(400);
     }
     const form = { facilityName: facility.name, username: credentials?.username ?? "", failure };
-    response.send(renderSignInPage(config, language, form));
-  }
+    response.send(renderSignInPage(config, getLanguage(request), form));
+  };
 
   return Router()
-    .get("/oauth/authorize", showForm)
-    .post("/oauth/authorize", createFormParser(), submitForm)
+    .get("/oauth/authorize", requireValidQuery(showForm))
+    .post("/oauth/authorize", createFormParser(), requireValidQuery(submitForm))
     .use(createPageErrorHandler(config));
 }

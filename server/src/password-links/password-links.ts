@@ -1,6 +1,7 @@
 import { Op } from "sequelize";
 
 import type { Database } from "../database/connect.js";
+import { DAY_MS } from "../durations.js";
 import type { User } from "../models/user.js";
 import { generateToken, hashToken } from "../oauth/tokens.js";
 import { replacePassword } from "../users/manage-users.js";
@@ -8,8 +9,6 @@ import { hashPassword } from "../users/password.js";
 
 export const PASSWORD_LINK_PATH = "/set-password";
 export const PASSWORD_LINK_LIFETIME_DAYS = 7;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export async function issuePasswordLink(
   { models }: Database,

@@ -4,11 +4,12 @@ import path from "node:path";
 
 import { describe, expect, test } from "vitest";
 
-import { createTemporaryDirectory, EXAMPLE_DIRECTORY, runAdmin } from "../../../test/admin.js";
+import { EXAMPLE_DIRECTORY, runAdmin } from "../../../test/admin.js";
 import { startApp } from "../../../test/app.js";
 import { database } from "../../../test/database.js";
 import { setUpFacility } from "../../../test/entries.js";
 import { createEnclosure, createFacility, createUser } from "../../../test/factories.js";
+import { createTemporaryDirectory } from "../../../test/temporary-directory.js";
 import { verifyPassword } from "../../users/password.js";
 
 const PASSWORD = "correct horse battery";

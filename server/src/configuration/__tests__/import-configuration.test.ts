@@ -59,16 +59,16 @@ test("a dry run reports changes and writes nothing", async () => {
 });
 
 test("leaves another facility's rows of the same name alone", async () => {
-  const [ours, theirs] = [await setUpImport(), await setUpImport()];
-  await theirs.importDocument({ enclosures: [reef, kelp] });
-  const storedBefore = await theirs.readStored();
+  const [ownFacility, otherFacility] = [await setUpImport(), await setUpImport()];
+  await otherFacility.importDocument({ enclosures: [reef, kelp] });
+  const storedBefore = await otherFacility.readStored();
 
-  await ours.importDocument(
+  await ownFacility.importDocument(
     { enclosures: [{ ...reef, type: "tank" }] },
     { shouldArchiveMissing: true },
   );
 
-  expect(await theirs.readStored()).toEqual(storedBefore);
+  expect(await otherFacility.readStored()).toEqual(storedBefore);
 });
 
 describe("a previous name", () => {

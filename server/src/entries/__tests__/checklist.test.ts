@@ -23,25 +23,25 @@ describe("cell versions", () => {
   test("an edit of an older version conflicts, and names the current value, author and time", async () => {
     const { app, facilityId, buildAnswer, postEntry } = await setUpFacility();
     const colleague = await app.signIn({ facilityId });
-    const theirs = buildAnswer({ userId: colleague.user.id, value: true });
-    await postEntry(theirs, colleague.api);
+    const colleagueAnswer = buildAnswer({ userId: colleague.user.id, value: true });
+    await postEntry(colleagueAnswer, colleague.api);
 
     const response = await postEntry(buildAnswer({ value: false, baseVersion: 0 }));
 
     expect(response.status).toBe(409);
     expect(response.body).toMatchObject({
       code: "version_conflict",
-      current: { ...theirs, version: 1 },
+      current: { ...colleagueAnswer, version: 1 },
     });
   });
 
   test("a conflicted entry is accepted under the same id with the current version", async () => {
     const { buildAnswer, postEntry } = await setUpFacility();
     await postEntry(buildAnswer({ value: true }));
-    const mine = buildAnswer({ value: false });
-    const { body: conflict } = await postEntry(mine);
+    const ownAnswer = buildAnswer({ value: false });
+    const { body: conflict } = await postEntry(ownAnswer);
 
-    const response = await postEntry({ ...mine, baseVersion: conflict.current.version });
+    const response = await postEntry({ ...ownAnswer, baseVersion: conflict.current.version });
 
     expect(response.body.version).toBe(2);
   });

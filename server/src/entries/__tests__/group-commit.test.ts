@@ -50,16 +50,16 @@ test("a full batch shares no transaction", async () => {
 });
 
 test("each facility gets only its own entries", async () => {
-  const [ours, theirs] = [await setUpFacility(), await setUpFacility()];
-  const [ourNote, theirNote] = [ours.buildNote(), theirs.buildNote()];
+  const [ownFacility, otherFacility] = [await setUpFacility(), await setUpFacility()];
+  const [ownNote, otherNote] = [ownFacility.buildNote(), otherFacility.buildNote()];
 
   await commitTogether(
-    await buildSubmission(ours.user, [ourNote]),
-    await buildSubmission(theirs.user, [theirNote]),
+    await buildSubmission(ownFacility.user, [ownNote]),
+    await buildSubmission(otherFacility.user, [otherNote]),
   );
 
-  expect(await ours.listChanges()).toMatchObject([{ id: ourNote.id, sequence: 1 }]);
-  expect(await theirs.listChanges()).toMatchObject([{ id: theirNote.id, sequence: 1 }]);
+  expect(await ownFacility.listChanges()).toMatchObject([{ id: ownNote.id, sequence: 1 }]);
+  expect(await otherFacility.listChanges()).toMatchObject([{ id: otherNote.id, sequence: 1 }]);
 });
 
 test("each submission of a group is checked against its own user", async () => {

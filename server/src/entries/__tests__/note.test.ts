@@ -6,10 +6,10 @@ import { setUpFacility } from "../../../test/entries.js";
 import { createEnclosure } from "../../../test/factories.js";
 
 test.each([
-  ["2,000 characters", "x".repeat(2000), 201],
-  ["2,001 characters", "x".repeat(2001), 422],
-  ["only white space", " \n", 422],
-])("a note of %s gets its status", async (_title, text, status) => {
+  ["2,000 characters", 201, "x".repeat(2000)],
+  ["2,001 characters", 422, "x".repeat(2001)],
+  ["only white space", 422, " \n"],
+])("a note of %s gets the status %i", async (_title, status, text) => {
   const { buildNote, postEntry } = await setUpFacility();
 
   expect((await postEntry(buildNote({ text }))).status).toBe(status);

@@ -15,7 +15,7 @@ export function isReadingOutOfRange({
   return isAbove || isBelow;
 }
 
-/** Judges the reading by the range that it carries, since the configured one can have changed. */
+/** Validates the reading against the range that it carries, since the configured one can have changed. */
 export function checkReading(reading: WaterReading, definitions: Definitions): Problem | null {
   const { enclosureId, parameterId, rangeMin, rangeMax, value, note, isVoid } = reading;
   if (!definitions.enclosures.has(enclosureId)) return rejectReference("enclosureId", enclosureId);

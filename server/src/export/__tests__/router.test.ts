@@ -187,12 +187,12 @@ describe.each(EXPORT_KINDS)("the %s export", (kind) => {
   });
 
   test("gives another facility's token nothing", async () => {
-    const [theirs, ours] = [await setUpRecords(), await setUpExport()];
+    const [otherFacility, ownFacility] = [await setUpRecords(), await setUpExport()];
 
-    expect(await ours.exportRows(kind)).toEqual([]);
-    expect((await ours.requestExport(kind, { enclosureIds: theirs.enclosure.id })).status).toBe(
-      422,
-    );
+    expect(await ownFacility.exportRows(kind)).toEqual([]);
+    expect(
+      (await ownFacility.requestExport(kind, { enclosureIds: otherFacility.enclosure.id })).status,
+    ).toBe(422);
   });
 });
 

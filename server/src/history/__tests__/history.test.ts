@@ -89,9 +89,9 @@ test("has the last 5 assessments of each animal", async () => {
   const assessments = [1, 2, 3, 4, 5, 6].map((dayCount) =>
     buildAssessment({ assessedAt: getInstantDaysAgo(dayCount).toISOString() }),
   );
-  const tankMate = await createAnimal({ facilityId, enclosureId: enclosure.id });
+  const otherAnimal = await createAnimal({ facilityId, enclosureId: enclosure.id });
   const oldAssessment = buildAssessment({
-    animalIds: [tankMate.id],
+    animalIds: [otherAnimal.id],
     assessedAt: getInstantDaysAgo(400).toISOString(),
   });
   await postBatch([...assessments, oldAssessment]);

@@ -54,9 +54,9 @@ test("refuses a request without a token", async () => {
 
 test("another facility's token finds nothing", async () => {
   const { app, path } = await setUpUploadedPhoto();
-  const outsider = await app.signIn();
+  const otherFacility = await app.signIn();
 
-  expect((await outsider.api.get(path)).status).toBe(404);
+  expect((await otherFacility.api.get(path)).status).toBe(404);
 });
 
 test("an unfinished upload is not found", async () => {

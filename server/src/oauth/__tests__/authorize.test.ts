@@ -151,18 +151,18 @@ describe("the limit on failed sign-ins", () => {
     }
     return { ...client, listStatuses };
   }
-  const wrong = { password: "wrong" };
+  const wrongPassword = { password: "wrong" };
 
   test("blocks an account, also for the right password", async () => {
     const { listStatuses } = await setUpLimits();
 
-    expect(await listStatuses([wrong, wrong, {}])).toEqual([400, 400, 429]);
+    expect(await listStatuses([wrongPassword, wrongPassword, {}])).toEqual([400, 400, 429]);
   });
 
   test("does not block a colleague at the same address, however often the blocked user tries", async () => {
     const { user, listStatuses } = await setUpLimits();
     const { username } = await createUser({ facilityId: user.facilityId, password: PASSWORD });
-    await listStatuses(Array(6).fill(wrong));
+    await listStatuses(Array(6).fill(wrongPassword));
 
     expect(await listStatuses([{ username }])).toEqual([303]);
   });

@@ -2,12 +2,11 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { database } from "../../../test/database.js";
 import { setUpOAuthClient } from "../../../test/oauth.js";
+import { DAY_MS, MINUTE_MS } from "../../durations.js";
 import { tokenResponseSchema } from "../schemas.js";
 import { deleteExpiredTokens, generateToken, revokeUserTokens } from "../tokens.js";
 
 const { models } = database;
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function advanceClock(durationMs: number) {
   vi.setSystemTime(Date.now() + durationMs);

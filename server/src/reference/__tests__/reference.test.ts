@@ -40,7 +40,15 @@ test("has only the id and display name of a colleague", async () => {
   const { body } = await api.get("/reference");
 
   expect(body.colleagues[0]).toEqual({ id: colleague.id, displayName: "Aquarist" });
-  expect(body.user).not.toHaveProperty("passwordHash");
+});
+
+test("omits the user's password hash", async () => {
+  const { api, user } = await setUpFacility();
+  await user.update({ passwordHash: "stored-hash" });
+
+  const { text } = await api.get("/reference").expect(200);
+
+  expect(text).not.toContain("stored-hash");
 });
 
 test("lists enclosures in walking order", async () => {

@@ -1,0 +1,15 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { onTestFinished } from "vitest";
+
+/** Writes `files` into a directory that is deleted when the test ends. */
+export async function createTemporaryDirectory(files: Record<string, string | Buffer> = {}) {
+  const directory = await mkdtemp(path.join(tmpdir(), "tidefern-test-"));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  for (const [name, content] of Object.entries(files)) {
+    await writeFile(path.join(directory, name), content);
+  }
+  return directory;
+}
