@@ -50,7 +50,7 @@ function getCursorOffset(state: FakeState, cursor: string | undefined): number |
   return formatCursor(state.changes[sequence - 1]) === cursor ? sequence : null;
 }
 
-/** Unlike the real server's, this history is not capped by age or count. */
+/** Unlike the real server's, this history is one page, and is not capped by age or count. */
 function getHistory(state: FakeState, enclosureIds: string[]): Change[] {
   const animalIds = state.animals
     .filter(({ enclosureId }) => enclosureIds.includes(enclosureId))
@@ -105,6 +105,6 @@ export function createSyncRoutes(state: FakeState): Hono<AuthenticatedEnvironmen
     })
     .get("/history", (context) => {
       const enclosureIds = context.req.queries("enclosureIds")?.flatMap((ids) => ids.split(","));
-      return context.json({ changes: getHistory(state, enclosureIds ?? []) });
+      return context.json({ changes: getHistory(state, enclosureIds ?? []), nextCursor: null });
     });
 }

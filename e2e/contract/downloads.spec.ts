@@ -98,5 +98,5 @@ test("serves the history of the requested enclosures only", async ({ api, target
 
   const { data } = await api.GET("/history", { params: { query } });
 
-  expect(data?.changes).toMatchObject([{ ...reefReading, sequence: 1 }]);
+  expect(data).toMatchObject({ changes: [{ ...reefReading, sequence: 1 }], nextCursor: null });
 });

@@ -47,15 +47,30 @@ export async function fetchChanges(api: ApiClient, query: PageQuery): Promise<Ch
   return page;
 }
 
-export async function fetchHistory(api: ApiClient, enclosureIds: string[]): Promise<Change[]> {
-  const history = await api.request(
+async function fetchHistoryPage(
+  api: ApiClient,
+  query: { enclosureIds: string[]; cursor?: string },
+): Promise<components["schemas"]["History"]> {
+  const page = await api.request(
     (client) =>
       client.GET("/history", {
-        params: { query: { enclosureIds } },
+        params: { query },
         querySerializer: { array: { style: "form", explode: false } },
       }),
     DOWNLOAD_OPTIONS,
   );
-  if (!Array.isArray(history?.changes)) throw new ApiError("unexpectedResponse");
-  return history.changes;
+  if (!Array.isArray(page?.changes)) throw new ApiError("unexpectedResponse");
+  return page;
+}
+
+/** Resolves with the changes of every page, in commit order. */
+export async function fetchHistory(api: ApiClient, enclosureIds: string[]): Promise<Change[]> {
+  const pages: Change[][] = [];
+  let cursor: string | undefined;
+  do {
+    const { changes, nextCursor } = await fetchHistoryPage(api, { enclosureIds, cursor });
+    pages.push(changes);
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+  return pages.flat();
 }
