@@ -7,6 +7,7 @@ export const HISTORY_READING_COUNT = 30;
 export type StoredReading = StoredEntry<WaterReading>;
 
 export interface LatestReading extends Measurement {
+  id: string;
   isOutOfRange: boolean;
   /** Sample time in epoch milliseconds, capped at the server's receipt time. */
   occurredAt: number;

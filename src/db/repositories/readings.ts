@@ -41,6 +41,7 @@ export async function getLatestReadings(
 ): Promise<Record<string, LatestReading>> {
   const rows = await connection
     .select({
+      id: entries.id,
       enclosureId: sql<string>`${entries.enclosureId}`,
       parameterId: sql<string>`${entries.subjectId}`,
       value: sql<number>`${entries.payload} ->> 'value'`,

@@ -126,7 +126,7 @@ describe("reading history", () => {
       getLatestReadings(connection, [latest]),
     );
 
-    expect(Object.values(readings)).toMatchObject([{ value: 8.2, qualifier: ">" }]);
+    expect(Object.values(readings)).toMatchObject([{ id: latest.id, value: 8.2, qualifier: ">" }]);
   });
 
   it("lists only the newest 30 readings", async () => {
