@@ -7,6 +7,7 @@ const shared = {
   roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test", "<rootDir>/bench"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   modulePathIgnorePatterns: ["<rootDir>/bench/peers", "<rootDir>/dev/dist", "<rootDir>/dev/.data"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup/console.ts"],
 };
 
 /** Packages that are published as ES modules or as uncompiled React Native source. */
@@ -47,7 +48,7 @@ module.exports = {
       testMatch: ["**/__tests__/**/*.test.tsx"],
       resolver: "react-native-reanimated/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
-      setupFilesAfterEnv: ["<rootDir>/test/setup/components.ts"],
+      setupFilesAfterEnv: [...shared.setupFilesAfterEnv, "<rootDir>/test/setup/components.ts"],
       transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
         "/node_modules/react-native-reanimated/plugin/",
