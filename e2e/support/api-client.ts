@@ -8,7 +8,7 @@ import type { Schemas } from "../../dev/api-types";
 import { DEMO_FACILITY_NAME, DEMO_PASSWORD } from "../../dev/demo/accounts";
 
 export const CLIENT_ID = "tidefern-app";
-export const REDIRECT_URI = "app.tidefern://oauth/callback";
+const REDIRECT_URI = "app.tidefern://oauth/callback";
 
 export type ApiClient = Client<paths>;
 

@@ -113,26 +113,26 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const controller = new AbortController();
       // Rejects without waiting for the abort, which does not interrupt a token refresh.
       return new Promise((resolve, reject) => {
-        const timer = setTimeout(() => cancel(new ApiError("timeout")), timeoutMs);
-        function release() {
+        const timer = setTimeout(() => cancelRequest(new ApiError("timeout")), timeoutMs);
+        function stopTracking() {
           clearTimeout(timer);
-          cancellations.delete(cancel);
+          cancellations.delete(cancelRequest);
         }
-        function cancel(error: ApiError) {
+        function cancelRequest(error: ApiError) {
           reject(error);
-          release();
+          stopTracking();
           controller.abort();
         }
-        cancellations.add(cancel);
+        cancellations.add(cancelRequest);
         sendAuthorized(send, controller.signal)
-          .finally(release)
+          .finally(stopTracking)
           .then(resolve, (error: unknown) => reject(toApiError(error)));
       });
     },
 
     close() {
       isClosed = true;
-      cancellations.forEach((cancel) => cancel(new ApiError("network")));
+      cancellations.forEach((cancelRequest) => cancelRequest(new ApiError("network")));
     },
   };
 }

@@ -1,3 +1,5 @@
+import type { EntryKind } from "@/domain/entries";
+
 export type MediaKind = "photo" | "video" | "audio";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -26,7 +28,7 @@ export interface CapturedMedia {
 }
 
 export interface AttachmentTarget {
-  parentType: "checklist" | "reading" | "welfare" | "note";
+  parentType: EntryKind;
   /** The uuid of a saved entry, or the uuid under which a draft will save it. */
   parentId: string;
   /** Set only while the entry is part of a draft. */

@@ -69,8 +69,10 @@ export function calculateSampleAmmonia(
   const fraction = calculateUnionizedFraction(conditions);
   const decimals = total.parameter.decimals + EXTRA_DECIMALS;
   // A limit is rounded outward, so that it stays true.
-  const round = { "<": Math.ceil, ">": Math.floor, exact: Math.round }[total.qualifier ?? "exact"];
-  const value = round(total.value * fraction * 10 ** decimals) / 10 ** decimals;
+  const roundValue = { "<": Math.ceil, ">": Math.floor, exact: Math.round }[
+    total.qualifier ?? "exact"
+  ];
+  const value = roundValue(total.value * fraction * 10 ** decimals) / 10 ** decimals;
   return {
     fraction,
     concentration: { value, qualifier: total.qualifier },

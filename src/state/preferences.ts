@@ -1,6 +1,7 @@
 import { observable, type Observable } from "@legendapp/state";
 
 import type { KeyValueStorage } from "@/device/core-services";
+import type { GridDirection } from "@/utils/grid-navigation";
 
 export type ThemePreference = "system" | "light" | "dark";
 export type LanguagePreference = "system" | "en" | "es";
@@ -10,7 +11,7 @@ export interface Preferences {
   theme: ThemePreference;
   language: LanguagePreference;
   /** Where Next moves in the water grid. */
-  gridDirection: "across" | "down";
+  gridDirection: GridDirection;
 }
 
 const STORAGE_KEY = "preferences";

@@ -1,9 +1,9 @@
 import { TextInput } from "react-native";
 
 import type { ControlServices, DateTimePickerProps } from "@/device/control-services";
-import { formatWallClock, parseWallClock } from "@/utils/wall-clock";
 
 import { PreviewTabNavigator } from "../../dev/stand-ins/preview-tab-navigator";
+import { formatWallClock, parseWallClock } from "../../dev/stand-ins/wall-clock-text";
 
 /** Driven with `fireEvent.changeText(input, "2027-01-10T08:30")`, in the picker's time zone. */
 function TestDateTimePicker({ label, value, timeZone, mode, onChange }: DateTimePickerProps) {

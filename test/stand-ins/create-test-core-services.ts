@@ -12,7 +12,7 @@ import type {
 
 import { createSqlJsDisk, type SqlJsDisk } from "./sql-js-disk";
 
-export const TEST_API_URL = "https://api.tidefern.test";
+const TEST_API_URL = "https://api.tidefern.test";
 
 export interface TestClock extends Clock {
   setTime(instant: string | number): void;
@@ -28,7 +28,7 @@ export interface TestCoreServices extends CoreServices {
 }
 
 /** An offset from `Date.now()`, so that it also follows Jest's fake timers. */
-function createTestClock(): TestClock {
+export function createTestClock(): TestClock {
   let offsetMs = 0;
   return {
     now: () => Date.now() + offsetMs,
@@ -39,6 +39,11 @@ function createTestClock(): TestClock {
       offsetMs += durationMs;
     },
   };
+}
+
+/** What `fetch` does without a connection. */
+export function failWithNetworkError(): Promise<never> {
+  return Promise.reject(new TypeError("Network request failed"));
 }
 
 function createObservableFlag() {
@@ -104,7 +109,7 @@ export function createTestCoreServices(
       subscribe: foreground.subscribe,
       setInForeground: foreground.set,
     },
-    fetch: () => Promise.reject(new TypeError("Network request failed")),
+    fetch: failWithNetworkError,
     random: { createUuid: randomUUID, createBytes: (byteCount) => randomBytes(byteCount) },
     signInBrowser: { redirectUri: "app.tidefern://oauth/callback", open: async () => null },
     ...overrides,

@@ -3,6 +3,8 @@ import { createHash, randomUUID } from "node:crypto";
 import type { CoreServices } from "@/device/core-services";
 import type { FileDigest, MediaFileStore } from "@/device/media-file-store";
 
+import { failWithNetworkError } from "./create-test-core-services";
+
 export interface TestMediaFileStore extends MediaFileStore {
   /** Writes a file to the cache directory, as the camera does, and returns its URI. */
   writeCacheFile(content: Uint8Array): string;
@@ -18,7 +20,7 @@ function digestContent(content: Uint8Array): FileDigest {
 
 /** Keeps files in memory. Transfers use `fetch`, so they share the test device's network faults. */
 export function createTestMediaFileStore(
-  fetch: CoreServices["fetch"] = globalThis.fetch,
+  fetch: CoreServices["fetch"] = failWithNetworkError,
 ): TestMediaFileStore {
   const cacheFiles = new Map<string, Uint8Array>();
   const storedFiles = new Map<string, Uint8Array>();

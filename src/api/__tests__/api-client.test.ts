@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { gunzipSync } from "node:zlib";
 
 import { createApiClient } from "@/api/api-client";
@@ -26,7 +27,7 @@ function arrangeClient(fetch: CoreServices["fetch"], refreshAccessToken = async 
 
 describe("the API client", () => {
   it("shares one token refresh between concurrent requests", async () => {
-    const refresh = jest.fn(() => new Promise<string>((resolve) => setTimeout(resolve, 20, "new")));
+    const refresh = jest.fn(() => delay(20, "new"));
     const { requestHealth } = arrangeClient(acceptOnlyNewToken, refresh);
 
     const responses = await Promise.all([requestHealth(), requestHealth()]);
@@ -69,7 +70,7 @@ describe("the API client", () => {
     api.close();
 
     await expect(request).rejects.toMatchObject({ code: "network" });
-    await new Promise((resolve) => setTimeout(resolve));
+    await delay(0);
     expect(fetch).not.toHaveBeenCalled();
   });
 

@@ -12,15 +12,15 @@ let tablet: SharedDevice;
 
 /** Lets the server answer the next token request, and withholds that answer until `release`. */
 function holdTokenResponse() {
-  const held = { isHolding: false, release: () => {} };
+  const heldResponse = { isHolding: false, release: () => {} };
   const restore = interceptRequests(tablet.device, /oauth\/token/, async (forward) => {
     restore();
     const response = await forward();
-    held.isHolding = true;
-    await new Promise<void>((resolve) => (held.release = resolve));
+    heldResponse.isHolding = true;
+    await new Promise<void>((resolve) => (heldResponse.release = resolve));
     return response;
   });
-  return held;
+  return heldResponse;
 }
 
 beforeEach(async () => {
@@ -59,15 +59,15 @@ describe("an expired access token", () => {
 describe("failure scenario 15: a colleague takes over while a token refresh is in flight", () => {
   async function switchDuringRefresh() {
     tablet.server.state.accessTokens.clear();
-    const held = holdTokenResponse();
+    const heldResponse = holdTokenResponse();
     await tablet.saveReading();
-    await waitUntil(() => held.isHolding);
+    await waitUntil(() => heldResponse.isHolding);
     await tablet.auth.signOut();
-    return held;
+    return heldResponse;
   }
 
   it("sends none of the previous user's entries", async () => {
-    const held = await switchDuringRefresh();
+    const heldResponse = await switchDuringRefresh();
     const entryRequestPaths: string[] = [];
     interceptRequests(tablet.device, /readings|batch/, (forward, url) => {
       entryRequestPaths.push(url.pathname);
@@ -75,16 +75,16 @@ describe("failure scenario 15: a colleague takes over while a token refresh is i
     });
 
     await tablet.signIn("keeper");
-    held.release();
+    heldResponse.release();
     await tablet.sync();
 
     expect(entryRequestPaths).toEqual([]);
   });
 
   it("keeps the colleague's login when the late response arrives", async () => {
-    const held = await switchDuringRefresh();
+    const heldResponse = await switchDuringRefresh();
     await tablet.signIn("keeper");
-    held.release();
+    heldResponse.release();
     await tablet.sync();
 
     await tablet.saveReading();
@@ -95,10 +95,10 @@ describe("failure scenario 15: a colleague takes over while a token refresh is i
 
   it("keeps the colleague signed in when the late response is a rejection", async () => {
     tablet.getUser("aquarist").isActive = false;
-    const held = await switchDuringRefresh();
+    const heldResponse = await switchDuringRefresh();
     await tablet.signIn("keeper");
 
-    held.release();
+    heldResponse.release();
     await waitUntil(() => tablet.getAccount("aquarist").rejection !== null);
     await tablet.sync();
 
@@ -107,10 +107,10 @@ describe("failure scenario 15: a colleague takes over while a token refresh is i
 
   it("ignores a late rejection of a login that the user has since replaced", async () => {
     tablet.server.state.refreshTokens.clear();
-    const held = await switchDuringRefresh();
+    const heldResponse = await switchDuringRefresh();
     await tablet.signIn("aquarist");
 
-    held.release();
+    heldResponse.release();
     await tablet.sync();
 
     expect(tablet.getState().status).toBe("signedIn");

@@ -3,9 +3,9 @@ import { sql } from "drizzle-orm";
 import type { Transaction } from "@/db/database";
 import { deleteEntryAttachments } from "@/db/repositories/attachment-lifecycle";
 import { ENTRY_KINDS } from "@/domain/entries";
+import { HISTORY_READING_COUNT } from "@/domain/readings";
 
 const RETENTION_MS = 30 * 86_400_000;
-const HISTORY_READING_COUNT = 30;
 const HISTORY_ASSESSMENT_COUNT = 5;
 
 /**

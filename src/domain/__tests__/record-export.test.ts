@@ -4,10 +4,11 @@ const TODAY = "2027-01-10";
 const period = { from: "2027-01-04", to: "2027-01-08" };
 
 test("a recent period includes today", () => {
-  const week = getRecentPeriod(TODAY, 7);
+  expect(getRecentPeriod(TODAY, 7)).toEqual({ from: "2027-01-04", to: TODAY });
+});
 
-  expect(week).toEqual({ from: "2027-01-04", to: TODAY });
-  expect(countPeriodDays(week)).toBe(7);
+test("a period's day count includes both dates", () => {
+  expect(countPeriodDays(period)).toBe(5);
 });
 
 test("a future date becomes today", () => {

@@ -7,6 +7,12 @@ function createReferenceData() {
   return { ...definitions, revision: "1", user: users[0]!, colleagues: users };
 }
 
+function indexWithArchivedItem() {
+  const data = createReferenceData();
+  const archivedItem = Object.assign(data.templates[0]!.items[0]!, { isArchived: true });
+  return { reference: indexReference(data), archivedItem };
+}
+
 describe("indexReference", () => {
   it("orders enclosures by sortOrder, then by name with numbers as numbers", () => {
     const data = createReferenceData();
@@ -21,13 +27,15 @@ describe("indexReference", () => {
     expect(reference.enclosures.map(({ name }) => name)).toEqual(["Wetland", "Tank 2", "Tank 10"]);
   });
 
-  it("omits an archived checklist item from its template and still finds it by id", () => {
-    const data = createReferenceData();
-    const item = Object.assign(data.templates[0]!.items[0]!, { isArchived: true });
+  it("omits an archived checklist item from its template", () => {
+    const { reference, archivedItem } = indexWithArchivedItem();
 
-    const reference = indexReference(data);
+    expect(reference.templates[0]?.items).not.toContain(archivedItem);
+  });
 
-    expect(reference.templates[0]?.items).not.toContain(item);
-    expect(reference.checklistItemsById.get(item.id)).toBe(item);
+  it("finds an archived checklist item by id", () => {
+    const { reference, archivedItem } = indexWithArchivedItem();
+
+    expect(reference.checklistItemsById.get(archivedItem.id)).toBe(archivedItem);
   });
 });

@@ -18,14 +18,18 @@ function buildParameter(
   };
 }
 
-function measure(value: number, qualifier: Measurement["qualifier"] = null): Measurement {
+function buildMeasurement(value: number, qualifier: Measurement["qualifier"] = null): Measurement {
   return { value, qualifier };
 }
 
 const AMMONIA_AND_PH = [buildParameter("totalAmmonia", "mg/L"), buildParameter("ph", "")];
 const FRESHWATER = [...AMMONIA_AND_PH, buildParameter("temperature", "°C")];
 const MARINE = [...FRESHWATER, buildParameter("salinity", "ppt")];
-const SAMPLE = { totalAmmonia: measure(1), ph: measure(8), temperature: measure(20) };
+const SAMPLE = {
+  totalAmmonia: buildMeasurement(1),
+  ph: buildMeasurement(8),
+  temperature: buildMeasurement(20),
+};
 
 describe("calculateSampleAmmonia", () => {
   it("treats an enclosure that does not test salinity as fresh water", () => {
@@ -33,7 +37,7 @@ describe("calculateSampleAmmonia", () => {
   });
 
   it("uses salinity where the enclosure tests it", () => {
-    const sample = { ...SAMPLE, temperature: measure(10), salinity: measure(34) };
+    const sample = { ...SAMPLE, temperature: buildMeasurement(10), salinity: buildMeasurement(34) };
 
     expect(calculateSampleAmmonia(MARINE, sample)?.fraction).toBeCloseTo(0.0144, 3);
   });
@@ -41,16 +45,16 @@ describe("calculateSampleAmmonia", () => {
   it("converts Fahrenheit", () => {
     const parameters = [...AMMONIA_AND_PH, buildParameter("temperature", "°F")];
 
-    expect(calculateSampleAmmonia(parameters, { ...SAMPLE, temperature: measure(68) })).toEqual(
-      calculateSampleAmmonia(FRESHWATER, SAMPLE),
-    );
+    expect(
+      calculateSampleAmmonia(parameters, { ...SAMPLE, temperature: buildMeasurement(68) }),
+    ).toEqual(calculateSampleAmmonia(FRESHWATER, SAMPLE));
   });
 
   it("keeps an upper limit as a limit that is rounded up", () => {
     const ammonia = calculateSampleAmmonia(FRESHWATER, {
       ...SAMPLE,
-      ph: measure(6),
-      totalAmmonia: measure(0.02, "<"),
+      ph: buildMeasurement(6),
+      totalAmmonia: buildMeasurement(0.02, "<"),
     });
 
     expect(ammonia?.concentration).toEqual({ value: 0.0001, qualifier: "<" });
@@ -59,12 +63,16 @@ describe("calculateSampleAmmonia", () => {
   it.each([
     ["a missing pH", FRESHWATER, { ph: undefined }],
     ["a missing salinity in a marine enclosure", MARINE, {}],
-    ["a pH that is only a limit", FRESHWATER, { ph: measure(8.8, ">") }],
-    ["a temperature outside the formula's range", FRESHWATER, { temperature: measure(77) }],
+    ["a pH that is only a limit", FRESHWATER, { ph: buildMeasurement(8.8, ">") }],
+    [
+      "a temperature outside the formula's range",
+      FRESHWATER,
+      { temperature: buildMeasurement(77) },
+    ],
     [
       "salinity as specific gravity",
       [...FRESHWATER, buildParameter("salinity", "SG")],
-      { salinity: measure(1.025) },
+      { salinity: buildMeasurement(1.025) },
     ],
   ])("returns null for %s", (_description, parameters, overrides) => {
     expect(calculateSampleAmmonia(parameters, { ...SAMPLE, ...overrides })).toBeNull();

@@ -19,14 +19,14 @@ async function openOfflineSession() {
   const { session, buildAssessment, setOnline } = await facility.openSession();
   setOnline(false);
   const { animals, protocols } = facility.server.state;
-  const [first, second] = animals.map(({ id }) => id) as [string, string];
+  const [firstAnimalId, secondAnimalId] = animals.map(({ id }) => id) as [string, string];
 
-  async function save({
+  async function saveAssessment({
     daysAgo = 0,
     ...fields
   }: Partial<WelfareAssessment> & { score?: number; daysAgo?: number }) {
     const entry = buildAssessment({
-      animalIds: [first],
+      animalIds: [firstAnimalId],
       assessedAt: new Date(NOW - daysAgo * DAY_MS).toISOString(),
       ...fields,
     });
@@ -37,11 +37,11 @@ async function openOfflineSession() {
   async function readTotals(before?: number) {
     const totals = await session.database.read((connection) =>
       getPreviousTotals(connection, findByName(protocols, "Quarterly review"), {
-        animalIds: [first, second],
+        animalIds: [firstAnimalId, secondAnimalId],
         before,
       }),
     );
-    return [first, second].map((id) => totals.get(id)?.total);
+    return [firstAnimalId, secondAnimalId].map((id) => totals.get(id)?.total);
   }
 
   function saveCorrectionDraft({ id, protocolId }: WelfareAssessment) {
@@ -61,14 +61,14 @@ async function openOfflineSession() {
     saveCorrectionDraft,
     readDrafts: () =>
       session.database.read((connection) => listAssessmentDrafts(connection, session.userId)),
-    first,
-    second,
+    firstAnimalId,
+    secondAnimalId,
     protocols,
-    save,
+    saveAssessment,
     readTotals,
     readFlags: () =>
       session.database.read((connection) =>
-        listWorstScoreFlags(connection, [first, second], protocols),
+        listWorstScoreFlags(connection, [firstAnimalId, secondAnimalId], protocols),
       ),
     readChains: (animalId: string, limit?: number) =>
       session.database.read((connection) =>
@@ -78,33 +78,33 @@ async function openOfflineSession() {
 }
 
 test("each animal's previous total comes from its own latest assessment", async () => {
-  const { first, second, save, readTotals } = await openOfflineSession();
-  await save({ animalIds: [first], score: 2, daysAgo: 1 });
-  await save({ animalIds: [first, second], score: 4, daysAgo: 9 });
+  const { firstAnimalId, secondAnimalId, saveAssessment, readTotals } = await openOfflineSession();
+  await saveAssessment({ animalIds: [firstAnimalId], score: 2, daysAgo: 1 });
+  await saveAssessment({ animalIds: [firstAnimalId, secondAnimalId], score: 4, daysAgo: 9 });
 
   expect(await readTotals()).toEqual([2, 4]);
 });
 
 test("the total before an assessment excludes that assessment", async () => {
-  const { save, readTotals } = await openOfflineSession();
-  await save({ score: 4, daysAgo: 9 });
-  const latest = await save({ score: 2, daysAgo: 1 });
+  const { saveAssessment, readTotals } = await openOfflineSession();
+  await saveAssessment({ score: 4, daysAgo: 9 });
+  const latest = await saveAssessment({ score: 2, daysAgo: 1 });
 
   expect(await readTotals(Date.parse(latest.assessedAt))).toEqual([4, undefined]);
 });
 
 test("an assessment on another protocol is no previous total", async () => {
-  const { protocols, save, readTotals } = await openOfflineSession();
-  await save({ protocolId: findByName(protocols, "Quick check").id });
+  const { protocols, saveAssessment, readTotals } = await openOfflineSession();
+  await saveAssessment({ protocolId: findByName(protocols, "Quick check").id });
 
   expect(await readTotals()).toEqual([undefined, undefined]);
 });
 
 test("a voided assessment is no previous total", async () => {
-  const { save, readTotals } = await openOfflineSession();
-  await save({ score: 4, daysAgo: 9 });
-  const original = await save({ score: 2, daysAgo: 1 });
-  await save({
+  const { saveAssessment, readTotals } = await openOfflineSession();
+  await saveAssessment({ score: 4, daysAgo: 9 });
+  const original = await saveAssessment({ score: 2, daysAgo: 1 });
+  await saveAssessment({
     score: 2,
     daysAgo: 1,
     rootEntryId: original.id,
@@ -116,35 +116,36 @@ test("a voided assessment is no previous total", async () => {
 });
 
 test("an animal stays flagged until its next assessment has no worst-possible score", async () => {
-  const { first, second, save, readFlags } = await openOfflineSession();
-  await save({ animalIds: [first, second], score: 1, daysAgo: 9 });
-  await save({ animalIds: [first], score: 3, daysAgo: 1 });
+  const { firstAnimalId, secondAnimalId, saveAssessment, readFlags } = await openOfflineSession();
+  await saveAssessment({ animalIds: [firstAnimalId, secondAnimalId], score: 1, daysAgo: 9 });
+  await saveAssessment({ animalIds: [firstAnimalId], score: 3, daysAgo: 1 });
 
-  expect((await readFlags()).map(({ animalId }) => animalId)).toEqual([second]);
+  expect((await readFlags()).map(({ animalId }) => animalId)).toEqual([secondAnimalId]);
 });
 
 test("on a scale where lower is better, the maximum is flagged", async () => {
-  const { first, second, protocols, save, readFlags } = await openOfflineSession();
+  const { firstAnimalId, secondAnimalId, protocols, saveAssessment, readFlags } =
+    await openOfflineSession();
   const protocolId = findByName(protocols, "Quick check").id;
-  await save({ protocolId, animalIds: [first], score: 0 });
-  await save({ protocolId, animalIds: [second], score: 2 });
+  await saveAssessment({ protocolId, animalIds: [firstAnimalId], score: 0 });
+  await saveAssessment({ protocolId, animalIds: [secondAnimalId], score: 2 });
 
-  expect((await readFlags()).map(({ animalId }) => animalId)).toEqual([second]);
+  expect((await readFlags()).map(({ animalId }) => animalId)).toEqual([secondAnimalId]);
 });
 
 test("a page holds the newest assessments of an animal, each with its corrections", async () => {
-  const { first, second, save, readChains } = await openOfflineSession();
-  await save({ daysAgo: 9 });
-  const original = await save({ daysAgo: 2 });
-  const correction = await save({
+  const { firstAnimalId, secondAnimalId, saveAssessment, readChains } = await openOfflineSession();
+  await saveAssessment({ daysAgo: 9 });
+  const original = await saveAssessment({ daysAgo: 2 });
+  const correction = await saveAssessment({
     daysAgo: 2,
     score: 3,
     rootEntryId: original.id,
     correctionReason: "Wrong score",
   });
-  await save({ animalIds: [second], daysAgo: 1 });
+  await saveAssessment({ animalIds: [secondAnimalId], daysAgo: 1 });
 
-  const chains = await readChains(first, 1);
+  const chains = await readChains(firstAnimalId, 1);
 
   expect(chains.map(({ versions }) => versions.map(({ entry }) => entry.id))).toEqual([
     [correction.id, original.id],
@@ -152,27 +153,27 @@ test("a page holds the newest assessments of an animal, each with its correction
 });
 
 test("a page includes the author's assessment of an animal outside the list", async () => {
-  const { session, first, second, save } = await openOfflineSession();
-  const assessment = await save({ animalIds: [second] });
+  const { session, firstAnimalId, secondAnimalId, saveAssessment } = await openOfflineSession();
+  const assessment = await saveAssessment({ animalIds: [secondAnimalId] });
 
   const chains = await session.database.read((connection) =>
-    listAssessmentChains(connection, { animalIds: [first], authorId: session.userId }),
+    listAssessmentChains(connection, { animalIds: [firstAnimalId], authorId: session.userId }),
   );
 
   expect(chains.map(({ id }) => id)).toEqual([assessment.id]);
 });
 
 test("a correction draft is listed while its assessment exists", async () => {
-  const { save, saveCorrectionDraft, readDrafts } = await openOfflineSession();
+  const { saveAssessment, saveCorrectionDraft, readDrafts } = await openOfflineSession();
 
-  await saveCorrectionDraft(await save({}));
+  await saveCorrectionDraft(await saveAssessment({}));
 
   expect(await readDrafts()).toHaveLength(1);
 });
 
 test("a correction draft is not listed once its assessment is deleted", async () => {
-  const { session, save, saveCorrectionDraft, readDrafts } = await openOfflineSession();
-  const assessment = await save({});
+  const { session, saveAssessment, saveCorrectionDraft, readDrafts } = await openOfflineSession();
+  const assessment = await saveAssessment({});
   await saveCorrectionDraft(assessment);
 
   await session.deleteEntry(assessment.id);
