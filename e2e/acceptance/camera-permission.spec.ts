@@ -1,5 +1,6 @@
+import { getButton } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
-import { chooseSource, getButton, openItemSources } from "../support/media-steps";
+import { chooseSource, openItemSources } from "../support/media-steps";
 
 test("check 9: Add photo without the camera permission explains why and offers the settings", async ({
   openDevice,

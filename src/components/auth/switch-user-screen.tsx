@@ -1,24 +1,25 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { CurrentUserCard } from "@/components/auth/current-user-card";
-import { AppText } from "@/components/ui/app-text";
+import { AccountPanel } from "@/components/auth/account-panel";
 import { Button } from "@/components/ui/button";
-import { FormScreen } from "@/components/ui/form-screen";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
 import type { UserWorkCounts } from "@/db/repositories/queue";
 import { useActiveAccount } from "@/hooks/auth/use-active-account";
-import { useSwitchUser } from "@/hooks/auth/use-switch-user";
+import { useSwitchUser, type SwitchUser } from "@/hooks/auth/use-switch-user";
+import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
 function UnsyncedWarning({ entryCount, mediaCount }: UserWorkCounts): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { rejectedCount } = useSyncStatus();
   const title =
     entryCount > 0
       ? t("auth.switch.unsyncedEntries", { count: entryCount })
@@ -29,31 +30,17 @@ function UnsyncedWarning({ entryCount, mediaCount }: UserWorkCounts): ReactEleme
       tone="warning"
       icon="cloud-alert"
       title={title}
-      message={t("auth.switch.unsyncedMessage")}
+      message={t(rejectedCount > 0 ? "auth.switch.rejectedMessage" : "auth.switch.unsyncedMessage")}
       onPress={() => router.navigate("/sync")}
     />
   );
 }
 
-export function SwitchUserScreen(): ReactElement {
+function SwitchNotices({ status, counts, reloadCounts }: SwitchUser): ReactElement {
   const { t } = useTranslation();
   const { pinRefusal } = useActiveAccount();
-  const { status, counts, reloadCounts, signOut } = useSwitchUser();
-  // If the queue cannot be read, it is assumed to hold entries.
-  const mayHaveQueue = status === "unsynced" || status === "error";
-
   return (
-    <FormScreen
-      title={t("auth.switch.title")}
-      footer={
-        <Button
-          label={t(mayHaveQueue ? "auth.switch.keepQueued" : "auth.switch.title")}
-          isLoading={status === "loading" || status === "syncing"}
-          onPress={signOut}
-        />
-      }
-    >
-      <CurrentUserCard />
+    <View style={styles.notices}>
       {status === "loading" && <SkeletonList rowCount={1} />}
       {status === "error" && <ErrorMessage onRetry={reloadCounts} />}
       {status === "syncing" && (
@@ -83,13 +70,36 @@ export function SwitchUserScreen(): ReactElement {
           message={t("auth.switch.connectionNeededMessage")}
         />
       )}
-      <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>
-        {t("auth.switch.hint")}
-      </AppText>
-    </FormScreen>
+    </View>
+  );
+}
+
+export function SwitchUserScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, facility } = useActiveAccount();
+  const switchUser = useSwitchUser();
+  const { status } = switchUser;
+  // If the queue cannot be read, it is assumed to hold entries.
+  const mayHaveQueue = status === "unsynced" || status === "error";
+
+  return (
+    <StackScreen title={t("auth.switch.title")} subtitle={facility.name}>
+      <AccountPanel
+        name={displayName}
+        title={displayName}
+        message={t("auth.switch.hint")}
+        status={<SwitchNotices {...switchUser} />}
+      >
+        <Button
+          label={t(mayHaveQueue ? "auth.switch.keepQueued" : "auth.switch.title")}
+          isLoading={status === "loading" || status === "syncing"}
+          onPress={switchUser.signOut}
+        />
+      </AccountPanel>
+    </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  notices: { alignSelf: "stretch", gap: spacing.md, paddingVertical: spacing.sm },
 });

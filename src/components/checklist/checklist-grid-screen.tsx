@@ -15,7 +15,10 @@ import { useChecklistDate, type ChecklistDate } from "@/hooks/checklist/use-chec
 import { useChecklistEditor, type ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistGrid, type ChecklistGridLayout } from "@/hooks/checklist/use-checklist-grid";
 import { useRequestedRows } from "@/hooks/checklist/use-requested-rows";
-import { useTemplateProgress, type ProgressByTemplateId } from "@/hooks/checklist/use-template-progress";
+import {
+  useTemplateProgress,
+  type ProgressByTemplateId,
+} from "@/hooks/checklist/use-template-progress";
 import { useExhibitScope, type ExhibitScopeState } from "@/hooks/use-exhibit-scope";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
@@ -28,7 +31,13 @@ interface GridBodyProps {
   onRowMount: (rowIndex: number) => void;
 }
 
-function GridBody({ editor, layout, selection, progressByTemplateId, onRowMount }: GridBodyProps): ReactElement {
+function GridBody({
+  editor,
+  layout,
+  selection,
+  progressByTemplateId,
+  onRowMount,
+}: GridBodyProps): ReactElement {
   const { template, templates } = layout;
 
   if (editor.status === "loading") return <SkeletonList rowCount={6} />;
@@ -39,6 +48,7 @@ function GridBody({ editor, layout, selection, progressByTemplateId, onRowMount 
     <>
       <ChecklistNotice editor={editor} />
       <TemplateTabs
+        editor={editor}
         templates={templates}
         progressByTemplateId={progressByTemplateId}
         selectedId={template.id}
@@ -70,7 +80,11 @@ function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
   const { enclosures } = scope;
   const layout = useChecklistGrid(enclosures, checklistDate.date);
   const { requestedRows, requestRow } = useRequestedRows(layout.enclosures);
-  const editor = useChecklistEditor({ enclosures, checklistDate, requestedEnclosures: requestedRows });
+  const editor = useChecklistEditor({
+    enclosures,
+    checklistDate,
+    requestedEnclosures: requestedRows,
+  });
   // Reads run in hook order, so the count over all rows does not delay the visible ones.
   const progressByTemplateId = useTemplateProgress(layout.templates, enclosures, editor.date);
   const selection = useGridSelection();
@@ -93,7 +107,13 @@ function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
         )
       }
     >
-      <GridBody editor={editor} layout={layout} selection={selection} progressByTemplateId={progressByTemplateId} onRowMount={requestRow} />
+      <GridBody
+        editor={editor}
+        layout={layout}
+        selection={selection}
+        progressByTemplateId={progressByTemplateId}
+        onRowMount={requestRow}
+      />
     </FormScreen>
   );
 }

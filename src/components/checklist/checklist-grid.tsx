@@ -14,7 +14,7 @@ import { useLiveValues } from "@/hooks/checklist/use-live-values";
 import type { GridSelection } from "@/hooks/use-grid-selection";
 
 const COLUMN_LAYOUTS: Record<ChecklistItem["kind"], Partial<GridColumn>> = {
-  bool: { minWidth: 148, align: "center", isSkippedByNext: true },
+  bool: { minWidth: 156, align: "center", isSkippedByNext: true },
   choice: { minWidth: 124, align: "center", isSkippedByNext: true },
   number: { minWidth: 124, align: "right" },
   text: { minWidth: 220, align: "left" },
@@ -29,9 +29,16 @@ interface EnclosureHeaderProps {
   onMount: (rowIndex: number) => void;
 }
 
-function EnclosureHeader({ editor, enclosure, items, rowIndex, onMount }: EnclosureHeaderProps): ReactElement {
+function EnclosureHeader({
+  editor,
+  enclosure,
+  items,
+  rowIndex,
+  onMount,
+}: EnclosureHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { hasDraft, getProgress } = useLiveValues(editor, enclosure.id);
+  const { edits, getProgress } = useLiveValues(editor, enclosure.id);
+  const hasDraft = items.some(({ id }) => edits[id]);
   useEffect(() => onMount(rowIndex), [onMount, rowIndex]);
   return (
     <GridRowHeader
@@ -62,7 +69,13 @@ export function ChecklistGrid({
   const { t } = useTranslation();
   const { enclosures, items, appliesTo } = layout;
   const rows = useMemo(
-    () => enclosures.map((enclosure, index) => ({ id: enclosure.id, label: enclosure.name, enclosure, index })),
+    () =>
+      enclosures.map((enclosure, index) => ({
+        id: enclosure.id,
+        label: enclosure.name,
+        enclosure,
+        index,
+      })),
     [enclosures],
   );
   const columns = useMemo(
@@ -92,17 +105,20 @@ export function ChecklistGrid({
           editor={editor}
           enclosure={enclosure}
           items={appliesTo(id) && isLoaded(id) ? items : []}
- rowIndex={index} onMount={onRowMount}
+          rowIndex={index}
+          onMount={onRowMount}
         />
       )}
-      renderCell={(row, { item }) => isLoaded(row.id) && (
-        <ChecklistGridCell
-          editor={editor}
-          enclosure={row.enclosure}
-          templateId={template.id}
-          item={item}
-        />
-      )}
+      renderCell={(row, { item }) =>
+        isLoaded(row.id) && (
+          <ChecklistGridCell
+            editor={editor}
+            enclosure={row.enclosure}
+            templateId={template.id}
+            item={item}
+          />
+        )
+      }
     />
   );
 }

@@ -4,25 +4,31 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { ChecklistTemplate } from "@/domain/reference";
+import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useEditedTemplateIds } from "@/hooks/checklist/use-edited-template-ids";
 import type { ProgressByTemplateId } from "@/hooks/checklist/use-template-progress";
 
 interface TemplateTabsProps {
+  editor: ChecklistEditor;
   templates: ChecklistTemplate[];
   progressByTemplateId: ProgressByTemplateId;
   selectedId: string;
   onSelect: (templateId: string) => void;
 }
 
-/** The grid shows one template at a time, so each tab says how much of its template is saved. */
+/** The grid shows one template at a time, so each tab says whether and how much of its template is saved. */
 export function TemplateTabs({
+  editor,
   templates,
   progressByTemplateId,
   selectedId,
   onSelect,
 }: TemplateTabsProps): ReactElement {
   const { t } = useTranslation();
+  const editedTemplateIds = useEditedTemplateIds(editor, templates);
 
   function getLabel({ id, name }: ChecklistTemplate): string {
+    if (editedTemplateIds.includes(id)) return `${name} · ${t("common.notSaved")}`;
     const { doneCount, requiredCount = 0 } = progressByTemplateId[id] ?? {};
     return requiredCount > 0 ? `${name} · ${doneCount}/${requiredCount}` : name;
   }

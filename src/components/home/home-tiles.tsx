@@ -67,16 +67,21 @@ function WelfareTile(layout: HomeTileLayout): ReactElement {
 
 function SyncTile(layout: HomeTileLayout): ReactElement {
   const { t } = useTranslation();
-  const { pendingCount, pendingMediaCount } = useSyncStatus();
-  const caption =
-    pendingCount === 0 && pendingMediaCount > 0
+  const { pendingCount, pendingMediaCount, rejectedCount } = useSyncStatus();
+
+  function getCaption(): string {
+    if (rejectedCount > 0) return t("home.tiles.rejectedCount", { count: rejectedCount });
+    return pendingCount === 0 && pendingMediaCount > 0
       ? t("home.tiles.uploadCount", { count: pendingMediaCount })
       : t("home.tiles.waitingCount", { count: pendingCount });
+  }
+
   return (
     <HomeTile
       feature="sync"
       title={t("home.tiles.sync")}
-      caption={caption}
+      caption={getCaption()}
+      captionColor={rejectedCount > 0 ? "warning" : undefined}
       href="/sync"
       {...layout}
     />

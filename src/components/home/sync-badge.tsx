@@ -12,6 +12,7 @@ import { useReference } from "@/hooks/session/use-reference";
 import { useSyncStatus } from "@/hooks/session/use-sync-status";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { SyncStatus } from "@/state/sync-status";
 
 function getBadgeAppearance({
@@ -34,6 +35,11 @@ export function SyncBadge(): ReactElement {
   const { historyProgress, isOnline } = status;
   const syncCaption = useSyncCaption();
   const isLargeText = useIsLargeText();
+  const isTablet = useIsTablet();
+  const caption =
+    historyProgress && isOnline ? t("home.historyProgress", historyProgress) : syncCaption;
+  const offlineText =
+    !isOnline && t("home.dataAsOf", { time: formatTimestamp(status.referenceFetchedAt) });
   return (
     <View style={[styles.row, isLargeText && styles.wrapping]}>
       <Chip
@@ -44,7 +50,7 @@ export function SyncBadge(): ReactElement {
       <View style={isLargeText ? styles.captionsBelow : styles.captions}>
         <View style={styles.firstLine}>
           <AppText variant="caption" color="textSecondary">
-            {historyProgress && isOnline ? t("home.historyProgress", historyProgress) : syncCaption}
+            {isTablet && offlineText ? `${caption} · ${offlineText}` : caption}
           </AppText>
           <AppText
             variant="caption"
@@ -55,9 +61,9 @@ export function SyncBadge(): ReactElement {
             {user.displayName}
           </AppText>
         </View>
-        {!isOnline && (
+        {!isTablet && offlineText && (
           <AppText variant="caption" color="textSecondary">
-            {t("home.dataAsOf", { time: formatTimestamp(status.referenceFetchedAt) })}
+            {offlineText}
           </AppText>
         )}
       </View>

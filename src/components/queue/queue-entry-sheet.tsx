@@ -27,7 +27,7 @@ export function QueueEntrySheet({ queueEntry, onClose }: QueueEntrySheetProps): 
   const router = useRouter();
   const { formatTimestamp } = useFormatters();
   const { retryEntry, deleteEntry } = useQueueActions();
-  const { entry, syncState, isRejected, isDeletable, errorDetail } = queueEntry;
+  const { entry, syncState, isRejected, isDeletable, lastError, errorDetail } = queueEntry;
   const { title, subject } = useEntryDescription()(entry);
   const failureText = useFailureText(queueEntry);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -65,12 +65,13 @@ export function QueueEntrySheet({ queueEntry, onClose }: QueueEntrySheetProps): 
           <NoticeBanner
             tone={isRejected ? "danger" : "warning"}
             title={failureText}
-            message={
-              errorDetail
-                ? t("queue.serverDetail", { detail: errorDetail })
-                : t("queue.keptOnDevice")
-            }
+            message={t(lastError === "forbidden" ? "queue.forbiddenHelp" : "queue.keptOnDevice")}
           />
+          {errorDetail ? (
+            <AppText variant="caption" color="textSecondary">
+              {t("queue.serverDetail", { detail: errorDetail })}
+            </AppText>
+          ) : null}
           <Button label={t("queue.retry")} onPress={() => closeAndRun(retryEntry)} />
         </>
       )}

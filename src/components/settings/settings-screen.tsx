@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CurrentUserCard } from "@/components/auth/current-user-card";
 import { RemoveAccountSheet } from "@/components/auth/remove-account-sheet";
+import { CurrentUserCard } from "@/components/settings/current-user-card";
 import { PreferenceRows } from "@/components/settings/preference-rows";
 import { ReferenceDataRow } from "@/components/settings/reference-data-row";
 import { SettingsLink } from "@/components/settings/settings-link";

@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import { calculateProgress, type ChecklistProgress } from "@/domain/checklist";
-import { getDisplayedValue, hasEdits, type EnclosureEdits } from "@/domain/checklist-draft";
+import { getDisplayedValue, type EnclosureEdits } from "@/domain/checklist-draft";
 import type { ChecklistValue } from "@/domain/entries";
 import type { ChecklistItem } from "@/domain/reference";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
@@ -9,7 +9,6 @@ import { useFormatters } from "@/hooks/use-formatters";
 
 export interface LiveValues {
   edits: EnclosureEdits;
-  hasDraft: boolean;
   getValue(item: ChecklistItem): ChecklistValue;
   getProgress(items: ChecklistItem[]): ChecklistProgress;
 }
@@ -24,7 +23,6 @@ export function useLiveValues(editor: ChecklistEditor, enclosureId: string): Liv
     getDisplayedValue(item, edits[item.id], answers?.[item.id], decimalSeparator).value;
   return {
     edits,
-    hasDraft: hasEdits(edits),
     getValue,
     getProgress: (items) => calculateProgress(items, getValue),
   };

@@ -115,6 +115,14 @@ test("a template's tab counts the saved answers of rows that were not read", asy
   expect(screen.getByRole("tab", { name: "Morning round · 1/4800" })).toBeSelected();
 });
 
+test("a template's tab says that it has an unsaved edit", async () => {
+  await openLargeGrid();
+
+  await fireEvent.changeText(screen.getByLabelText("Tank 1, Gauge 2"), "8");
+
+  expect(screen.getByText("Morning round · Not saved")).toBeOnTheScreen();
+});
+
 test("saves a value under its own row and column", async () => {
   const { signedIn, address } = await openLargeGrid();
 
