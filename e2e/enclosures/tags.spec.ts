@@ -57,6 +57,26 @@ test("another facility's tag gets a message", async ({ context, openDevice }) =>
   await expect(device.page.getByText("This tag is from another facility")).toBeVisible();
 });
 
+test("the torch is not offered while the camera is denied", async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.signIn("aquarist");
+
+  await device.open("/scan");
+
+  await expect(device.page.getByText("Tidefern needs the camera")).toBeVisible();
+  await expect(device.page.getByText(device.t("media.capture.torch"))).toHaveCount(0);
+});
+
+test("switching to all exhibits selects the tag of each", async ({ facility, openDevice }) => {
+  const device = await openDevice();
+  await device.signIn("curator");
+  await device.open("/tags");
+
+  await device.page.getByRole("tab", { name: "All exhibits" }).click();
+
+  await expect(device.page.getByText(`${facility.definitions.enclosures.length} tags`)).toBeVisible();
+});
+
 test("a name that looks like markup stays text on the sheet", async ({ context }) => {
   const name = `<img src=x> "Rays" & <b>Eels</b>`;
 

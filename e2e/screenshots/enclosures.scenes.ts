@@ -1,146 +1,166 @@
 import { showPictureToCamera } from "../support/camera-picture";
-import { expect } from "../support/fixtures";
 import { defineScenes, type Scene } from "../support/scenes";
-import { createReadStateScenes, revokePermission } from "../support/state-scenes";
+import {
+  createLongNamesScene,
+  createOfflineScene,
+  createReadStateScenes,
+} from "../support/state-scenes";
 import { openTagSheet } from "../support/tag-sheets";
 
-const coralReefPath: Scene["path"] = (facility) =>
+const getCoralReefPath: Scene["path"] = (facility) =>
   `/enclosure/${facility.getEnclosureId("Coral Reef")}`;
-const newNotePath: Scene["path"] = (facility) =>
-  `/note/new?enclosureId=${facility.getEnclosureId("Coral Reef")}`;
 const LONG_NAME = "Indo-Pacific Fringing Reef and Mangrove Nursery, Lower Gallery";
 
+const list: Scene = {
+  name: "list",
+  variants: "all",
+  path: "/enclosures",
+  show: ({ page }) =>
+    page
+      .getByRole("button", { name: /^Amazon River,/ })
+      .last()
+      .waitFor(),
+};
+
+const overview: Scene = {
+  name: "overview",
+  variants: "all",
+  path: getCoralReefPath,
+  show: ({ page }) => page.getByRole("button", { name: /^pH, / }).first().waitFor(),
+};
+
+const timeline: Scene = {
+  name: "timeline",
+  variants: ["390", "dark", "320", "large-text"],
+  path: getCoralReefPath,
+  async show({ page, t }) {
+    await page
+      .getByRole("button", { name: /Synced$/ })
+      .first()
+      .waitFor();
+    await page
+      .getByText(t("enclosures.timeline.title"))
+      .evaluate((label) => label.scrollIntoView({ block: "center" }));
+  },
+};
+
+const printTags: Scene = {
+  name: "print-tags",
+  variants: "all",
+  path: "/tags",
+  show: ({ page }) => page.getByRole("checkbox", { name: "Coral Reef", checked: true }).waitFor(),
+};
+
+const scan: Scene = {
+  name: "scan",
+  variants: "all",
+  path: "/enclosures",
+  async show({ page, device, facility, t }) {
+    const sheet = await openTagSheet(device.context, {
+      ...facility.definitions,
+      facility: { id: "other", name: "Other Zoo" },
+    });
+    const picture = await sheet.getByRole("article").first().screenshot();
+    await device.grantCameraAndMicrophone();
+    await showPictureToCamera(page, picture);
+    await page.getByRole("button", { name: t("enclosures.scan.title") }).click();
+    await page.getByText(t("enclosures.problems.otherFacility.title")).waitFor();
+  },
+};
+
 defineScenes("enclosures", [
+  list,
+  ...createReadStateScenes({ name: "list", path: "/enclosures" }),
   {
-    name: "list",
-    variants: "all",
+    name: "list-empty",
+    user: "trainee",
     path: "/enclosures",
-    show: ({ page }) =>
-      expect(page.getByRole("button", { name: /^Moon Jellies,/ }).last()).toBeAttached(),
+    show: ({ page, t }) => page.getByText(t("enclosures.emptyMessage")).waitFor(),
   },
   {
     name: "search",
     path: "/enclosures",
     async show({ page }) {
       await page.getByRole("searchbox").fill("peng");
-      await expect(page.getByText("PEN-001")).toBeVisible();
+      await page.getByText("PEN-001").waitFor();
     },
   },
   {
-    name: "overview",
-    variants: "all",
-    path: coralReefPath,
-    show: ({ page }) => expect(page.getByRole("button", { name: /^pH, / }).first()).toBeVisible(),
-  },
-  {
-    name: "timeline",
-    path: coralReefPath,
+    name: "search-empty",
+    path: "/enclosures",
     async show({ page, t }) {
-      await page
-        .getByRole("button", { name: /Synced$/ })
-        .first()
-        .waitFor();
-      await page
-        .getByText(t("enclosures.timeline.title"))
-        .evaluate((label) => label.scrollIntoView());
+      await page.getByRole("searchbox").fill("okapi");
+      await page.getByText(t("enclosures.noMatches.title")).waitFor();
     },
   },
+  overview,
+  ...createReadStateScenes({ name: "overview", path: getCoralReefPath }),
+  {
+    name: "overview-not-found",
+    path: "/enclosure/unknown",
+    show: ({ page, t }) => page.getByText(t("common.notFound.title")).waitFor(),
+  },
+  timeline,
   {
     name: "new-entry",
-    path: coralReefPath,
+    path: getCoralReefPath,
     async show({ page, t }) {
       await page.getByRole("button", { name: t("enclosures.newEntry") }).click();
-      await expect(page.getByRole("dialog")).toBeVisible();
+      await page.getByRole("dialog").waitFor();
     },
   },
+  printTags,
   {
-    name: "note-form",
-    variants: "all",
-    path: newNotePath,
-    show: ({ page }) =>
-      page
-        .getByRole("textbox")
-        .fill("Return pump was restarted at 9:15. Watch the sump level this afternoon."),
-  },
-  {
-    name: "note",
-    variants: "all",
-    path: coralReefPath,
-    async show({ page, t }) {
-      await page.getByRole("button", { name: /^Yellow tang is hiding/ }).click();
-      await expect(page.getByRole("button", { name: t("corrections.void.action") })).toBeVisible();
-    },
-  },
-  {
-    name: "print-tags",
-    variants: "all",
+    name: "print-tags-empty",
+    user: "trainee",
     path: "/tags",
-    show: ({ page }) => expect(page.getByRole("checkbox", { name: "Coral Reef" })).toBeChecked(),
+    show: ({ page, t }) => page.getByText(t("home.empty.title")).waitFor(),
+  },
+  {
+    name: "print-tags-error",
+    path: "/tags",
+    async show({ page, t }) {
+      await page.getByRole("checkbox").first().waitFor();
+      await page.evaluate(() => {
+        // The app logs the injected error, which is not a finding.
+        console.error = () => {};
+        URL.createObjectURL = () => {
+          throw new Error("Injected fault");
+        };
+      });
+      await page.getByRole("button", { name: t("enclosures.tags.share") }).click();
+      await page.getByText(t("enclosures.tags.failed")).waitFor();
+    },
   },
   {
     name: "tag-sheet",
     show: ({ device, facility: { definitions } }) => openTagSheet(device.context, definitions),
   },
+  scan,
   {
-    name: "scan",
-    variants: "all",
-    path: "/enclosures",
-    async show({ page, device, facility, t }) {
-      const sheet = await openTagSheet(device.context, {
-        ...facility.definitions,
-        facility: { id: "other", name: "Other Zoo" },
-      });
-      const picture = await sheet.getByRole("article").first().screenshot();
-      await device.grantCameraAndMicrophone();
-      await showPictureToCamera(page, picture);
-      await page.getByRole("button", { name: t("enclosures.scan.title") }).click();
-      await expect(page.getByText(t("enclosures.problems.otherFacility.title"))).toBeVisible();
-    },
-  },
-  {
-    name: "scan-denied",
+    name: "scan-no-permission",
     path: "/scan",
-    show: ({ page, t }) => expect(page.getByText(t("enclosures.scan.permission"))).toBeVisible(),
+    show: ({ page, t }) => page.getByText(t("enclosures.scan.permission")).waitFor(),
   },
   {
-    name: "unknown-tag",
+    name: "tag-of-other-facility",
+    variants: "all",
+    path: "/tag/other/unknown",
+    show: ({ page, t }) => page.getByText(t("enclosures.problems.otherFacility.title")).waitFor(),
+  },
+  {
+    name: "tag-not-found",
     path: ({ definitions }) => `/tag/${definitions.facility.id}/unknown`,
     show: ({ page, t }) =>
-      expect(page.getByText(t("enclosures.problems.unknownEnclosure.title"))).toBeVisible(),
+      page.getByText(t("enclosures.problems.unknownEnclosure.title")).waitFor(),
   },
+  ...[list, overview, printTags, scan].map(createOfflineScene),
+  ...[list, overview, timeline, printTags].map(createLongNamesScene),
   {
-    name: "not-found",
-    path: "/enclosure/unknown",
-    show: ({ page, t }) => expect(page.getByText(t("common.notFound.title"))).toBeVisible(),
-  },
-  {
-    name: "note-not-found",
-    path: "/note/unknown",
-    show: ({ page, t }) => expect(page.getByText(t("common.notFound.title"))).toBeVisible(),
-  },
-  ...createReadStateScenes({ name: "list", path: "/enclosures" }),
-  ...createReadStateScenes({ name: "overview", path: coralReefPath }),
-  ...createReadStateScenes({ name: "note-form", path: newNotePath }),
-  ...createReadStateScenes({ name: "note", path: "/note/unknown" }),
-  {
-    name: "note-no-permission",
-    hasHistory: false,
-    configure: revokePermission("note.write"),
-    path: newNotePath,
-    show: ({ page, t }) => expect(page.getByText(t("common.noPermission.title"))).toBeVisible(),
-  },
-  {
-    name: "empty",
-    user: "trainee",
-    hasHistory: false,
-    path: "/enclosures",
-    show: ({ page, t }) => expect(page.getByText(t("enclosures.emptyMessage"))).toBeVisible(),
-  },
-  {
-    name: "long-name-without-entries",
+    name: "overview-empty-long-names",
     hasHistory: false,
     configure: ({ enclosures }) => void enclosures.push({ name: LONG_NAME, type: "holding" }),
     path: (facility) => `/enclosure/${facility.getEnclosureId(LONG_NAME)}`,
-    show: ({ page, t }) => expect(page.getByText(t("notes.none"))).toBeAttached(),
+    show: ({ page, t }) => page.getByText(t("notes.none")).waitFor(),
   },
 ]);

@@ -33,7 +33,7 @@ defineScenes("export", [
   },
   {
     ...exportScreen,
-    name: "preparing",
+    name: "loading",
     async show({ page, device, t }) {
       await device.context.route(`${API_URL}/exports/**`, () => {});
       await page.getByRole("button", { name: t("export.share") }).click();
@@ -62,6 +62,19 @@ defineScenes("export", [
     name: "no-permission",
     path: "/export",
     show: ({ page, t }) => page.getByText(t("common.noPermission.title")).waitFor(),
+  },
+  {
+    ...exportScreen,
+    name: "long-names",
+    hasLongNames: true,
+    async show({ page, t }) {
+      await page.getByRole("button", { name: t("export.enclosures.all") }).click();
+      await page.getByRole("checkbox", { name: "Coral Reef" }).click();
+      await page.getByRole("checkbox", { name: "Open Ocean" }).click();
+      await page.getByRole("button", { name: t("common.done") }).click();
+      await page.getByRole("dialog").waitFor({ state: "detached" });
+      await page.getByRole("button", { name: "Coral Reef" }).scrollIntoViewIfNeeded();
+    },
   },
 ]);
 

@@ -6,6 +6,7 @@ import type { TestFacility } from "./test-facility";
 
 type Subject = { animal: string } | { enclosure: string };
 
+export const REVIEW_CRITERIA = ["Nutrition", "Environment", "Physical health", "Behavior"];
 export const LARGE_PROTOCOL_NAME = "Full audit";
 
 export function getScoringPath(

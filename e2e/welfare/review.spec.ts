@@ -3,7 +3,7 @@ import type { WelfareAssessment } from "@/domain/entries";
 import { createEntryFactory } from "../../test/fixtures/entry-factory";
 import { expect, test } from "../support/fixtures";
 import type { TestFacility } from "../support/test-facility";
-import { getScoreButton, getScoringPath } from "../support/welfare";
+import { getScoreButton, getScoringPath, REVIEW_CRITERIA, scoreGridCell } from "../support/welfare";
 
 const DAY_MS = 86_400_000;
 
@@ -40,7 +40,6 @@ test("a curator sees a group worst first, with each change and the worst-possibl
   await device.signIn("curator");
   await device.open("/welfare");
   await page.getByRole("tab", { name: "Review" }).click();
-  await page.getByRole("tab", { name: "All exhibits" }).click();
 
   await page.getByRole("button", { name: "1 animal has a worst possible score" }).click();
 
@@ -77,6 +76,44 @@ test("a correction replaces the total, and both versions stay on record", async 
       ),
     )
     .toEqual([{ correction_reason: "Wrong score" }]);
+});
+
+test("a group's correction names the animal that it changed", async ({ facility, openDevice }) => {
+  const original = await postReview(facility, 1, { "TUR-001": 5, "TUR-002": 1, "TUR-003": 4 });
+  const device = await openDevice();
+  const { page } = device;
+  await device.signIn("curator");
+  await device.open(`/welfare/assessment/${original.id}`);
+
+  await page.getByRole("button", { name: "Correct" }).click();
+  await scoreGridCell(page, "TUR-003", "Physical health", 2);
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Wrong score" }).click();
+  await page.getByRole("button", { name: "Save correction" }).click();
+
+  await expect(page.getByText("Corrected to 3.2 (TUR-003)")).toBeVisible();
+});
+
+test("a correction that changes nothing cannot be saved", async ({ facility, openDevice }) => {
+  const original = await postReview(facility, 1, { "SEA-001": 4 });
+  const device = await openDevice();
+  const { page } = device;
+  await device.signIn("curator");
+
+  await device.open(`/welfare/correct/${original.id}`);
+
+  await expect(page.getByText("Change a score or a comment to save.")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("an animal's screen leads to its enclosure", async ({ facility, openDevice }) => {
+  const device = await openDevice();
+  await device.signIn("aquarist");
+  await device.open(`/animal/${facility.getAnimalId("SEA-001")}`);
+
+  await device.page.getByRole("button", { name: "Sea Lion Point" }).click();
+
+  await expect(device.page.getByRole("heading", { name: "Sea Lion Point" })).toBeVisible();
 });
 
 test("a voided assessment stays on record and no longer counts as the last total", async ({
@@ -129,7 +166,7 @@ test("an animal leaves the Due list once it is assessed, also offline", async ({
   await page.getByRole("tab", { name: "Due (1)" }).click();
 
   await page.getByRole("button", { name: "JEL-G01 Moon jelly · group of 140" }).click();
-  for (const criterion of ["Nutrition", "Environment", "Physical health", "Behavior"])
+  for (const criterion of REVIEW_CRITERIA)
     await getScoreButton(page, criterion, 4).click();
   await page.getByRole("button", { name: "Save" }).click();
 

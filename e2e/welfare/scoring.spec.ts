@@ -10,11 +10,10 @@ import {
   getScoreButton,
   getScoringPath,
   LARGE_PROTOCOL_NAME,
+  REVIEW_CRITERIA,
   scoreGridCell,
   startGroupScoring,
 } from "../support/welfare";
-
-const CRITERIA = ["Nutrition", "Environment", "Physical health", "Behavior"];
 
 const test = base.extend<{ colonyGrid: Device }>({
   /** A phone with the 20 penguins on the grid, none of them scored. */
@@ -38,7 +37,7 @@ test("a colony's scores, with one commented exception, reach the server", async 
   facility,
 }) => {
   const { page } = colonyGrid;
-  await applyToAll(colonyGrid, CRITERIA, 4);
+  await applyToAll(colonyGrid, REVIEW_CRITERIA, 4);
   await scoreGridCell(page, "PEN-003", "Environment", 2);
   await page.getByRole("button", { name: "Add a comment on Environment" }).click();
   await page.getByRole("textbox", { name: "Comment on Environment" }).pressSequentially("Wet nest");
@@ -60,7 +59,7 @@ test("one animal's weighted total follows each score", async ({ facility, openDe
   const { page } = device;
   await device.signIn("aquarist");
   await device.open(getScoringPath(facility, { animal: "PEN-014" }));
-  for (const criterion of CRITERIA) await getScoreButton(page, criterion, 5).click();
+  for (const criterion of REVIEW_CRITERIA) await getScoreButton(page, criterion, 5).click();
   await expect(page.getByText("5.0 of 5")).toBeVisible();
 
   await getScoreButton(page, "Physical health", 1).click();
@@ -96,7 +95,7 @@ test("a blocked save scrolls the grid to the unscored cell, and the first column
   colonyGrid,
 }) => {
   const { page } = colonyGrid;
-  await applyToAll(colonyGrid, CRITERIA.slice(0, 3), 4);
+  await applyToAll(colonyGrid, REVIEW_CRITERIA.slice(0, 3), 4);
 
   await page.getByRole("button", { name: "Save" }).click();
 
@@ -109,7 +108,7 @@ test("scoring an empty cell moves to the next one, past the rows on screen", asy
   colonyGrid,
 }) => {
   const { page } = colonyGrid;
-  await applyToAll(colonyGrid, CRITERIA.slice(1), 4);
+  await applyToAll(colonyGrid, REVIEW_CRITERIA.slice(1), 4);
   await getGridCell(page, "PEN-001", "Nutrition").click();
 
   for (let number = 1; number <= 20; number += 1)
@@ -147,6 +146,35 @@ test("a half-scored draft survives a restart, with its members", async ({
 
   await expect(getGridCell(page, "SEA-003", "Environment")).toHaveText("4");
   await expect(page.getByText("SEA-002")).toHaveCount(0);
+});
+
+test("a restored draft can be discarded", async ({ facility, openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  await device.signIn("aquarist");
+  await device.open(getScoringPath(facility, { animal: "PEN-014" }));
+  await getScoreButton(page, "Nutrition", 4).click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: /^Welfare/ }).click();
+  await page.getByRole("button", { name: "1 of 4 scored Not saved" }).click();
+
+  await page.getByRole("button", { name: "Discard" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
+
+  await expect(page.getByText("Choose a protocol")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Not saved" })).toHaveCount(0);
+});
+
+test("from an enclosure, one row selects all its animals", async ({ facility, openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  await device.signIn("keeper");
+  await device.open(`/welfare?enclosureId=${facility.getEnclosureId("Sea Lion Point")}`);
+  await page.getByRole("button", { name: /^Quarterly review/ }).click();
+
+  await page.getByRole("button", { name: "All 5 animals" }).click();
+
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(5);
 });
 
 test("500 animals are scored on 20 criteria, saved and synced", async ({

@@ -1,46 +1,47 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EnclosureSections } from "@/components/enclosures/enclosure-sections";
+import { EnclosureTopBar } from "@/components/enclosures/enclosure-top-bar";
 import { NewEntryButton } from "@/components/enclosures/new-entry-button";
 import { HabitatHeader } from "@/components/ui/habitat-header";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { NotFoundMessage } from "@/components/ui/status-message";
 import { useContentStyle } from "@/components/ui/use-content-style";
-import { getHabitatArtwork } from "@/constants/habitat-artwork";
 import { spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useEnclosureSummary } from "@/hooks/enclosures/use-enclosure-summary";
 import { useEntryOptions } from "@/hooks/enclosures/use-entry-options";
 import { useReference } from "@/hooks/session/use-reference";
 import { useColorTokens } from "@/hooks/use-color-tokens";
-import { useGoBack } from "@/hooks/use-go-back";
 
 const HEADER_HEIGHT = 220;
 
 function EnclosureOverview({ enclosure }: { enclosure: Enclosure }): ReactElement {
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
-  const goBack = useGoBack();
   const contentStyle = useContentStyle();
   const summary = useEnclosureSummary(enclosure);
   const hasFooter = useEntryOptions(enclosure).length > 0;
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
-      <ScrollView contentInsetAdjustmentBehavior="never">
+      <EnclosureTopBar enclosure={enclosure} scrollOffset={scrollOffset} />
+<Animated.ScrollView contentInsetAdjustmentBehavior="never" onScroll={handleScroll}>
         <HabitatHeader
           enclosure={enclosure}
           title={enclosure.name}
           subtitle={summary}
           height={HEADER_HEIGHT}
-          onBack={goBack}
         />
         <View style={[styles.content, contentStyle]}>
           <EnclosureSections enclosure={enclosure} />
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
       <View
         style={[
           contentStyle,
@@ -53,13 +54,6 @@ function EnclosureOverview({ enclosure }: { enclosure: Enclosure }): ReactElemen
       >
         <NewEntryButton enclosure={enclosure} />
       </View>
-      {/* Keeps the light status bar readable once the artwork has scrolled away. */}
-      <View
-        style={[
-          styles.statusBar,
-          { height: insets.top, backgroundColor: getHabitatArtwork(enclosure.habitat).topColor },
-        ]}
-      />
     </View>
   );
 }
@@ -79,5 +73,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: spacing.md, paddingVertical: spacing.lg },
   footer: { borderTopWidth: 1 },
-  statusBar: { position: "absolute", top: 0, left: 0, right: 0 },
 });

@@ -6,12 +6,14 @@ import { Button } from "@/components/ui/button";
 import { HabitatThumbnail } from "@/components/ui/habitat-thumbnail";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
-import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SearchField } from "@/components/ui/search-field";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { Sheet } from "@/components/ui/sheet";
 import { useEnclosureSearch } from "@/hooks/export/use-enclosure-search";
 import { useReference } from "@/hooks/session/use-reference";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
+import { toggleMember } from "@/utils/toggle-member";
 
 const THUMBNAIL_SIZE = 38;
 const MAX_LISTED_NAME_COUNT = 3;
@@ -29,12 +31,9 @@ function AllEnclosuresBadge(): ReactElement {
 function EnclosureOptions({ selectedIds, onChange }: SelectionProps): ReactElement {
   const { t } = useTranslation();
   const { query, setQuery, visibleEnclosures, hiddenCount } = useEnclosureSearch();
-
-  function toggleEnclosure(id: string): void {
-    onChange(
-      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-    );
-  }
+  const noMatchText = visibleEnclosures.length === 0 ? t("export.enclosures.noMatch") : null;
+  const searchHint = hiddenCount > 0 ? t("export.enclosures.more", { count: hiddenCount }) : noMatchText;
+  useChangeAnnouncement(searchHint);
 
   return (
     <>
@@ -55,15 +54,13 @@ function EnclosureOptions({ selectedIds, onChange }: SelectionProps): ReactEleme
             subtitle={enclosure.isArchived ? t("export.enclosures.archived") : undefined}
             leading={<HabitatThumbnail enclosure={enclosure} size={THUMBNAIL_SIZE} />}
             isSelected={selectedIds.includes(enclosure.id)}
-            onPress={() => toggleEnclosure(enclosure.id)}
+            onPress={() => onChange([...toggleMember(selectedIds, enclosure.id)])}
           />
         ))}
       </RowGroup>
-      {(visibleEnclosures.length === 0 || hiddenCount > 0) && (
-        <AppText aria-live="polite" variant="caption" color="textSecondary" align="center">
-          {hiddenCount > 0
-            ? t("export.enclosures.more", { count: hiddenCount })
-            : t("export.enclosures.noMatch")}
+      {searchHint && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {searchHint}
         </AppText>
       )}
     </>
@@ -103,9 +100,8 @@ export function ExportEnclosures({ selectedIds, onChange }: SelectionProps): Rea
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
-      <Sheet isOpen={isOpen} title={t("export.enclosures.title")} onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={t("export.enclosures.title")} onClose={() => setIsOpen(false)} footer={<Button label={t("common.done")} onPress={() => setIsOpen(false)} />}>
         <EnclosureOptions selectedIds={selectedIds} onChange={onChange} />
-        <Button label={t("common.done")} onPress={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

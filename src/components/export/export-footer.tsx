@@ -8,29 +8,32 @@ import { FieldError } from "@/components/ui/field-error";
 import { spacing } from "@/constants/layout";
 import { MAX_EXPORT_ENCLOSURE_COUNT } from "@/domain/record-export";
 import type { ExportForm } from "@/hooks/export/use-export-form";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
 
 export function ExportFooter({ form }: { form: ExportForm }): ReactElement {
   const { t } = useTranslation();
-  const { isRunning, failure, cancel } = form.download;
+  const { isRunning, failure, cancelDownload } = form.download;
   const hint = isRunning ? "preparing" : (form.blocker ?? "ready");
+  const hintText = t(`export.hints.${hint}`, { maxCount: MAX_EXPORT_ENCLOSURE_COUNT });
+  useChangeAnnouncement(hint === "ready" ? null : hintText);
 
   return (
     <>
       {failure && !form.blocker ? (
         <FieldError message={t(`export.failures.${failure}`)} />
       ) : (
-        <AppText aria-live="polite" variant="caption" color="textSecondary" align="center">
-          {t(`export.hints.${hint}`, { maxCount: MAX_EXPORT_ENCLOSURE_COUNT })}
+        <AppText variant="caption" color="textSecondary" align="center">
+          {hintText}
         </AppText>
       )}
       <View style={styles.buttons}>
-        {isRunning && <Button variant="secondary" label={t("common.cancel")} onPress={cancel} />}
+        {isRunning && <Button variant="secondary" label={t("common.cancel")} onPress={cancelDownload} />}
         <Button
           icon="export-variant"
           label={t("export.share")}
           isDisabled={!isRunning && form.blocker !== null}
           isLoading={isRunning}
-          onPress={form.submit}
+          onPress={form.submitExport}
           style={styles.share}
         />
       </View>

@@ -16,12 +16,13 @@ import { useTagScanner } from "@/hooks/tags/use-tag-scanner";
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
 
-function Viewfinder({ isTorchOn }: { isTorchOn: boolean }): ReactElement {
+function Viewfinder(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { problem, handleCode } = useTagScanner();
   const [isUnavailable, setIsUnavailable] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
 
   if (isUnavailable) {
     return (
@@ -46,6 +47,14 @@ function Viewfinder({ isTorchOn }: { isTorchOn: boolean }): ReactElement {
           />
         )}
         <View style={styles.frame} />
+        <View style={styles.torch}>
+          <Chip
+            icon="flashlight"
+            label={t("media.capture.torch")}
+            isSelected={isTorchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
       </View>
       {problem ? (
         <NoticeBanner
@@ -67,22 +76,13 @@ function Viewfinder({ isTorchOn }: { isTorchOn: boolean }): ReactElement {
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
-  const [isTorchOn, setIsTorchOn] = useState(false);
   return (
     <StackScreen
       isScrollable={false}
       title={t("enclosures.scan.title")}
-      actions={
-        <Chip
-          icon="flashlight"
-          label={t("media.capture.torch")}
-          isSelected={isTorchOn}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      }
     >
       <PermissionGate permission="camera" message={t("enclosures.scan.permission")}>
-        <Viewfinder isTorchOn={isTorchOn} />
+        <Viewfinder />
       </PermissionGate>
     </StackScreen>
   );
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colorTokens.dark.page,
   },
+  torch: { position: "absolute", right: spacing.lg, bottom: spacing.sm },
   frame: {
     width: 220,
     height: 220,

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { SaveFooter } from "@/components/forms/save-footer";
@@ -16,12 +16,14 @@ import type { ScoringProps } from "@/components/welfare/scoring-props";
 import { TotalBlock } from "@/components/welfare/total-block";
 import { spacing } from "@/constants/layout";
 import { useReference } from "@/hooks/session/use-reference";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { usePreviousTotals } from "@/hooks/welfare/use-assessment-queries";
 import { useAnimalTotal, useScoreProgress } from "@/hooks/welfare/use-score-cell";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+import { announceMessage } from "@/utils/announce-message";
 
 interface AnimalProps {
   form: AssessmentForm;
@@ -65,11 +67,12 @@ function AnimalSummary({
 
 function LiveTotal({ form, animalId }: AnimalProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTotal } = useWelfareText();
+  const { describeTotal, formatTotal } = useWelfareText();
   const total = useAnimalTotal(form, animalId);
   const progress = useScoreProgress(form);
+  useChangeAnnouncement(total === null ? null : `${t("welfare.total")} ${describeTotal(form.protocol, total)}`);
   return (
-    <View accessible aria-live="polite">
+    <View accessible>
       <AppText variant="label" color="textSecondary">
         {t("welfare.total")}
       </AppText>
@@ -87,11 +90,13 @@ function LiveTotal({ form, animalId }: AnimalProps): ReactElement {
   );
 }
 
-/** The form for one animal. Save stays enabled, and leads to the first unscored criterion. */
+/** The form for one animal. While a criterion is unscored, Save scrolls to it. */
 export function AnimalScoring({
   form,
   animalId,
   title,
+  subtitle = form.protocol.name,
+  saveBlocker,
   entryId,
   assessedAt,
   onSave,
@@ -106,7 +111,7 @@ export function AnimalScoring({
   const { protocol, draft } = form;
 
   function handleSave(): void {
-    const unscoredCell = form.validate();
+    const unscoredCell = form.validateScores();
     if (!unscoredCell) return onSave();
     const index = protocol.criteria.findIndex(({ id }) => id === unscoredCell.criterionId);
     const y = protocol.criteria
@@ -116,7 +121,7 @@ export function AnimalScoring({
         criteriaTop.current,
       );
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    AccessibilityInfo.announceForAccessibility(
+    announceMessage(
       t("welfare.form.needsScore", { name: protocol.criteria[index]?.label }),
     );
   }
@@ -124,12 +129,14 @@ export function AnimalScoring({
   return (
     <FormScreen
       title={title}
-      subtitle={protocol.name}
+      subtitle={subtitle}
       actions={<ScoringActions form={form} entryId={entryId} />}
       scrollRef={scrollRef}
       footer={
         <SaveFooter
           label={t("common.save")}
+          hint={saveBlocker}
+          isDisabled={saveBlocker !== undefined}
           isSaving={draft.isSaving}
           hasSaveFailed={draft.hasSaveFailed}
           onSave={handleSave}

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 
-import { SkeletonList } from "@/components/ui/skeleton";
-import { ErrorMessage, NotFoundMessage } from "@/components/ui/status-message";
-import { WelfareStatusScreen } from "@/components/welfare/welfare-gate";
+import { WelfareLoadingScreen, WelfareNotFoundScreen } from "@/components/welfare/welfare-status-screen";
 import type { WelfareProtocol } from "@/domain/reference";
 import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
 import { useReference } from "@/hooks/session/use-reference";
@@ -20,11 +18,6 @@ export function AssessmentLoader({ assessmentId, children }: AssessmentLoaderPro
   const { data: chain, status, refetch } = useCorrectionChain("welfare", assessmentId);
   const protocol = chain && protocolsById.get(chain.head.entry.protocolId);
   if (chain && protocol) return children(chain, protocol);
-  return (
-    <WelfareStatusScreen>
-      {status === "pending" && <SkeletonList />}
-      {status === "error" && <ErrorMessage onRetry={() => void refetch()} />}
-      {status === "success" && <NotFoundMessage />}
-    </WelfareStatusScreen>
-  );
+  if (status === "success") return <WelfareNotFoundScreen />;
+  return <WelfareLoadingScreen hasFailed={status === "error"} onRetry={() => void refetch()} />;
 }

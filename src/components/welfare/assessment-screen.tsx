@@ -2,12 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SkeletonList } from "@/components/ui/skeleton";
-import { ErrorMessage, NotFoundMessage } from "@/components/ui/status-message";
 import { AnimalScoring } from "@/components/welfare/animal-scoring";
 import { GroupScoring } from "@/components/welfare/group-scoring";
 import { MemberPicker } from "@/components/welfare/member-picker";
-import { WelfareGate, WelfareStatusScreen } from "@/components/welfare/welfare-gate";
+import { WelfareGuard } from "@/components/welfare/welfare-guard";
+import { WelfareLoadingScreen, WelfareNotFoundScreen } from "@/components/welfare/welfare-status-screen";
 import type { WelfareProtocol } from "@/domain/reference";
 import { getDraftKey, getTargetName, type AssessmentTarget } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
@@ -27,17 +26,15 @@ function NewAssessment({
   startsWithDue,
 }: NewAssessmentProps): ReactElement {
   const { t } = useTranslation();
-  const { form, entryId, isClosing, save } = useNewAssessment(protocol, target);
+  const { form, entryId, isClosing, saveAssessment } = useNewAssessment(protocol, target);
   const { status, reload } = form.draft;
   if (status !== "ready" || isClosing) {
     return (
-      <WelfareStatusScreen>
-        {status === "error" ? <ErrorMessage onRetry={reload} /> : <SkeletonList />}
-      </WelfareStatusScreen>
+      <WelfareLoadingScreen hasFailed={status === "error"} onRetry={reload} />
     );
   }
 
-  const scoringProps = { form, entryId, onSave: () => void save() };
+  const scoringProps = { form, entryId, onSave: () => void saveAssessment() };
   if (target.animalId)
     return (
       <AnimalScoring title={t("welfare.title")} animalId={target.animalId} {...scoringProps} />
@@ -64,7 +61,7 @@ export function AssessmentScreen(): ReactElement {
   const protocol = reference.protocolsById.get(protocolId);
   const targetName = getTargetName(target, reference);
   return (
-    <WelfareGate>
+    <WelfareGuard>
       {protocol && targetName ? (
         <NewAssessment
           key={getDraftKey(target)}
@@ -74,10 +71,8 @@ export function AssessmentScreen(): ReactElement {
           startsWithDue={members === "due"}
         />
       ) : (
-        <WelfareStatusScreen>
-          <NotFoundMessage />
-        </WelfareStatusScreen>
+        <WelfareNotFoundScreen />
       )}
-    </WelfareGate>
+    </WelfareGuard>
   );
 }

@@ -5,14 +5,14 @@ import { StyleSheet, View } from "react-native";
 
 import { CorrectionActions } from "@/components/corrections/correction-actions";
 import { CorrectionHistory } from "@/components/corrections/correction-history";
-import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { SyncStatePill } from "@/components/entries/sync-state-pill";
+import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { spacing } from "@/constants/layout";
 import type { WelfareAssessment } from "@/domain/entries";
 import type { WelfareProtocol } from "@/domain/reference";
-import { listAnimalResults } from "@/domain/welfare/results";
+import { getCorrectedAnimalIds, listAnimalResults } from "@/domain/welfare/results";
 import { usePermission } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -21,6 +21,8 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useAssessmentCorrection } from "@/hooks/welfare/use-assessment-correction";
 import type { AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+
+const MAX_NAMED_ANIMAL_COUNT = 3;
 
 /** Who assessed and when, the media, the corrections, and the actions that correct it. */
 export function AssessmentSummary({
@@ -35,7 +37,7 @@ export function AssessmentSummary({
   const goBack = useGoBack();
   const getAuthorName = useAuthorName();
   const { formatTimestamp } = useFormatters();
-  const { describeScale, formatTotal } = useWelfareText();
+  const { describeScale, formatTotal, getIdentifier } = useWelfareText();
   const isLargeText = useIsLargeText();
   const canCorrect = usePermission("welfare.write");
   const { head, versions } = chain;
@@ -44,8 +46,17 @@ export function AssessmentSummary({
   });
   const original = versions.at(-1) ?? head;
 
+  const correctedIds = getCorrectedAnimalIds(versions.map(({ entry }) => entry));
+
+  /** A group's range of totals would hide a small correction, so that names its animals instead. */
   function describeVersion(entry: WelfareAssessment): string {
     const results = listAnimalResults(entry, protocol);
+    if (results.length > 1 && correctedIds.size > 0 && correctedIds.size <= MAX_NAMED_ANIMAL_COUNT) {
+      return results
+        .filter(({ animalId }) => correctedIds.has(animalId))
+        .map(({ animalId, total }) => `${formatTotal(total)} (${getIdentifier(animalId)})`)
+        .join(", ");
+    }
     const totals = new Set(
       [results[0], results.at(-1)].map((result) => formatTotal(result?.total)),
     );

@@ -3,18 +3,18 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CorrectionSheet } from "@/components/corrections/correction-sheet";
-import { SkeletonList } from "@/components/ui/skeleton";
-import { ErrorMessage } from "@/components/ui/status-message";
 import { AnimalScoring } from "@/components/welfare/animal-scoring";
 import { AssessmentLoader } from "@/components/welfare/assessment-loader";
 import { GroupScoring } from "@/components/welfare/group-scoring";
-import { WelfareGate, WelfareStatusScreen } from "@/components/welfare/welfare-gate";
+import { WelfareGuard } from "@/components/welfare/welfare-guard";
+import { WelfareLoadingScreen } from "@/components/welfare/welfare-status-screen";
 import type { StoredEntry, WelfareAssessment } from "@/domain/entries";
 import type { WelfareProtocol } from "@/domain/reference";
 import { createSheetFromAssessment } from "@/domain/welfare/score-sheet";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useAssessmentCorrection } from "@/hooks/welfare/use-assessment-correction";
 import { useAssessmentForm } from "@/hooks/welfare/use-assessment-form";
+import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
 interface CorrectionFormProps {
   rootEntryId: string;
@@ -25,6 +25,7 @@ interface CorrectionFormProps {
 function CorrectionForm({ rootEntryId, head, protocol }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const { describeSubject } = useWelfareText();
   const initialSheet = useMemo(() => createSheetFromAssessment(head.entry), [head.entry]);
   const form = useAssessmentForm(
     protocol,
@@ -37,16 +38,18 @@ function CorrectionForm({ rootEntryId, head, protocol }: CorrectionFormProps): R
   const { status, reload } = form.draft;
   if (status !== "ready") {
     return (
-      <WelfareStatusScreen>
-        {status === "error" ? <ErrorMessage onRetry={reload} /> : <SkeletonList />}
-      </WelfareStatusScreen>
+      <WelfareLoadingScreen hasFailed={status === "error"} onRetry={reload} />
     );
   }
 
   const [animalId] = head.entry.animalIds;
+  // Saving a voided assessment unchanged restores it.
+  const canSave = form.hasChanges || head.entry.isVoid;
   const scoringProps = {
     form,
-    title: t("welfare.correction.title"),
+    title: describeSubject(head.entry.animalIds),
+    subtitle: `${t("welfare.correction.title")} · ${protocol.name}`,
+    saveBlocker: canSave ? undefined : t("welfare.correction.unchanged"),
     assessedAt: head.occurredAt,
     onSave: () => correction.openSheet("correct"),
     children: (
@@ -69,7 +72,7 @@ function CorrectionForm({ rootEntryId, head, protocol }: CorrectionFormProps): R
 export function AssessmentCorrectionScreen(): ReactElement {
   const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
   return (
-    <WelfareGate>
+    <WelfareGuard>
       <AssessmentLoader assessmentId={assessmentId}>
         {(chain, protocol) => (
           <CorrectionForm
@@ -80,6 +83,6 @@ export function AssessmentCorrectionScreen(): ReactElement {
           />
         )}
       </AssessmentLoader>
-    </WelfareGate>
+    </WelfareGuard>
   );
 }

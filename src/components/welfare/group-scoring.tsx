@@ -22,6 +22,7 @@ import type { ScoringProps } from "@/components/welfare/scoring-props";
 import { spacing } from "@/constants/layout";
 import type { WelfareCriterion } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { useScoreProgress } from "@/hooks/welfare/use-score-cell";
@@ -31,6 +32,8 @@ import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
   const { t } = useTranslation();
   const progress = useScoreProgress(form);
+  const progressText = t("welfare.form.progress", progress);
+  useChangeAnnouncement(progressText);
   return (
     <View style={styles.progressRow}>
       <IconButton
@@ -41,8 +44,8 @@ function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
         onPress={form.undo}
       />
       <View style={styles.progress}>
-        <AppText aria-live="polite" variant="caption" color="textSecondary">
-          {t("welfare.form.progress", progress)}
+        <AppText variant="caption" color="textSecondary">
+          {progressText}
         </AppText>
         <ProgressBar progress={progress.scoredCount / progress.cellCount} />
       </View>
@@ -54,13 +57,15 @@ function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
 export function GroupScoring({
   form,
   title,
+  subtitle = form.protocol.name,
+  saveBlocker,
   entryId,
   onSave,
   children,
 }: ScoringProps): ReactElement {
   const { t } = useTranslation();
   const text = useWelfareText();
-  const { rows, selection, scoreCell, validate } = useScoreGrid(form);
+  const { rows, selection, scoreCell, validateScores } = useScoreGrid(form);
   const [appliedCriterion, setAppliedCriterion] = useState<WelfareCriterion | null>(null);
   const { animalsById } = useReference();
   const { minColumnWidth, ...sizes } = useIsTablet()
@@ -72,16 +77,17 @@ export function GroupScoring({
       isWide
       isScrollable={false}
       title={title}
-      subtitle={protocol.name}
+      subtitle={subtitle}
       actions={<ScoringActions form={form} entryId={entryId} />}
       footer={
         <>
-          <ScorePad form={form} selection={selection} onScore={scoreCell} />
+          <ScorePad form={form} selection={selection} hint={saveBlocker ?? t("welfare.group.hint")} onScore={scoreCell} />
           <SaveFooter
             label={t("common.save")}
+            isDisabled={saveBlocker !== undefined}
             isSaving={draft.isSaving}
             hasSaveFailed={draft.hasSaveFailed}
-            onSave={() => validate() && onSave()}
+            onSave={() => validateScores() && onSave()}
           >
             <GroupProgress form={form} />
           </SaveFooter>

@@ -7,12 +7,12 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NoticeBanner } from "@/components/ui/notice-banner";
-import { SelectableRow } from "@/components/ui/selectable-row";
 import { RowList } from "@/components/ui/row-list";
+import { SelectableRow } from "@/components/ui/selectable-row";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { EmptyMessage } from "@/components/ui/status-message";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
-import { WelfareStatusScreen } from "@/components/welfare/welfare-gate";
+import { WelfareStatusScreen } from "@/components/welfare/welfare-status-screen";
 import { spacing } from "@/constants/layout";
 import type { WelfareProtocol } from "@/domain/reference";
 import type { AssessmentTarget } from "@/domain/welfare/subjects";
@@ -44,7 +44,7 @@ export function MemberPicker({
     selectedMembers,
     maxCount,
     selectOnly,
-    toggle,
+    toggleAnimal,
   } = useMemberSelection(protocol, target, startsWithDue);
   const count = selectedMembers.length;
   const isTooLarge = count > maxCount;
@@ -112,7 +112,7 @@ export function MemberPicker({
             subtitle={target.enclosureId ? describeSpecies(animal) : describeAnimal(animal)}
             leading={<AnimalThumbnail animalId={animal.id} size={38} />}
             isSelected={selectedIds.has(animal.id)}
-            onPress={() => toggle(animal.id)}
+            onPress={() => toggleAnimal(animal.id)}
           />
         )}
       />

@@ -1,31 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
-import type { ColorName } from "@/constants/color-tokens";
-import type { IconName } from "@/constants/icons";
+import { DetailLine } from "@/components/welfare/detail-line";
 import type { WelfareProtocol } from "@/domain/reference";
 import type { AnimalResult } from "@/domain/welfare/results";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
-
-interface DetailLineProps {
-  icon: IconName;
-  color: ColorName;
-  text: string;
-}
-
-export function DetailLine({ icon, color, text }: DetailLineProps): ReactElement {
-  return (
-    <View style={styles.line}>
-      <Icon name={icon} size={16} color={color} style={styles.icon} />
-      <AppText variant="caption" color={color} style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
 
 /** What a total does not show: any worst-possible score, and the comments. */
 export function ResultDetails({
@@ -36,7 +15,7 @@ export function ResultDetails({
   result: AnimalResult;
 }): ReactElement {
   const { t } = useTranslation();
-  const { listCriterionLabels } = useWelfareText();
+  const { describeCriteria } = useWelfareText();
   return (
     <>
       {result.worstCriterionIds.length > 0 && (
@@ -44,7 +23,7 @@ export function ResultDetails({
           icon="alert"
           color="warning"
           text={t("welfare.worstScore", {
-            criteria: listCriterionLabels(protocol, result.worstCriterionIds),
+            criteria: describeCriteria(protocol, result.worstCriterionIds),
           })}
         />
       )}
@@ -55,16 +34,10 @@ export function ResultDetails({
               key={criterionId}
               icon="message-text-outline"
               color="textSecondary"
-              text={`${listCriterionLabels(protocol, [criterionId])}: ${comment}`}
+              text={`${describeCriteria(protocol, [criterionId])}: ${comment}`}
             />
           ),
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: 6 },
-  icon: { marginTop: 1 },
-  text: { flex: 1 },
-});

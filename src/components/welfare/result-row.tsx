@@ -9,12 +9,14 @@ import { TotalChange } from "@/components/welfare/total-change";
 import type { WelfareProtocol } from "@/domain/reference";
 import type { AnimalResult } from "@/domain/welfare/results";
 import { useReference } from "@/hooks/session/use-reference";
+import { useIsTablet } from "@/hooks/use-is-tablet";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
 interface ResultRowProps {
   protocol: WelfareProtocol;
   result: AnimalResult;
   previousTotal: number | undefined;
+  /** In a group's list, where the row must sum up scores that are not listed below it. */
   hasDetails: boolean;
   onPress: () => void;
 }
@@ -26,10 +28,12 @@ export function ResultRow({
   hasDetails,
   onPress,
 }: ResultRowProps): ReactElement {
-  const { describeSpecies, formatTotal, getIdentifier } = useWelfareText();
+  const { describeScores, describeSpecies, formatTotal, getIdentifier } = useWelfareText();
+  const isTablet = useIsTablet();
   const animal = useReference().animalsById.get(result.animalId);
   return (
     <ListRow
+      hasChevron={!hasDetails}
       title={getIdentifier(result.animalId)}
       subtitle={animal && describeSpecies(animal)}
       leading={<AnimalThumbnail animalId={result.animalId} size={38} />}
@@ -43,6 +47,7 @@ export function ResultRow({
       }
       onPress={onPress}
     >
+      {hasDetails && isTablet && <AppText variant="caption">{describeScores(protocol, result.scores)}</AppText>}
       {hasDetails && <ResultDetails protocol={protocol} result={result} />}
     </ListRow>
   );

@@ -9,7 +9,7 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { AssessmentRow } from "@/components/welfare/assessment-row";
-import { DetailLine } from "@/components/welfare/result-details";
+import { DetailLine } from "@/components/welfare/detail-line";
 import type { WorstScoreFlag } from "@/db/repositories/assessments";
 import { useReference } from "@/hooks/session/use-reference";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -26,7 +26,7 @@ function FlagRow({ flag }: { flag: WorstScoreFlag }): ReactElement | null {
   const router = useRouter();
   const { animalsById, protocolsById } = useReference();
   const { formatDay } = useFormatters();
-  const { describeAnimal, listCriterionLabels } = useWelfareText();
+  const { describeAnimal, describeCriteria } = useWelfareText();
   const animal = animalsById.get(flag.animalId);
   const protocol = protocolsById.get(flag.protocolId);
   if (!animal || !protocol) return null;
@@ -41,7 +41,7 @@ function FlagRow({ flag }: { flag: WorstScoreFlag }): ReactElement | null {
         icon="alert"
         color="warning"
         text={t("welfare.worstScore", {
-          criteria: listCriterionLabels(protocol, flag.criterionIds),
+          criteria: describeCriteria(protocol, flag.criterionIds),
         })}
       />
     </ListRow>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { DetailLine } from "@/components/welfare/result-details";
+import { DetailLine } from "@/components/welfare/detail-line";
 import type { WelfareProtocol } from "@/domain/reference";
 import type { AnimalResult } from "@/domain/welfare/results";
 import { getScoreLabel } from "@/domain/welfare/scale";

@@ -71,25 +71,26 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
           onChange={(value) => onScore(cell, value)}
         />
       </View>
-      <Sheet isOpen={isCommentOpen} onClose={() => setIsCommentOpen(false)} title={title}>
+      <Sheet isOpen={isCommentOpen} onClose={() => setIsCommentOpen(false)} title={title} footer={<Button label={t("common.done")} onPress={() => setIsCommentOpen(false)} />}>
         <CommentField autoFocus form={form} cell={cell} criterionLabel={criterionLabel} />
-        <Button label={t("common.done")} onPress={() => setIsCommentOpen(false)} />
       </Sheet>
     </View>
   );
 }
 
-/** Scores the grid's active cell from the footer, where the thumb is. */
-export function ScorePad({
-  selection,
-  ...padProps
-}: PadProps & { selection: GridSelection }): ReactElement {
-  const { t } = useTranslation();
+interface ScorePadProps extends PadProps {
+  selection: GridSelection;
+  /** Shown while no cell is active. */
+  hint: string;
+}
+
+/** Scores the grid's active cell from the footer. */
+export function ScorePad({ selection, hint, ...padProps }: ScorePadProps): ReactElement {
   const activeCell = useActiveCell(selection);
   if (!activeCell) {
     return (
       <AppText variant="caption" color="textSecondary">
-        {t("welfare.group.hint")}
+        {hint}
       </AppText>
     );
   }

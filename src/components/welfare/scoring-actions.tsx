@@ -1,42 +1,33 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DiscardDraftButton } from "@/components/forms/discard-draft-button";
+import { DiscardFormButton } from "@/components/forms/discard-form-button";
 import { AttachButton } from "@/components/media/attach-button";
 import type { ScoringProps } from "@/components/welfare/scoring-props";
-import { useGoBack } from "@/hooks/use-go-back";
+import { useDraftAttachmentCounts } from "@/hooks/media/use-attachments";
 
-/** The header's buttons: discard the draft, and attach media. */
+/** The header's buttons: discard the draft, once there is one, and attach media. */
 export function ScoringActions({
-  form,
+  form: { draft, hasChanges, protocol },
   entryId,
 }: Pick<ScoringProps, "form" | "entryId">): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack();
-
-  async function discard(): Promise<void> {
-    await form.draft.discard();
-    goBack();
-  }
-
+  const hasAttachments = useDraftAttachmentCounts(draft.draftKey).size > 0;
   return (
     <>
-      <DiscardDraftButton
-        isCompact
-        label={t("welfare.discard.action")}
-        confirmation={{
-          title: t("welfare.discard.title"),
-          message: t("welfare.discard.message"),
-          confirmLabel: t("welfare.discard.action"),
-          cancelLabel: t("welfare.discard.cancel"),
-        }}
-        onDiscard={() => void discard()}
-      />
+      {(hasChanges || hasAttachments) && (
+        <DiscardFormButton
+          draft={draft}
+          title={t("welfare.discard.title")}
+          message={t("welfare.discard.message")}
+          cancelLabel={t("welfare.discard.cancel")}
+        />
+      )}
       {entryId && (
         <AttachButton
           icon="paperclip"
-          subject={form.protocol.name}
-          target={{ parentType: "welfare", parentId: entryId, draftKey: form.draft.draftKey }}
+          subject={protocol.name}
+          target={{ parentType: "welfare", parentId: entryId, draftKey: draft.draftKey }}
         />
       )}
     </>

@@ -6,6 +6,10 @@ import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 export interface ScoringProps {
   form: AssessmentForm;
   title: string;
+  /** Default: the protocol's name. */
+  subtitle?: string;
+  /** Disables Save, and says why. */
+  saveBlocker?: string;
   /** The uuid that attachments are added to. Omitted for a correction, which keeps the original's. */
   entryId?: string;
   /** Epoch milliseconds of the assessment being corrected. */

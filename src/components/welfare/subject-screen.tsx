@@ -3,74 +3,33 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ExhibitScopeControl } from "@/components/exhibits/exhibit-scope-control";
+import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
 import { RowList } from "@/components/ui/row-list";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionLabel } from "@/components/ui/section-label";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { StackScreen } from "@/components/ui/stack-screen";
-import { EmptyMessage, NotFoundMessage } from "@/components/ui/status-message";
-import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
-import { WelfareGate, WelfareStatusScreen } from "@/components/welfare/welfare-gate";
+import { EmptyMessage } from "@/components/ui/status-message";
+import { SubjectRow, type SubjectTarget } from "@/components/welfare/subject-row";
+import { WelfareGuard } from "@/components/welfare/welfare-guard";
+import { WelfareNotFoundScreen } from "@/components/welfare/welfare-status-screen";
 import { groupBy } from "@/domain/group-by";
 import type { WelfareProtocol } from "@/domain/reference";
-import { getSpeciesName, type AssessmentTarget } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
 import type { ExhibitScope } from "@/hooks/use-exhibit-scope";
 import { useAnimalScope } from "@/hooks/welfare/use-animal-scope";
 import {
   useSubjectSearch,
-  type Subject,
   type SubjectKind,
 } from "@/hooks/welfare/use-subject-search";
-import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
 type SubjectParams = { protocolId: string; enclosureId?: string; scope?: ExhibitScope };
 
 const SUBJECT_KINDS: SubjectKind[] = ["animal", "enclosure", "taxon"];
-
-interface SubjectRowProps {
-  kind: SubjectKind;
-  subject: Subject;
-  onSelect: (target: Omit<AssessmentTarget, "protocolId">) => void;
-}
-
-function SubjectRow({
-  kind,
-  subject: { animal, memberCount },
-  onSelect,
-}: SubjectRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { enclosuresById } = useReference();
-  const { describeSpecies } = useWelfareText();
-  const size = t("welfare.animalCount", { count: memberCount });
-  const { title, subtitle, target } = {
-    animal: {
-      title: animal.identifier,
-      subtitle: describeSpecies(animal),
-      target: { animalId: animal.id },
-    },
-    enclosure: {
-      title: enclosuresById.get(animal.enclosureId)?.name ?? "",
-      subtitle: size,
-      target: { enclosureId: animal.enclosureId },
-    },
-    taxon: {
-      title: getSpeciesName(animal),
-      subtitle: animal.commonName ? `${animal.taxon} · ${size}` : size,
-      target: { taxon: animal.taxon },
-    },
-  }[kind];
-  return (
-    <ListRow
-      hasChevron
-      title={title}
-      subtitle={subtitle}
-      leading={<AnimalThumbnail animalId={animal.id} />}
-      onPress={() => onSelect(target)}
-    />
-  );
-}
+/** Inside one enclosure, a row above the animals stands for all of them. */
+const SUBJECT_KINDS_IN_ENCLOSURE: SubjectKind[] = ["animal", "taxon"];
 
 function SubjectPicker({
   protocol,
@@ -100,14 +59,27 @@ function SubjectPicker({
         }))
       : [{ key: kind, items: subjects }];
 
-  const openForm: SubjectRowProps["onSelect"] = (target) => {
+  function openForm(target: SubjectTarget): void {
     const enclosureFilter =
       target.taxon && scope.enclosure ? { enclosureId: scope.enclosure.id } : {};
     router.push({
       pathname: "/welfare/score",
       params: { protocolId: protocol.id, ...enclosureFilter, ...target },
     });
-  };
+  }
+
+  const kinds = scope.enclosure ? SUBJECT_KINDS_IN_ENCLOSURE : SUBJECT_KINDS;
+  const wholeEnclosureRow = scope.enclosure && scope.animals.length > 1 && !isSearching && (
+    <RowGroup>
+      <ListRow
+        hasChevron
+        title={t("welfare.subjects.wholeEnclosure", { count: scope.animals.length })}
+        subtitle={t("welfare.subjects.wholeEnclosureHint")}
+        leading={<IconBadge feature="welfare" icon="table" size={44} />}
+        onPress={() => openForm({ enclosureId: params.enclosureId })}
+      />
+    </RowGroup>
+  );
 
   return (
     <StackScreen
@@ -117,7 +89,7 @@ function SubjectPicker({
     >
       <SegmentedControl
         label={t("welfare.subjects.subtitle")}
-        options={SUBJECT_KINDS.map((value) => ({ value, label: t(`welfare.subjects.${value}`) }))}
+        options={kinds.map((value) => ({ value, label: t(`welfare.subjects.${value}`) }))}
         value={kind}
         onChange={setKind}
       />
@@ -130,6 +102,7 @@ function SubjectPicker({
       {!isSearching && !scope.enclosure && <ExhibitScopeControl state={scope.exhibitScope} />}
       <RowList
         key={kind}
+        header={wholeEnclosureRow}
         sections={sections}
         getItemKey={({ key }) => key}
         renderItem={(subject) => <SubjectRow kind={kind} subject={subject} onSelect={openForm} />}
@@ -158,14 +131,12 @@ export function SubjectScreen(): ReactElement {
   const params = useLocalSearchParams<SubjectParams>();
   const protocol = useReference().protocolsById.get(params.protocolId);
   return (
-    <WelfareGate>
+    <WelfareGuard>
       {protocol ? (
         <SubjectPicker protocol={protocol} params={params} />
       ) : (
-        <WelfareStatusScreen>
-          <NotFoundMessage />
-        </WelfareStatusScreen>
+        <WelfareNotFoundScreen />
       )}
-    </WelfareGate>
+    </WelfareGuard>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { DetailLine } from "@/components/welfare/detail-line";
 import type { WelfareProtocol } from "@/domain/reference";
 import { getTrend } from "@/domain/welfare/scale";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
@@ -25,15 +23,6 @@ export function TotalChange({ protocol, total, previousTotal }: TotalChangeProps
   const { t } = useTranslation();
   const { formatTotal } = useWelfareText();
   const trend = getTrend(protocol, total, previousTotal);
-  const { icon, color } = TREND_STYLES[trend];
-  return (
-    <View style={styles.row}>
-      <Icon name={icon} size={16} color={color} />
-      <AppText variant="caption" color={color}>
-        {t(`welfare.trend.${trend}`, { difference: formatTotal(Math.abs(total - previousTotal)) })}
-      </AppText>
-    </View>
-  );
+  const difference = formatTotal(Math.abs(total - previousTotal));
+  return <DetailLine {...TREND_STYLES[trend]} text={t(`welfare.trend.${trend}`, { difference })} />;
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center", gap: 4 } });

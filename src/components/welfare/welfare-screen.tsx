@@ -12,7 +12,7 @@ import { DraftRows } from "@/components/welfare/draft-rows";
 import { DueTab } from "@/components/welfare/due-tab";
 import { ProtocolTiles } from "@/components/welfare/protocol-tiles";
 import { ReviewTab } from "@/components/welfare/review-tab";
-import { WelfareGate } from "@/components/welfare/welfare-gate";
+import { WelfareGuard } from "@/components/welfare/welfare-guard";
 import { useReference } from "@/hooks/session/use-reference";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import { useAnimalScope, type AnimalScope } from "@/hooks/welfare/use-animal-scope";
@@ -57,12 +57,15 @@ function WelfareTabs(): ReactElement {
   const { t } = useTranslation();
   const { enclosureId } = useLocalSearchParams<{ enclosureId?: string }>();
   const scope = useAnimalScope(enclosureId);
+  // Like alerts, a low score concerns a supervisor wherever it occurs.
+  const reviewScope = useAnimalScope(enclosureId, "all");
   const { dueAssessments, isError, refetch } = useDueAssessments(scope.animals);
   const [tab, setTab] = useState<WelfareTab>("assess");
   const dueCount = countDueAnimals(dueAssessments ?? []);
   const isTablet = useIsTablet();
+  const { exhibitScope } = tab === "review" ? reviewScope : scope;
   const scopeControl = tab !== "assess" && !scope.enclosure && (
-    <ExhibitScopeControl isCompact={isTablet} state={scope.exhibitScope} />
+    <ExhibitScopeControl isCompact={isTablet} state={exhibitScope} />
   );
   const dueFallback = isError ? <ErrorMessage onRetry={() => void refetch()} /> : <SkeletonList />;
   return (
@@ -89,7 +92,7 @@ function WelfareTabs(): ReactElement {
       {!isTablet && scopeControl}
       {tab === "assess" && <AssessTab scope={scope} />}
       {tab === "due" && (dueAssessments ? <DueTab dueAssessments={dueAssessments} /> : dueFallback)}
-      {tab === "review" && <ReviewTab scope={scope} />}
+      {tab === "review" && <ReviewTab scope={reviewScope} />}
     </StackScreen>
   );
 }
@@ -97,8 +100,8 @@ function WelfareTabs(): ReactElement {
 /** The `enclosureId` parameter limits every tab to one enclosure. */
 export function WelfareScreen(): ReactElement {
   return (
-    <WelfareGate>
+    <WelfareGuard>
       <WelfareTabs />
-    </WelfareGate>
+    </WelfareGuard>
   );
 }

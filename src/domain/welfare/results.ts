@@ -1,6 +1,7 @@
 import type { StoredEntry, WelfareAssessment, WelfareScore } from "@/domain/entries";
 import type { WelfareProtocol } from "@/domain/reference";
 import { compareWorstFirst, getWorstScore } from "@/domain/welfare/scale";
+import { getCellKey } from "@/domain/welfare/score-sheet";
 import { calculateTotal } from "@/domain/welfare/total";
 
 /** One animal's part of a saved assessment. */
@@ -57,6 +58,18 @@ export function listAnimalResults(
         compareWorstFirst(protocol, first.total, second.total) ||
         second.worstCriterionIds.length - first.worstCriterionIds.length,
     );
+}
+
+/** The animals with a score or a comment that is not the same in all `versions` of an assessment. */
+export function getCorrectedAnimalIds([first, ...others]: WelfareAssessment[]): Set<string> {
+  const firstScoresByKey = new Map(first?.scores.map((score) => [getCellKey(score), score]));
+  const changedScores = others
+    .flatMap(({ scores }) => scores)
+    .filter((score) => {
+      const firstScore = firstScoresByKey.get(getCellKey(score));
+      return score.score !== firstScore?.score || score.comment !== firstScore.comment;
+    });
+  return new Set(changedScores.map(({ animalId }) => animalId));
 }
 
 export interface TotalTrend {

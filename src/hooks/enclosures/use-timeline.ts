@@ -3,6 +3,7 @@ import { useState } from "react";
 import { listTimeline } from "@/db/repositories/timeline";
 import { ENTRY_KINDS, type EntryKind, type StoredEntry } from "@/domain/entries";
 import { getFacilityDate, type CalendarDate } from "@/domain/facility-time";
+import { groupBy } from "@/domain/group-by";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
 
@@ -20,13 +21,8 @@ export interface Timeline {
 }
 
 function groupByDate(storedEntries: StoredEntry[], timezone: string): Timeline["days"] {
-  const days: Timeline["days"] = [];
-  for (const stored of storedEntries) {
-    const date = getFacilityDate(new Date(stored.occurredAt), timezone);
-    if (days.at(-1)?.date !== date) days.push({ date, entries: [] });
-    days.at(-1)?.entries.push(stored);
-  }
-  return days;
+  const groups = groupBy(storedEntries, ({ occurredAt }) => getFacilityDate(new Date(occurredAt), timezone));
+  return [...groups].map(([date, entries]) => ({ date, entries }));
 }
 
 export function useTimeline(enclosureId: string): Timeline {

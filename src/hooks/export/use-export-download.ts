@@ -12,8 +12,8 @@ export interface ExportDownload {
   isRunning: boolean;
   failure: ExportFailure | null;
   /** Downloads the file and opens the share sheet. */
-  start(request: ExportRequest): void;
-  cancel(): void;
+  startDownload(request: ExportRequest): void;
+  cancelDownload(): void;
 }
 
 const FAILURE_BY_ERROR_CODE: Partial<Record<ApiError["code"], ExportFailure>> = {
@@ -50,7 +50,7 @@ export function useExportDownload(): ExportDownload {
     await device.documents.shareFile(uri, { ...CSV_TYPE, title: t("export.title") });
   }
 
-  function start(request: ExportRequest): void {
+  function startDownload(request: ExportRequest): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -64,10 +64,10 @@ export function useExportDownload(): ExportDownload {
     });
   }
 
-  function cancel(): void {
+  function cancelDownload(): void {
     controllerRef.current?.abort();
     setIsRunning(false);
   }
 
-  return { isRunning, failure, start, cancel };
+  return { isRunning, failure, startDownload, cancelDownload };
 }

@@ -35,7 +35,7 @@ export interface ExportForm {
   /** Why the export cannot start, or null. */
   blocker: ExportBlocker | null;
   download: ExportDownload;
-  submit(): void;
+  submitExport(): void;
 }
 
 function findBlocker(
@@ -74,6 +74,6 @@ export function useExportForm(): ExportForm {
     pendingCount,
     blocker: findBlocker(isOnline, dayCount, enclosureIds.length),
     download,
-    submit: () => download.start({ kind, ...period, enclosureIds, delimiter }),
+    submitExport: () => download.startDownload({ kind, ...period, enclosureIds, delimiter }),
   };
 }

@@ -13,6 +13,7 @@ import {
   TAGS_PER_PAGE,
   type PaperName,
 } from "@/utils/tag-sheet";
+import { toggleMember } from "@/utils/toggle-member";
 
 type TagAction = "print" | "share";
 
@@ -42,8 +43,10 @@ export function useTagPrinting(): TagPrinting {
   const [paperName, setPaperName] = useState<PaperName>(
     LETTER_REGION_CODES.includes(regionCode ?? "") ? "letter" : "a4",
   );
-  const [selectedIds, setSelectedIds] = useState(() => scope.enclosures.map(({ id }) => id));
-  const isSelected = (enclosureId: string): boolean => selectedIds.includes(enclosureId);
+  // Until the user chooses, the selection is the whole scope, and follows a change of scope.
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<string> | null>(null);
+  const selectedIds = chosenIds ?? new Set(scope.enclosures.map(({ id }) => id));
+  const isSelected = (enclosureId: string): boolean => selectedIds.has(enclosureId);
   const enclosures = scope.enclosures.filter(({ id }) => isSelected(id));
   const areAllSelected = enclosures.length === scope.enclosures.length;
 
@@ -70,12 +73,9 @@ export function useTagPrinting(): TagPrinting {
     scope,
     selectedEnclosures: enclosures,
     isSelected,
-    toggleEnclosure: (id) =>
-      setSelectedIds(
-        isSelected(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-      ),
+    toggleEnclosure: (id) => setChosenIds(toggleMember(selectedIds, id)),
     areAllSelected,
-    toggleAll: () => setSelectedIds(areAllSelected ? [] : scope.enclosures.map(({ id }) => id)),
+    toggleAll: () => setChosenIds(areAllSelected ? new Set() : null),
     pageCount: Math.ceil(enclosures.length / TAGS_PER_PAGE),
     paperName,
     setPaperName,

@@ -26,16 +26,16 @@ export interface AssessmentValues extends ScoreSheet {
   target: AssessmentTarget;
 }
 
-export type AssessmentControl = Control<AssessmentValues>;
-
 /** The state that the one-animal form and the group grid share. Cells watch their own values. */
 export interface AssessmentForm {
   protocol: WelfareProtocol;
   draft: DraftForm<AssessmentValues>;
-  control: AssessmentControl;
+  control: Control<AssessmentValues>;
   /** Empty until a group's members are chosen. */
   animalIds: string[];
   setAnimalIds: (animalIds: string[]) => void;
+  /** A score or a comment differs from the initial sheet. */
+  hasChanges: boolean;
   setScore: (cell: ScoreCell, score: number) => void;
   setComment: (cell: ScoreCell, comment: string) => void;
   /** How many scores that were set one by one differ from `score`. */
@@ -47,7 +47,7 @@ export interface AssessmentForm {
   /** True after a blocked save, so that unscored cells are highlighted. */
   showsUnscored: boolean;
   /** Returns the first unscored cell, or null when the assessment can be saved. */
-  validate: () => ScoreCell | null;
+  validateScores: () => ScoreCell | null;
   createScores: () => WelfareScore[];
 }
 
@@ -59,13 +59,15 @@ export function useAssessmentForm(
   initialSheet: ScoreSheet,
 ): AssessmentForm {
   const { device } = useAppServices();
+  const isChanged = (sheet: ScoreSheet): boolean => hasSheetChanged(sheet, initialSheet, protocol.criteria);
   const draft = useDraftForm<AssessmentValues>({
     draftKey: getDraftKey(target),
     defaultValues: { ...initialSheet, target },
-    isEmpty: (values) => !hasSheetChanged(values, initialSheet, protocol.criteria),
+    isEmpty: (values) => !isChanged(values),
   });
   const { control, getValues, setValue, setValues } = draft.form;
   const animalIds = useWatch({ control, compute: (values) => values.animalIds });
+  const hasChanges = useWatch({ control, compute: isChanged });
   const undoStack = useRef<Scores[]>([]);
   const [canUndo, setCanUndo] = useState(false);
   const [showsUnscored, setShowsUnscored] = useState(false);
@@ -83,6 +85,7 @@ export function useAssessmentForm(
     control,
     animalIds,
     setAnimalIds: (ids) => setValues({ animalIds: ids }),
+    hasChanges,
     setScore(cell, score) {
       const values = getValues();
       if (values.cellScores[getCellKey(cell)] !== score)
@@ -101,7 +104,7 @@ export function useAssessmentForm(
     },
     canUndo,
     showsUnscored,
-    validate() {
+    validateScores() {
       const [unscoredCell] = listUnscoredCells(getValues(), protocol.criteria);
       if (!unscoredCell) return null;
       setShowsUnscored(true);

@@ -5,6 +5,7 @@ import { getMaxAnimalCount } from "@/domain/welfare/score-sheet";
 import { listGroupMembers, type AssessmentTarget } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
 import { useDueAssessments } from "@/hooks/welfare/use-due-assessments";
+import { toggleMember } from "@/utils/toggle-member";
 
 interface MemberSelection {
   members: Animal[];
@@ -15,7 +16,7 @@ interface MemberSelection {
   selectedMembers: Animal[];
   maxCount: number;
   selectOnly: (animals: Animal[]) => void;
-  toggle: (animalId: string) => void;
+  toggleAnimal: (animalId: string) => void;
 }
 
 export function useMemberSelection(
@@ -41,10 +42,6 @@ export function useMemberSelection(
     selectedMembers: members.filter(({ id }) => selectedIds.has(id)),
     maxCount: getMaxAnimalCount(protocol.criteria.length),
     selectOnly: (animals) => setChosenIds(new Set(animals.map(({ id }) => id))),
-    toggle(animalId) {
-      const nextIds = new Set(selectedIds);
-      if (!nextIds.delete(animalId)) nextIds.add(animalId);
-      setChosenIds(nextIds);
-    },
+    toggleAnimal: (animalId) => setChosenIds(toggleMember(selectedIds, animalId)),
   };
 }

@@ -18,7 +18,7 @@ interface NewAssessment {
   entryId: string;
   /** The form has been reset by a save and is about to close. */
   isClosing: boolean;
-  save: () => Promise<void>;
+  saveAssessment: () => Promise<void>;
 }
 
 export function useNewAssessment(
@@ -39,7 +39,7 @@ export function useNewAssessment(
   const [isSaved, setIsSaved] = useState(false);
   const entryId = form.draft.getEntryId("assessment");
 
-  async function save(): Promise<void> {
+  async function saveAssessment(): Promise<void> {
     const now = new Date(clock.now()).toISOString();
     const assessment: WelfareAssessment = {
       kind: "welfare",
@@ -71,6 +71,6 @@ export function useNewAssessment(
     form,
     entryId,
     isClosing: isSaved || (form.draft.isSaving && form.animalIds.length === 0),
-    save,
+    saveAssessment,
   };
 }

@@ -1,11 +1,11 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import { getCellScore, type ScoreCell } from "@/domain/welfare/score-sheet";
 import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
+import { announceMessage } from "@/utils/announce-message";
 import { findNextCell } from "@/utils/grid-navigation";
 
 interface ScoreGrid {
@@ -14,7 +14,7 @@ interface ScoreGrid {
   /** Filling an empty cell moves on to the next empty one; changing a score stays on its cell. */
   scoreCell: (cell: ScoreCell, score: number) => void;
   /** Returns true when every cell is scored, and otherwise moves to the first that is not. */
-  validate: () => boolean;
+  validateScores: () => boolean;
 }
 
 export function useScoreGrid(form: AssessmentForm): ScoreGrid {
@@ -43,15 +43,15 @@ export function useScoreGrid(form: AssessmentForm): ScoreGrid {
     if (nextCell) selection.focusCell(nextCell);
   }
 
-  function validate(): boolean {
-    const cell = form.validate();
+  function validateScores(): boolean {
+    const cell = form.validateScores();
     if (!cell) return true;
     selection.focusCell({ rowId: cell.animalId, columnId: cell.criterionId });
-    AccessibilityInfo.announceForAccessibility(
+    announceMessage(
       t("welfare.form.needsScore", { name: getIdentifier(cell.animalId) }),
     );
     return false;
   }
 
-  return { rows, selection, scoreCell, validate };
+  return { rows, selection, scoreCell, validateScores };
 }

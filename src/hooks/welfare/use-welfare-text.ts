@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import type { WelfareScore } from "@/domain/entries";
 import type { Animal, WelfareProtocol } from "@/domain/reference";
 import { getScoreLabel, getWorstScore } from "@/domain/welfare/scale";
 import { getSpeciesName } from "@/domain/welfare/subjects";
@@ -14,10 +15,12 @@ export interface WelfareText {
   describeTotal: (protocol: WelfareProtocol, total: number) => string;
   /** "4, Good" */
   describeScore: (protocol: WelfareProtocol, score: number) => string;
+  /** "Nutrition 4 · Behavior 5" */
+  describeScores: (protocol: WelfareProtocol, scores: WelfareScore[]) => string;
   /** "1 (poor) to 5 (excellent)" */
   describeScale: (protocol: WelfareProtocol) => string;
   /** "Nutrition, Behavior" */
-  listCriterionLabels: (protocol: WelfareProtocol, criterionIds: string[]) => string;
+  describeCriteria: (protocol: WelfareProtocol, criterionIds: string[]) => string;
   getIdentifier: (animalId: string) => string;
   /** "Yellow tang · group of 10" */
   describeSpecies: (animal: Animal) => string;
@@ -66,12 +69,16 @@ export function useWelfareText(): WelfareText {
       t("welfare.totalOf", { total: formatNumber(total, TOTAL_DECIMALS), max: scaleMax }),
     describeScore: (protocol, score) =>
       [String(score), getScoreLabel(protocol, score)].filter(Boolean).join(", "),
+    describeScores: ({ criteria }, scores) =>
+      criteria
+        .map(({ id, label }) => `${label}\u00a0${scores.find(({ criterionId }) => criterionId === id)?.score}`)
+        .join(" · "),
     describeScale: (protocol) =>
       t("welfare.scale.range", {
         min: describeScaleEnd(protocol, protocol.scaleMin),
         max: describeScaleEnd(protocol, protocol.scaleMax),
       }),
-    listCriterionLabels: ({ criteria }, criterionIds) =>
+    describeCriteria: ({ criteria }, criterionIds) =>
       criteria
         .filter(({ id }) => criterionIds.includes(id))
         .map(({ label }) => label)

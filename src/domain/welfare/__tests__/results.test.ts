@@ -1,6 +1,6 @@
 import type { WelfareAssessment } from "@/domain/entries";
 import type { WelfareProtocol } from "@/domain/reference";
-import { listAnimalResults } from "@/domain/welfare/results";
+import { getCorrectedAnimalIds, listAnimalResults } from "@/domain/welfare/results";
 import { getScoreLabel, getTrend } from "@/domain/welfare/scale";
 
 const higherIsBetter: WelfareProtocol = {
@@ -62,6 +62,13 @@ test.each([
   { protocol: lowerIsBetter, expected: "worse" },
 ])("a rise is $expected when $protocol.scoreDirection", ({ protocol, expected }) => {
   expect(getTrend(protocol, 4.2, 3.9)).toBe(expected);
+});
+
+test("an animal counts as corrected if a score changed, even when its total did not", () => {
+  const original = createAssessment({ same: [3, 3], swapped: [2, 4] });
+  const correction = createAssessment({ same: [3, 3], swapped: [4, 2] });
+
+  expect(getCorrectedAnimalIds([correction, original])).toEqual(new Set(["swapped"]));
 });
 
 test("labels count from the scale's minimum, and an empty one is no label", () => {

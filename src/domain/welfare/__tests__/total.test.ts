@@ -2,25 +2,25 @@ import fc from "fast-check";
 
 import { calculateTotal } from "@/domain/welfare/total";
 
-function calculate(scores: (number | undefined)[], weights: number[]) {
+function calculateTotalOf(scores: (number | undefined)[], weights: number[]) {
   const criteria = weights.map((weight, index) => ({ id: String(index), weight }));
   return calculateTotal(criteria, (id) => scores[Number(id)]);
 }
 
 test("weighs each score by its criterion", () => {
-  expect(calculate([5, 5, 1, 5], [1, 1, 2, 1])).toBe(3.4);
+  expect(calculateTotalOf([5, 5, 1, 5], [1, 1, 2, 1])).toBe(3.4);
 });
 
 test("ignores the score of a criterion with weight 0", () => {
-  expect(calculate([4, 1], [1, 0])).toBe(4);
+  expect(calculateTotalOf([4, 1], [1, 0])).toBe(4);
 });
 
 test("counts a score of 0 as a score", () => {
-  expect(calculate([0, 0], [1, 1])).toBe(0);
+  expect(calculateTotalOf([0, 0], [1, 1])).toBe(0);
 });
 
 test("is null while a criterion is unscored", () => {
-  expect(calculate([4, undefined], [1, 1])).toBeNull();
+  expect(calculateTotalOf([4, undefined], [1, 1])).toBeNull();
 });
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
   { scores: [3, 4], weights: [0.1, 0.3], exact: "3.75", expected: 3.8 },
   { scores: [-1, -1, -1, -2], weights: [1, 1, 1, 1], exact: "-1.25", expected: -1.3 },
 ])("rounds exactly $exact to $expected", ({ scores, weights, expected }) => {
-  expect(calculate(scores, weights)).toBe(expected);
+  expect(calculateTotalOf(scores, weights)).toBe(expected);
 });
 
 test("agrees with integer arithmetic for weights with two decimals", () => {
@@ -46,7 +46,7 @@ test("agrees with integer arithmetic for weights with two decimals", () => {
       );
       const weightSum = criteria.reduce((sum, { hundredths }) => sum + hundredths, 0);
 
-      const total = calculate(
+      const total = calculateTotalOf(
         criteria.map(({ score }) => score),
         criteria.map(({ hundredths }) => hundredths / 100),
       );
