@@ -1,7 +1,7 @@
 import type { ApiClient } from "@/api/api-client";
 import { type ChangePage, fetchChanges } from "@/api/download-requests";
 
-const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 1000;
 const CONCURRENT_PAGE_COUNT = 4;
 
 export interface PageReader {

@@ -15,7 +15,7 @@ import { getRetryDelayMs } from "@/sync/backoff";
 import type { SyncContext } from "@/sync/sync-context";
 
 /** At 3 bytes per character, `maxJsonLength` stays under the server's 10 MB. */
-const BATCH_LIMITS: BatchLimits = { maxEntryCount: 1000, maxJsonLength: 3_000_000 };
+export const BATCH_LIMITS: BatchLimits = { maxEntryCount: 1000, maxJsonLength: 3_000_000 };
 
 interface BatchOutcome {
   accepted: AcceptedEntry[];

@@ -20,7 +20,7 @@ async function answerCell({ session, buildAnswer }: TestSession, value: Checklis
   return answer;
 }
 
-async function reconnect({ session, setOnline }: TestSession) {
+async function reconnectAndSync({ session, setOnline }: TestSession) {
   setOnline(true);
   await session.waitUntilIdle();
 }
@@ -36,7 +36,7 @@ async function arrangeConflict() {
   const devices = await arrangeTwoDevices();
   const ownAnswer = await answerCell(devices.offlineApp, 24);
   const otherAnswer = await answerCell(devices.onlineApp, 25);
-  await reconnect(devices.offlineApp);
+  await reconnectAndSync(devices.offlineApp);
   return { ...devices, session: devices.offlineApp.session, ownAnswer, otherAnswer };
 }
 
@@ -45,7 +45,7 @@ describe("edits of one checklist cell", () => {
     const { server, offlineApp } = await arrangeTwoDevices();
     const answers = [await answerCell(offlineApp, true), await answerCell(offlineApp, false)];
 
-    await reconnect(offlineApp);
+    await reconnectAndSync(offlineApp);
 
     expect(getServerIds(server)).toEqual(getIds(answers));
     expect(await readCurrentIds(offlineApp.session)).toEqual([answers[1]?.id]);
@@ -58,7 +58,7 @@ describe("edits of one checklist cell", () => {
     const third = await answerCell(offlineApp, 3);
 
     await offlineApp.session.deleteEntry(second.id);
-    await reconnect(offlineApp);
+    await reconnectAndSync(offlineApp);
 
     expect(getServerIds(server)).toEqual(getIds([first, third]));
   });
@@ -68,7 +68,7 @@ describe("edits of one checklist cell", () => {
     await answerCell(offlineApp, true);
     await answerCell(onlineApp, true);
 
-    await reconnect(offlineApp);
+    await reconnectAndSync(offlineApp);
 
     expect(await readQueue(offlineApp.session)).toEqual([]);
     expect(server.state.changes).toHaveLength(2);
@@ -80,7 +80,7 @@ describe("edits of one checklist cell", () => {
     const newestAnswer = await answerCell(offlineApp, 2);
     await answerCell(onlineApp, 3);
 
-    await reconnect(offlineApp);
+    await reconnectAndSync(offlineApp);
 
     expect(await readQueue(offlineApp.session)).toMatchObject([
       { entry: newestAnswer, syncState: "conflict" },
@@ -93,7 +93,7 @@ describe("edits of one checklist cell", () => {
     await answerCell(offlineApp, 2);
     await answerCell(onlineApp, 2);
 
-    await reconnect(offlineApp);
+    await reconnectAndSync(offlineApp);
 
     expect(await readQueue(offlineApp.session)).toEqual([]);
   });
@@ -179,7 +179,7 @@ describe("corrections", () => {
     await saveAndSettle(app.session, lateCorrection);
     await saveAndSettle(otherApp.session, otherApp.buildReading({ ...correction, value: 8.3 }));
 
-    await reconnect(app);
+    await reconnectAndSync(app);
     await otherApp.session.syncNow();
 
     expect(await readCurrentIds(app.session)).toEqual([lateCorrection.id]);

@@ -113,7 +113,7 @@ describe("pulling changes", () => {
 
   it("caps a reading's time at the server's receipt time", async () => {
     const facility = createTestFacility();
-    const sampledAt = new Date(Date.now() + DAY_MS).toISOString();
+    const sampledAt = new Date(facility.serverClock.now() + DAY_MS).toISOString();
     const change = facility.server.commitEntry(
       facility.getEntryFactory("keeper").buildReading({ sampledAt }),
     );
