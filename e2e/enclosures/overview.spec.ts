@@ -1,6 +1,9 @@
 import { expect, test } from "../support/fixtures";
 
-test("the back button stays in view at the end of an enclosure's screen", async ({ facility, openDevice }) => {
+test("the back button stays in view at the end of an enclosure's screen", async ({
+  facility,
+  openDevice,
+}) => {
   const device = await openDevice({ size: "smallPhone" });
   const { page } = device;
   await device.signIn("aquarist");

@@ -74,7 +74,9 @@ test("switching to all exhibits selects the tag of each", async ({ facility, ope
 
   await device.page.getByRole("tab", { name: "All exhibits" }).click();
 
-  await expect(device.page.getByText(`${facility.definitions.enclosures.length} tags`)).toBeVisible();
+  await expect(
+    device.page.getByText(`${facility.definitions.enclosures.length} tags`),
+  ).toBeVisible();
 });
 
 test("a name that looks like markup stays text on the sheet", async ({ context }) => {

@@ -126,7 +126,12 @@ defineScenes("welfare", [
   createNotFoundScene("subjects", "/welfare/subjects?protocolId=unknown"),
   createNoPermissionScene("subjects", getSubjectsPath),
   groupResult,
-  { name: "animal-result", variants: ["390", "large-text"], path: getAnimalPath, show: openQuickCheck },
+  {
+    name: "animal-result",
+    variants: ["390", "large-text"],
+    path: getAnimalPath,
+    show: openQuickCheck,
+  },
   ...createReadStateScenes({ name: "result", path: "/welfare/assessment/unknown" }),
   createNotFoundScene("result", "/welfare/assessment/unknown"),
   animal,

@@ -166,8 +166,7 @@ test("an animal leaves the Due list once it is assessed, also offline", async ({
   await page.getByRole("tab", { name: "Due (1)" }).click();
 
   await page.getByRole("button", { name: "JEL-G01 Moon jelly · group of 140" }).click();
-  for (const criterion of REVIEW_CRITERIA)
-    await getScoreButton(page, criterion, 4).click();
+  for (const criterion of REVIEW_CRITERIA) await getScoreButton(page, criterion, 4).click();
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByText("Nothing is due")).toBeVisible();

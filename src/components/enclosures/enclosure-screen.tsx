@@ -27,11 +27,13 @@ function EnclosureOverview({ enclosure }: { enclosure: Enclosure }): ReactElemen
   const summary = useEnclosureSummary(enclosure);
   const hasFooter = useEntryOptions(enclosure).length > 0;
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.y),
+  );
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <EnclosureTopBar enclosure={enclosure} scrollOffset={scrollOffset} />
-<Animated.ScrollView contentInsetAdjustmentBehavior="never" onScroll={handleScroll}>
+      <Animated.ScrollView contentInsetAdjustmentBehavior="never" onScroll={handleScroll}>
         <HabitatHeader
           enclosure={enclosure}
           title={enclosure.name}

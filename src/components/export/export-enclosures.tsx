@@ -32,7 +32,8 @@ function EnclosureOptions({ selectedIds, onChange }: SelectionProps): ReactEleme
   const { t } = useTranslation();
   const { query, setQuery, visibleEnclosures, hiddenCount } = useEnclosureSearch();
   const noMatchText = visibleEnclosures.length === 0 ? t("export.enclosures.noMatch") : null;
-  const searchHint = hiddenCount > 0 ? t("export.enclosures.more", { count: hiddenCount }) : noMatchText;
+  const searchHint =
+    hiddenCount > 0 ? t("export.enclosures.more", { count: hiddenCount }) : noMatchText;
   useChangeAnnouncement(searchHint);
 
   return (
@@ -100,7 +101,12 @@ export function ExportEnclosures({ selectedIds, onChange }: SelectionProps): Rea
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
-      <Sheet isOpen={isOpen} title={t("export.enclosures.title")} onClose={() => setIsOpen(false)} footer={<Button label={t("common.done")} onPress={() => setIsOpen(false)} />}>
+      <Sheet
+        isOpen={isOpen}
+        title={t("export.enclosures.title")}
+        onClose={() => setIsOpen(false)}
+        footer={<Button label={t("common.done")} onPress={() => setIsOpen(false)} />}
+      >
         <EnclosureOptions selectedIds={selectedIds} onChange={onChange} />
       </Sheet>
     </>

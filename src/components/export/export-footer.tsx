@@ -27,7 +27,9 @@ export function ExportFooter({ form }: { form: ExportForm }): ReactElement {
         </AppText>
       )}
       <View style={styles.buttons}>
-        {isRunning && <Button variant="secondary" label={t("common.cancel")} onPress={cancelDownload} />}
+        {isRunning && (
+          <Button variant="secondary" label={t("common.cancel")} onPress={cancelDownload} />
+        )}
         <Button
           icon="export-variant"
           label={t("export.share")}

@@ -77,10 +77,7 @@ function Viewfinder(): ReactElement {
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <StackScreen
-      isScrollable={false}
-      title={t("enclosures.scan.title")}
-    >
+    <StackScreen isScrollable={false} title={t("enclosures.scan.title")}>
       <PermissionGate permission="camera" message={t("enclosures.scan.permission")}>
         <Viewfinder />
       </PermissionGate>

@@ -70,7 +70,9 @@ function LiveTotal({ form, animalId }: AnimalProps): ReactElement {
   const { describeTotal, formatTotal } = useWelfareText();
   const total = useAnimalTotal(form, animalId);
   const progress = useScoreProgress(form);
-  useChangeAnnouncement(total === null ? null : `${t("welfare.total")} ${describeTotal(form.protocol, total)}`);
+  useChangeAnnouncement(
+    total === null ? null : `${t("welfare.total")} ${describeTotal(form.protocol, total)}`,
+  );
   return (
     <View accessible>
       <AppText variant="label" color="textSecondary">
@@ -100,6 +102,7 @@ export function AnimalScoring({
   entryId,
   assessedAt,
   onSave,
+  onDiscard,
   children,
 }: ScoringProps & AnimalProps): ReactElement {
   const { t } = useTranslation();
@@ -121,16 +124,14 @@ export function AnimalScoring({
         criteriaTop.current,
       );
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    announceMessage(
-      t("welfare.form.needsScore", { name: protocol.criteria[index]?.label }),
-    );
+    announceMessage(t("welfare.form.needsScore", { name: protocol.criteria[index]?.label }));
   }
 
   return (
     <FormScreen
       title={title}
       subtitle={subtitle}
-      actions={<ScoringActions form={form} entryId={entryId} />}
+      actions={<ScoringActions form={form} entryId={entryId} onDiscard={onDiscard} />}
       scrollRef={scrollRef}
       footer={
         <SaveFooter

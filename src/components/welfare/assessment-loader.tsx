@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 
-import { WelfareLoadingScreen, WelfareNotFoundScreen } from "@/components/welfare/welfare-status-screen";
+import {
+  WelfareLoadingScreen,
+  WelfareNotFoundScreen,
+} from "@/components/welfare/welfare-status-screen";
 import type { WelfareProtocol } from "@/domain/reference";
 import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
 import { useReference } from "@/hooks/session/use-reference";

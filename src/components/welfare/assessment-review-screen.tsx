@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AttachButton } from "@/components/media/attach-button";
+import { ChainAttachButton } from "@/components/corrections/chain-attach-button";
 import { Button } from "@/components/ui/button";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RowGroup } from "@/components/ui/row-group";
@@ -16,7 +16,7 @@ import { ResultRow } from "@/components/welfare/result-row";
 import { ScoreList } from "@/components/welfare/score-list";
 import type { WelfareProtocol } from "@/domain/reference";
 import { listAnimalResults, type AnimalResult } from "@/domain/welfare/results";
-import { usePermission, useReference } from "@/hooks/session/use-reference";
+import { usePermission } from "@/hooks/session/use-reference";
 import { usePreviousTotals, type AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
@@ -38,22 +38,12 @@ function AssessmentReview({
     occurredAt,
   ).data;
   const [openResult, setOpenResult] = useState<AnimalResult | null>(null);
-  const { user } = useReference();
   const canAttach = usePermission("welfare.write");
-  const ownVersion = chain.versions.find(
-    (version) => version.entry.userId === user.id && !version.isRejected,
-  );
   const onlyResult = results.length === 1 ? results[0] : undefined;
   const headerProps = {
     title: describeSubject(entry.animalIds),
     subtitle: protocol.name,
-    actions: canAttach && ownVersion && (
-      <AttachButton
-        icon="paperclip"
-        subject={protocol.name}
-        target={{ parentType: "welfare", parentId: ownVersion.entry.id }}
-      />
-    ),
+    actions: canAttach && <ChainAttachButton chain={chain} subject={protocol.name} />,
   };
   const voidNotice = entry.isVoid && (
     <NoticeBanner

@@ -6,7 +6,10 @@ import { AnimalScoring } from "@/components/welfare/animal-scoring";
 import { GroupScoring } from "@/components/welfare/group-scoring";
 import { MemberPicker } from "@/components/welfare/member-picker";
 import { WelfareGuard } from "@/components/welfare/welfare-guard";
-import { WelfareLoadingScreen, WelfareNotFoundScreen } from "@/components/welfare/welfare-status-screen";
+import {
+  WelfareLoadingScreen,
+  WelfareNotFoundScreen,
+} from "@/components/welfare/welfare-status-screen";
 import type { WelfareProtocol } from "@/domain/reference";
 import { getDraftKey, getTargetName, type AssessmentTarget } from "@/domain/welfare/subjects";
 import { useReference } from "@/hooks/session/use-reference";
@@ -29,9 +32,7 @@ function NewAssessment({
   const { form, entryId, isClosing, saveAssessment } = useNewAssessment(protocol, target);
   const { status, reload } = form.draft;
   if (status !== "ready" || isClosing) {
-    return (
-      <WelfareLoadingScreen hasFailed={status === "error"} onRetry={reload} />
-    );
+    return <WelfareLoadingScreen hasFailed={status === "error"} onRetry={reload} />;
   }
 
   const scoringProps = { form, entryId, onSave: () => void saveAssessment() };

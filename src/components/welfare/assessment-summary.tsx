@@ -51,7 +51,11 @@ export function AssessmentSummary({
   /** A group's range of totals would hide a small correction, so that names its animals instead. */
   function describeVersion(entry: WelfareAssessment): string {
     const results = listAnimalResults(entry, protocol);
-    if (results.length > 1 && correctedIds.size > 0 && correctedIds.size <= MAX_NAMED_ANIMAL_COUNT) {
+    if (
+      results.length > 1 &&
+      correctedIds.size > 0 &&
+      correctedIds.size <= MAX_NAMED_ANIMAL_COUNT
+    ) {
       return results
         .filter(({ animalId }) => correctedIds.has(animalId))
         .map(({ animalId, total }) => `${formatTotal(total)} (${getIdentifier(animalId)})`)

@@ -37,9 +37,12 @@ function CorrectionForm({ rootEntryId, head, protocol }: CorrectionFormProps): R
   });
   const { status, reload } = form.draft;
   if (status !== "ready") {
-    return (
-      <WelfareLoadingScreen hasFailed={status === "error"} onRetry={reload} />
-    );
+    return <WelfareLoadingScreen hasFailed={status === "error"} onRetry={reload} />;
+  }
+
+  /** The scores and the reason are separate drafts. */
+  async function discardDrafts(): Promise<void> {
+    await Promise.all([form.draft.discard(), correction.draft.discard()]);
   }
 
   const [animalId] = head.entry.animalIds;
@@ -52,6 +55,7 @@ function CorrectionForm({ rootEntryId, head, protocol }: CorrectionFormProps): R
     saveBlocker: canSave ? undefined : t("welfare.correction.unchanged"),
     assessedAt: head.occurredAt,
     onSave: () => correction.openSheet("correct"),
+    onDiscard: discardDrafts,
     children: (
       <CorrectionSheet
         controller={correction}

@@ -61,6 +61,7 @@ export function GroupScoring({
   saveBlocker,
   entryId,
   onSave,
+  onDiscard,
   children,
 }: ScoringProps): ReactElement {
   const { t } = useTranslation();
@@ -78,10 +79,15 @@ export function GroupScoring({
       isScrollable={false}
       title={title}
       subtitle={subtitle}
-      actions={<ScoringActions form={form} entryId={entryId} />}
+      actions={<ScoringActions form={form} entryId={entryId} onDiscard={onDiscard} />}
       footer={
         <>
-          <ScorePad form={form} selection={selection} hint={saveBlocker ?? t("welfare.group.hint")} onScore={scoreCell} />
+          <ScorePad
+            form={form}
+            selection={selection}
+            hint={saveBlocker ?? t("welfare.group.hint")}
+            onScore={scoreCell}
+          />
           <SaveFooter
             label={t("common.save")}
             isDisabled={saveBlocker !== undefined}

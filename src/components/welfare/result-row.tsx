@@ -47,7 +47,9 @@ export function ResultRow({
       }
       onPress={onPress}
     >
-      {hasDetails && isTablet && <AppText variant="caption">{describeScores(protocol, result.scores)}</AppText>}
+      {hasDetails && isTablet && (
+        <AppText variant="caption">{describeScores(protocol, result.scores)}</AppText>
+      )}
       {hasDetails && <ResultDetails protocol={protocol} result={result} />}
     </ListRow>
   );

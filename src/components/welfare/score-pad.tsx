@@ -71,7 +71,12 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
           onChange={(value) => onScore(cell, value)}
         />
       </View>
-      <Sheet isOpen={isCommentOpen} onClose={() => setIsCommentOpen(false)} title={title} footer={<Button label={t("common.done")} onPress={() => setIsCommentOpen(false)} />}>
+      <Sheet
+        isOpen={isCommentOpen}
+        onClose={() => setIsCommentOpen(false)}
+        title={title}
+        footer={<Button label={t("common.done")} onPress={() => setIsCommentOpen(false)} />}
+      >
         <CommentField autoFocus form={form} cell={cell} criterionLabel={criterionLabel} />
       </Sheet>
     </View>

@@ -10,14 +10,15 @@ import { useDraftAttachmentCounts } from "@/hooks/media/use-attachments";
 export function ScoringActions({
   form: { draft, hasChanges, protocol },
   entryId,
-}: Pick<ScoringProps, "form" | "entryId">): ReactElement {
+  onDiscard = draft.discard,
+}: Pick<ScoringProps, "form" | "entryId" | "onDiscard">): ReactElement {
   const { t } = useTranslation();
   const hasAttachments = useDraftAttachmentCounts(draft.draftKey).size > 0;
   return (
     <>
       {(hasChanges || hasAttachments) && (
         <DiscardFormButton
-          draft={draft}
+          draft={{ discard: onDiscard }}
           title={t("welfare.discard.title")}
           message={t("welfare.discard.message")}
           cancelLabel={t("welfare.discard.cancel")}

@@ -16,6 +16,8 @@ export interface ScoringProps {
   assessedAt?: number;
   /** Called once every cell is scored. */
   onSave: () => void;
+  /** Replaces `form.draft.discard`. */
+  onDiscard?: () => Promise<void>;
   /** Sheets of the caller. */
   children?: ReactNode;
 }

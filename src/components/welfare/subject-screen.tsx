@@ -20,10 +20,7 @@ import type { WelfareProtocol } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import type { ExhibitScope } from "@/hooks/use-exhibit-scope";
 import { useAnimalScope } from "@/hooks/welfare/use-animal-scope";
-import {
-  useSubjectSearch,
-  type SubjectKind,
-} from "@/hooks/welfare/use-subject-search";
+import { useSubjectSearch, type SubjectKind } from "@/hooks/welfare/use-subject-search";
 
 type SubjectParams = { protocolId: string; enclosureId?: string; scope?: ExhibitScope };
 
@@ -132,11 +129,7 @@ export function SubjectScreen(): ReactElement {
   const protocol = useReference().protocolsById.get(params.protocolId);
   return (
     <WelfareGuard>
-      {protocol ? (
-        <SubjectPicker protocol={protocol} params={params} />
-      ) : (
-        <WelfareNotFoundScreen />
-      )}
+      {protocol ? <SubjectPicker protocol={protocol} params={params} /> : <WelfareNotFoundScreen />}
     </WelfareGuard>
   );
 }

@@ -24,7 +24,10 @@ interface WelfareLoadingScreenProps {
   onRetry: () => void;
 }
 
-export function WelfareLoadingScreen({ hasFailed, onRetry }: WelfareLoadingScreenProps): ReactElement {
+export function WelfareLoadingScreen({
+  hasFailed,
+  onRetry,
+}: WelfareLoadingScreenProps): ReactElement {
   return (
     <WelfareStatusScreen>
       {hasFailed ? <ErrorMessage onRetry={onRetry} /> : <SkeletonList />}

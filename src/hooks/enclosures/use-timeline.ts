@@ -21,7 +21,9 @@ export interface Timeline {
 }
 
 function groupByDate(storedEntries: StoredEntry[], timezone: string): Timeline["days"] {
-  const groups = groupBy(storedEntries, ({ occurredAt }) => getFacilityDate(new Date(occurredAt), timezone));
+  const groups = groupBy(storedEntries, ({ occurredAt }) =>
+    getFacilityDate(new Date(occurredAt), timezone),
+  );
   return [...groups].map(([date, entries]) => ({ date, entries }));
 }
 

@@ -59,7 +59,8 @@ export function useAssessmentForm(
   initialSheet: ScoreSheet,
 ): AssessmentForm {
   const { device } = useAppServices();
-  const isChanged = (sheet: ScoreSheet): boolean => hasSheetChanged(sheet, initialSheet, protocol.criteria);
+  const isChanged = (sheet: ScoreSheet): boolean =>
+    hasSheetChanged(sheet, initialSheet, protocol.criteria);
   const draft = useDraftForm<AssessmentValues>({
     draftKey: getDraftKey(target),
     defaultValues: { ...initialSheet, target },

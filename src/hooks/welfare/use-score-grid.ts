@@ -47,9 +47,7 @@ export function useScoreGrid(form: AssessmentForm): ScoreGrid {
     const cell = form.validateScores();
     if (!cell) return true;
     selection.focusCell({ rowId: cell.animalId, columnId: cell.criterionId });
-    announceMessage(
-      t("welfare.form.needsScore", { name: getIdentifier(cell.animalId) }),
-    );
+    announceMessage(t("welfare.form.needsScore", { name: getIdentifier(cell.animalId) }));
     return false;
   }
 

@@ -71,7 +71,10 @@ export function useWelfareText(): WelfareText {
       [String(score), getScoreLabel(protocol, score)].filter(Boolean).join(", "),
     describeScores: ({ criteria }, scores) =>
       criteria
-        .map(({ id, label }) => `${label}\u00a0${scores.find(({ criterionId }) => criterionId === id)?.score}`)
+        .map(
+          ({ id, label }) =>
+            `${label}\u00a0${scores.find(({ criterionId }) => criterionId === id)?.score}`,
+        )
         .join(" · "),
     describeScale: (protocol) =>
       t("welfare.scale.range", {
