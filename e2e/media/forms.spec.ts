@@ -1,8 +1,9 @@
+import { getButton } from "../support/accounts";
 import { getChoice, getSaveButton } from "../support/checklist-actions";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import { drawPhoto } from "../support/media-files";
-import { chooseLibraryFiles, getButton, getThumbnail } from "../support/media-steps";
+import { chooseLibraryFiles, getThumbnail } from "../support/media-steps";
 import type { TestFacility } from "../support/test-facility";
 import { applyToAll, getScoreButton, getScoringPath, startGroupScoring } from "../support/welfare";
 

@@ -1,9 +1,9 @@
+import { getButton } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import {
   acceptCapture,
   captureMedia,
   chooseSource,
-  getButton,
   getThumbnail,
   waitForViewfinder,
 } from "../support/media-steps";

@@ -1,3 +1,4 @@
+import { getButton } from "../support/accounts";
 import { API_URL } from "../support/addresses";
 import { createVideoStub, drawPhoto } from "../support/media-files";
 import {
@@ -6,7 +7,6 @@ import {
   captureMedia,
   chooseLibraryFiles,
   chooseSource,
-  getButton,
   getThumbnail,
   openItemSources,
   startRecording,
@@ -15,6 +15,7 @@ import {
 import { defineScenes, type Scene, type SceneContext } from "../support/scenes";
 
 const ITEM = "All animals seen";
+const PHONE_LANDSCAPE = { width: 844, height: 390 };
 
 const CHECKLIST: Pick<Scene, "path" | "hasHistory"> = {
   path: (facility) => `/checklists/${facility.getEnclosureId("Coral Reef")}`,
@@ -51,7 +52,7 @@ defineScenes("media", [
   {
     name: "sources",
     ...CHECKLIST,
-    variants: ["390", "dark", "spanish", "320"],
+    variants: ["390", "dark", "spanish", "large-text", "320"],
     async show(context) {
       await attachPhotoAndAudio(context);
       await openSources(context);
@@ -122,6 +123,25 @@ defineScenes("media", [
     },
   },
   {
+    name: "camera-landscape",
+    ...CHECKLIST,
+    async show(context) {
+      await openSources(context);
+      await chooseSource(context.device, "video");
+      await waitForViewfinder(context.device);
+      await context.page.setViewportSize(PHONE_LANDSCAPE);
+    },
+  },
+  {
+    name: "audio-review-landscape",
+    ...CHECKLIST,
+    async show(context) {
+      await openSources(context);
+      await captureMedia(context.device, "audio");
+      await context.page.setViewportSize(PHONE_LANDSCAPE);
+    },
+  },
+  {
     name: "discard",
     ...CHECKLIST,
     async show(context) {
@@ -140,6 +160,7 @@ defineScenes("media", [
   {
     name: "viewer",
     ...CHECKLIST,
+    variants: ["390", "large-text", "320"],
     async show(context) {
       await attachPhotoAndAudio(context);
       await getThumbnail(context.device, "photo", "draft").click();

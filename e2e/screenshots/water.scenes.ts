@@ -1,5 +1,10 @@
-import { defineScenes, type SceneContext } from "../support/scenes";
-import { createReadStateScenes, revokePermission } from "../support/state-scenes";
+import { defineScenes, type Scene, type SceneContext } from "../support/scenes";
+import {
+  createLongNamesScene,
+  createOfflineScene,
+  createReadStateScenes,
+  revokePermission,
+} from "../support/state-scenes";
 import type { TestFacility } from "../support/test-facility";
 import { fillReadings, getReadingInput } from "../support/water";
 
@@ -7,8 +12,6 @@ const getFormPath = (facility: TestFacility) => `/water/${facility.getEnclosureI
 const getHistoryPath = (facility: TestFacility) => `${getFormPath(facility)}?tab=history`;
 const getListPath = (facility: TestFacility) =>
   `/water/history/${facility.getEnclosureId("Coral Reef")}/${facility.getParameterId("pH")}`;
-
-const LONG_EXHIBIT_NAME = "Indo-Pacific Coral Reef Propagation and Quarantine System B";
 
 async function fillForm({ page, t }: SceneContext): Promise<void> {
   await fillReadings(page, {
@@ -63,13 +66,58 @@ async function saveCorrection(context: SceneContext): Promise<void> {
   await page.getByRole("heading", { name: t("corrections.title") }).waitFor();
 }
 
-defineScenes("water", [
-  {
-    name: "picker",
-    path: "/water",
-    variants: ["390", "dark", "spanish", "320"],
-    show: ({ page }) => page.getByRole("button", { name: /^Coral Reef/ }).waitFor(),
+const picker: Scene = {
+  name: "picker",
+  path: "/water",
+  variants: "all",
+  show: ({ page, t, isTablet }) =>
+    page
+      .getByText(isTablet ? t("alerts.retest") : t("water.picker.dueCount", { count: 3 }))
+      .filter({ visible: true })
+      .first()
+      .waitFor(),
+};
+
+const blankForm: Scene = {
+  name: "form-blank",
+  path: getFormPath,
+  show: ({ page }) =>
+    page
+      .getByText(/8\.70$/)
+      .first()
+      .waitFor(),
+};
+
+const history: Scene = {
+  name: "history",
+  path: getHistoryPath,
+  variants: "all",
+  show: ({ page }) => page.getByRole("img", { name: /^pH/ }).waitFor(),
+};
+
+const readings: Scene = {
+  name: "readings",
+  path: getListPath,
+  variants: "all",
+  show: ({ page, t }) => page.getByText(t("water.history.lowest")).waitFor(),
+};
+
+const reading: Scene = { name: "reading", path: getListPath, show: openLatestReading };
+
+const WITHOUT_PERMISSION: Omit<Scene, "name"> = {
+  hasHistory: false,
+  configure: revokePermission("water.write"),
+  async show({ page, t }) {
+    await page.getByRole("tab", { name: t("water.tabs.test") }).click();
+    await page.getByText(t("water.noPermission")).waitFor();
   },
+};
+
+const mainScenes = [picker, blankForm, history, readings, reading];
+
+defineScenes("water", [
+  ...mainScenes,
+  ...mainScenes.map(createOfflineScene),
   {
     name: "picker-empty",
     user: "trainee",
@@ -77,11 +125,6 @@ defineScenes("water", [
     show: ({ page, t }) => page.getByText(t("water.picker.noExhibitsMessage")).waitFor(),
   },
   { name: "form", path: getFormPath, variants: "all", show: fillForm },
-  {
-    name: "form-blank",
-    path: (facility) => `/water/${facility.getEnclosureId("Moon Jellies")}`,
-    show: ({ page }) => getReadingInput(page, "pH").waitFor(),
-  },
   {
     name: "form-invalid-and-ammonia",
     path: (facility) => `/water/${facility.getEnclosureId("Amazon River")}`,
@@ -97,22 +140,6 @@ defineScenes("water", [
     },
   },
   {
-    name: "form-long-names",
-    hasHistory: false,
-    variants: ["320"],
-    configure({ enclosures, parameters }) {
-      enclosures.push({ name: LONG_EXHIBIT_NAME, type: "holding" });
-      parameters.unshift({
-        name: "Heterotrophic bacteria plate count",
-        unit: "CFU/100 mL",
-        decimals: 0,
-        max: 500,
-      });
-    },
-    path: (facility) => `/water/${facility.getEnclosureId(LONG_EXHIBIT_NAME)}`,
-    show: ({ page }) => getReadingInput(page, "Heterotrophic bacteria plate count").fill("420"),
-  },
-  {
     name: "sample-time",
     path: getFormPath,
     async show({ page, t }) {
@@ -121,16 +148,6 @@ defineScenes("water", [
     },
   },
   ...createReadStateScenes({ name: "form", path: getFormPath }),
-  {
-    name: "form-no-permission",
-    hasHistory: false,
-    configure: revokePermission("water.write"),
-    path: getFormPath,
-    async show({ page, t }) {
-      await page.getByRole("tab", { name: t("water.tabs.test") }).click();
-      await page.getByText(t("water.noPermission")).waitFor();
-    },
-  },
   ...createReadStateScenes({ name: "picker", path: "/water" }),
   ...createReadStateScenes({ name: "history", path: getHistoryPath }),
   ...createReadStateScenes({ name: "readings", path: getListPath }),
@@ -160,22 +177,10 @@ defineScenes("water", [
     },
   },
   {
-    name: "history",
-    path: getHistoryPath,
-    variants: ["390", "dark", "spanish", "320"],
-    show: ({ page }) => page.getByRole("img", { name: /^pH/ }).waitFor(),
-  },
-  {
     name: "history-point",
     path: getHistoryPath,
     show: ({ page }) =>
       page.getByRole("img", { name: /^pH/ }).click({ position: { x: 280, y: 40 } }),
-  },
-  {
-    name: "history-empty",
-    hasHistory: false,
-    path: getHistoryPath,
-    show: ({ page, t }) => page.getByText(t("water.history.noReadingsMessage")).waitFor(),
   },
   {
     name: "history-tablet",
@@ -188,37 +193,53 @@ defineScenes("water", [
     },
   },
   {
-    name: "readings",
+    name: "readings-not-found",
+    path: "/water/history/unknown/unknown",
+    show: ({ page, t }) => page.getByText(t("water.notFound.exhibit")).waitFor(),
+  },
+  { name: "reading-corrected", path: getListPath, variants: "all", show: saveCorrection },
+  {
+    name: "correction",
     path: getListPath,
-    variants: "all",
-    show: ({ page, t }) => page.getByText(t("water.history.lowest")).waitFor(),
-  },
-  { name: "reading", path: getListPath, variants: "all", show: saveCorrection },
-  { name: "correction", path: getListPath, variants: ["390", "320"], show: openCorrection },
-]);
-
-defineScenes("alerts", [
-  {
-    name: "open",
-    user: "curator",
-    path: "/alerts",
-    variants: "all",
-    show: ({ page }) => page.getByRole("group", { name: "Coral Reef, pH" }).waitFor(),
+    variants: ["390", "320", "large-text"],
+    show: openCorrection,
   },
   {
-    name: "offline",
-    path: "/alerts",
-    async show({ page, device }) {
-      await page.getByRole("group", { name: "Coral Reef, pH" }).waitFor();
-      await device.goOffline();
-      await page.getByText(/^Offline/).waitFor();
+    name: "correction-draft",
+    path: getListPath,
+    async show(context) {
+      await openCorrection(context);
+      await context.page.getByRole("button", { name: context.t("common.close") }).click();
+      await context.page.getByRole("dialog").waitFor({ state: "detached" });
     },
   },
-  ...createReadStateScenes({ name: "open", path: "/alerts" }),
+  ...mainScenes.map(createLongNamesScene),
   {
-    name: "empty",
-    hasHistory: false,
-    path: "/alerts",
-    show: ({ page, t }) => page.getByText(t("alerts.empty.title")).waitFor(),
+    ...createLongNamesScene({ ...picker, name: "grid" }),
+    variants: ["820"],
   },
+  {
+    name: "history-empty",
+    hasHistory: false,
+    path: getHistoryPath,
+    show: ({ page, t }) => page.getByText(t("water.history.noReadingsMessage")).waitFor(),
+  },
+  {
+    name: "readings-empty",
+    hasHistory: false,
+    path: getListPath,
+    show: ({ page, t }) => page.getByText(t("water.history.noReadingsMessage")).waitFor(),
+  },
+  {
+    name: "form-empty",
+    hasHistory: false,
+    configure(configuration) {
+      configuration.parameters = [];
+      for (const enclosure of configuration.enclosures) enclosure.parameters = [];
+    },
+    path: getFormPath,
+    show: ({ page, t }) => page.getByText(t("water.noParameters.title")).waitFor(),
+  },
+  { name: "form-no-permission", path: getFormPath, ...WITHOUT_PERMISSION },
+  { name: "grid-no-permission", path: "/water", variants: ["820"], ...WITHOUT_PERMISSION },
 ]);

@@ -62,6 +62,21 @@ test.describe("the water grid", () => {
       ]);
   });
 
+  test("asks for a retest in the cell of an open alert", async ({ facility, openDevice }) => {
+    await facility.postReading({
+      user: "relief",
+      enclosure: "Coral Reef",
+      parameter: "pH",
+      value: 8.7,
+    });
+    const device = await openDevice({ size: "tablet" });
+    await device.signIn("aquarist");
+
+    await device.page.getByRole("button", { name: /^Water Quality/ }).click();
+
+    await expect(device.page.getByText("Retest last 8.70")).toBeVisible();
+  });
+
   test("remembers that Next moves down", async ({ openDevice }) => {
     const device = await openDevice({ size: "tablet" });
     const { page } = device;

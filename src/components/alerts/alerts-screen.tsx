@@ -27,7 +27,7 @@ export function AlertsScreen(): ReactElement {
   const { alerts, status, retry } = useOpenAlerts(scope.enclosures);
   const sortedAlerts = useAlertsByFollowUp(alerts);
   const { isOnline, lastSyncedAt, historyProgress } = useSyncStatus();
-  // An all-clear before the readings have arrived would be false.
+  // "No open alerts" could be false until the readings have downloaded.
   const isIncomplete = historyProgress !== null || lastSyncedAt === null;
 
   return (

@@ -39,6 +39,17 @@ export function CorrectionSheet({
       onClose={controller.closeSheet}
       title={t(`corrections.${name}.title`)}
       message={t(`corrections.${name}.message`)}
+      footer={
+        <SaveFooter
+          variant={name === "void" ? "danger" : "primary"}
+          label={t(`corrections.${name}.save`)}
+          hint={hint}
+          isDisabled={hint !== null}
+          isSaving={controller.draft.isSaving}
+          hasSaveFailed={controller.draft.hasSaveFailed}
+          onSave={onSave}
+        />
+      }
     >
       {children}
       <View>
@@ -50,15 +61,6 @@ export function CorrectionSheet({
         />
         {isReasonMissing && <TextStarters starters={reasonStarters} onSelect={setReason} />}
       </View>
-      <SaveFooter
-        variant={name === "void" ? "danger" : "primary"}
-        label={t(`corrections.${name}.save`)}
-        hint={hint}
-        isDisabled={hint !== null}
-        isSaving={controller.draft.isSaving}
-        hasSaveFailed={controller.draft.hasSaveFailed}
-        onSave={onSave}
-      />
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 
 interface DiscardDraftButtonProps {
   label: string;
-  /** Shows an icon in place of `label`. */
+  /** Shows an icon instead of `label`. */
   isCompact?: boolean;
   confirmation: { title: string; message: string; confirmLabel: string; cancelLabel?: string };
   onDiscard: () => void;

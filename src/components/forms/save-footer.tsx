@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { spacing } from "@/constants/layout";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
 
 interface SaveFooterProps {
   label: string;
@@ -34,18 +35,14 @@ export function SaveFooter({
   isHalfWidth = false,
 }: SaveFooterProps): ReactElement {
   const { t } = useTranslation();
+  useChangeAnnouncement(hint);
   return (
     <>
       {hasSaveFailed && (
         <FieldError message={`${t("forms.saveFailed")} ${t("forms.freeUpStorage")}`} />
       )}
       {hint ? (
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color="textSecondary"
-          align={children ? "right" : "center"}
-        >
+        <AppText variant="caption" color="textSecondary" align={children ? "right" : "center"}>
           {hint}
         </AppText>
       ) : null}

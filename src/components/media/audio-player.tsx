@@ -3,15 +3,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PlaybackFailureMessage } from "@/components/media/media-failures";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { ErrorMessage } from "@/components/ui/status-message";
 import { Touchable } from "@/components/ui/touchable";
 import { radii, spacing } from "@/constants/layout";
 import { formatClipDuration } from "@/domain/media";
+import { useIsShortWindow } from "@/hooks/media/use-is-short-window";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
@@ -29,6 +30,7 @@ interface AudioPlayerProps {
 export function AudioPlayer({ uri, recordedDurationMs }: AudioPlayerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
+  const isShort = useIsShortWindow();
   const { reportError } = useAppServices();
   const player = useAudioPlayer(uri, PLAYER_OPTIONS);
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
@@ -36,28 +38,22 @@ export function AudioPlayer({ uri, recordedDurationMs }: AudioPlayerProps): Reac
     duration > 0 && Number.isFinite(duration) ? duration * 1000 : recordedDurationMs;
   const positionMs = Math.min(currentTime * 1000, durationMs);
 
-  function skip(offsetMs: number): void {
+  function seekBy(offsetMs: number): void {
     player
       .seekTo(Math.min(Math.max(positionMs + offsetMs, 0), durationMs) / 1000)
       .catch(reportError);
   }
 
-  async function play(): Promise<void> {
+  async function startPlayback(): Promise<void> {
     await setAudioModeAsync({ playsInSilentMode: true });
     if (positionMs >= durationMs - END_TOLERANCE_MS) await player.seekTo(0);
     player.play();
   }
 
-  if (error)
-    return (
-      <ErrorMessage
-        title={t("media.player.failedTitle")}
-        message={t("media.player.failedMessage")}
-      />
-    );
+  if (error) return <PlaybackFailureMessage />;
   return (
     <View style={styles.content}>
-      <IconBadge tone="accent" icon="waveform" size={112} />
+      {!isShort && <IconBadge tone="accent" icon="waveform" size={112} />}
       <View style={styles.timeline}>
         <ProgressBar
           progress={positionMs / Math.max(durationMs, 1)}
@@ -75,11 +71,11 @@ export function AudioPlayer({ uri, recordedDurationMs }: AudioPlayerProps): Reac
           icon="rewind-10"
           iconSize={28}
           label={t("media.player.rewind")}
-          onPress={() => skip(-SKIP_MS)}
+          onPress={() => seekBy(-SKIP_MS)}
         />
         <Touchable
           aria-label={t(playing ? "media.player.pause" : "media.player.play")}
-          onPress={() => (playing ? player.pause() : void play().catch(reportError))}
+          onPress={() => (playing ? player.pause() : void startPlayback().catch(reportError))}
           style={[styles.playButton, { backgroundColor: colors.accent }]}
         >
           <Icon name={playing ? "pause" : "play"} size={38} color="onAccent" />
@@ -88,7 +84,7 @@ export function AudioPlayer({ uri, recordedDurationMs }: AudioPlayerProps): Reac
           icon="fast-forward-10"
           iconSize={28}
           label={t("media.player.forward")}
-          onPress={() => skip(SKIP_MS)}
+          onPress={() => seekBy(SKIP_MS)}
         />
       </View>
     </View>

@@ -3,12 +3,12 @@ import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CaptureFailureBanner } from "@/components/media/media-failures";
 import { MediaStage } from "@/components/media/media-stage";
 import { ShutterButton } from "@/components/media/shutter-button";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
-import { NoticeBanner } from "@/components/ui/notice-banner";
 import { ErrorMessage } from "@/components/ui/status-message";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
@@ -84,15 +84,7 @@ export function CameraPanel({
   }
   return (
     <MediaStage
-      notice={
-        camera.hasFailed && (
-          <NoticeBanner
-            tone="danger"
-            title={t("media.capture.failedTitle")}
-            message={t("media.capture.failedMessage")}
-          />
-        )
-      }
+      notice={camera.hasFailed && <CaptureFailureBanner />}
       controls={
         <>
           <TorchButton isOn={camera.isTorchOn} onPress={camera.toggleTorch} />

@@ -14,6 +14,7 @@ import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import type { AttachmentTarget, MediaKind } from "@/domain/media";
 import { type CaptureCallbacks, useCaptureFlow } from "@/hooks/media/use-capture-flow";
+import { useIsShortWindow } from "@/hooks/media/use-is-short-window";
 
 interface CaptureModalProps {
   kind: MediaKind;
@@ -59,8 +60,14 @@ export function CaptureModal({ kind, target, subject, onClose }: CaptureModalPro
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const flow = useCaptureFlow(target, onClose);
   const isSaving = flow.saveStatus === "saving";
+  const actionStyle = useIsShortWindow() ? styles.stackedAction : styles.action;
   return (
-    <MediaModal title={t(`media.kinds.${kind}`)} subtitle={subject} onClose={flow.requestClose}>
+    <MediaModal
+      title={t(`media.kinds.${kind}`)}
+      subtitle={subject}
+      onClose={flow.requestClose}
+      onCloseSheet={flow.isConfirmingClose ? flow.cancelClose : undefined}
+    >
       {flow.capture ? (
         <MediaStage
           notice={
@@ -79,13 +86,13 @@ export function CaptureModal({ kind, target, subject, onClose }: CaptureModalPro
                 label={t("media.capture.retake")}
                 isDisabled={isSaving}
                 onPress={flow.retake}
-                style={styles.action}
+                style={actionStyle}
               />
               <Button
                 label={t(`media.capture.use.${kind}`)}
                 isLoading={isSaving}
                 onPress={flow.attach}
-                style={styles.action}
+                style={actionStyle}
               />
             </>
           }
@@ -109,4 +116,4 @@ export function CaptureModal({ kind, target, subject, onClose }: CaptureModalPro
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flex: 1 }, stackedAction: { alignSelf: "stretch" } });

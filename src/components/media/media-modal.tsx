@@ -18,6 +18,8 @@ interface MediaModalProps {
   subtitle: string;
   actions?: ReactNode;
   onClose: () => void;
+  /** Set while a sheet is open. A modal takes Android’s Back button, so the sheet never gets it. */
+  onCloseSheet?: () => void;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function MediaModal({
   subtitle,
   actions,
   onClose,
+  onCloseSheet,
   children,
 }: MediaModalProps): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function MediaModal({
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={onCloseSheet ?? onClose}
     >
       <ColorSchemeContext value="dark">
         <StatusBar style="light" />

@@ -4,20 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ErrorMessage } from "@/components/ui/status-message";
+import { PlaybackFailureMessage } from "@/components/media/media-failures";
 
 export function VideoPlayer({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation();
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, "statusChange", { status: player.status });
-  if (status === "error") {
-    return (
-      <ErrorMessage
-        title={t("media.player.failedTitle")}
-        message={t("media.player.failedMessage")}
-      />
-    );
-  }
+  if (status === "error") return <PlaybackFailureMessage />;
   return (
     <VideoView
       player={player}

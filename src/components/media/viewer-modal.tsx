@@ -30,11 +30,13 @@ export function ViewerModal({
   if (!viewer) return null;
   const { attachment, index, attachmentCount } = viewer;
   const hasOthers = attachmentCount > 1;
+  const isConfirmingRemoval = viewer.removalStatus !== "idle" && viewer.canRemove;
   return (
     <MediaModal
       title={viewer.title}
       subtitle={viewer.subtitle}
       onClose={onClose}
+      onCloseSheet={isConfirmingRemoval ? viewer.cancelRemoval : undefined}
       actions={
         viewer.canRemove && (
           <IconButton
@@ -76,7 +78,7 @@ export function ViewerModal({
       </MediaStage>
       <ConfirmationSheet
         isDestructive
-        isOpen={viewer.removalStatus !== "idle" && viewer.canRemove}
+        isOpen={isConfirmingRemoval}
         title={t(`media.viewer.removeTitle.${attachment.kind}`)}
         message={t("media.viewer.removeMessage")}
         confirmLabel={t("media.viewer.remove")}
@@ -91,4 +93,4 @@ export function ViewerModal({
   );
 }
 
-const styles = StyleSheet.create({ status: { flex: 1, alignItems: "center" } });
+const styles = StyleSheet.create({ status: { flexGrow: 1, flexShrink: 1, alignItems: "center" } });

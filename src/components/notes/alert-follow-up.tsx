@@ -18,7 +18,7 @@ interface AlertFollowUpProps {
   children: ReactNode;
 }
 
-/** Says who is following up the alert, and lets the user pick it up. */
+/** Says who is following up the alert, and lets the user start a follow-up. */
 export function AlertFollowUp({ alert, children }: AlertFollowUpProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();

@@ -9,7 +9,7 @@ import { useUnreadNotes } from "@/hooks/notes/use-unread-notes";
 import { useReference } from "@/hooks/session/use-reference";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 
-/** On a phone the next note takes the place of a read one, so the enclosures stay within reach. */
+/** On a phone the next note replaces a read one, so the enclosures stay within reach. */
 const MAX_PHONE_NOTE_COUNT = 1;
 const MAX_TABLET_NOTE_COUNT = 5;
 

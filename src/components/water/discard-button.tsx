@@ -31,7 +31,7 @@ export function DiscardButton({
         message: t("water.discard.message"),
         confirmLabel: t("water.discard.confirm"),
       }}
-      onDiscard={() => void test.discard(enclosures)}
+      onDiscard={() => void test.discardReadings(enclosures)}
     />
   );
 }

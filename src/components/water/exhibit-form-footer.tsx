@@ -5,7 +5,7 @@ import { SaveFooter } from "@/components/forms/save-footer";
 import { Button } from "@/components/ui/button";
 import type { Enclosure } from "@/domain/reference";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useIsNarrow } from "@/hooks/use-is-narrow";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { ExhibitForm } from "@/hooks/water/use-exhibit-form";
 import { useWaterSummary } from "@/hooks/water/use-water-summary";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -19,7 +19,7 @@ interface ExhibitFormFooterProps {
 export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterProps): ReactElement {
   const { t } = useTranslation();
   const { problemCells, canSave, saveLabel } = useWaterSummary(test, [enclosure]);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useWidthClass() !== "regular";
   const isLargeText = useIsLargeText();
   const hasRoomForCount = !form.hasNextExhibit || !(isNarrow || isLargeText);
   const [problemCell] = problemCells;
@@ -40,7 +40,7 @@ export function ExhibitFormFooter({ test, enclosure, form }: ExhibitFormFooterPr
       isDisabled={!canSave}
       isSaving={test.draft.isSaving}
       hasSaveFailed={test.draft.hasSaveFailed}
-      onSave={() => void form.save()}
+      onSave={() => void form.saveAndClose()}
     >
       {form.hasNextExhibit && (
         <Button

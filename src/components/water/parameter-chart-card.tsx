@@ -13,6 +13,7 @@ import { ReadingRow } from "@/components/water/reading-row";
 import { ReadingValue } from "@/components/water/reading-value";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { getReadingStatus } from "@/domain/readings";
+import { useChangeAnnouncement } from "@/hooks/use-announcement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { ParameterHistory } from "@/hooks/water/use-water-history";
@@ -29,11 +30,15 @@ export function ParameterChartCard({
   const { t } = useTranslation();
   const router = useRouter();
   const colors = useColorTokens();
-  const { formatRange } = useFormatters();
+  const { formatMeasurement, formatRange, formatTimestamp } = useFormatters();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { parameter, readings } = history;
   const latest = readings.at(-1)?.entry;
   const selected = readings.find(({ entry }) => entry.id === selectedId);
+  useChangeAnnouncement(
+    selected &&
+      `${formatMeasurement(selected.entry, parameter.decimals, parameter.unit)}, ${formatTimestamp(selected.occurredAt)}`,
+  );
 
   return (
     <Card style={styles.card}>
@@ -61,7 +66,7 @@ export function ParameterChartCard({
         </AppText>
       )}
       {selected && (
-        <View aria-live="polite" style={[styles.selection, { backgroundColor: colors.page }]}>
+        <View style={[styles.selection, { backgroundColor: colors.page }]}>
           <ReadingRow stored={selected} parameter={parameter} />
         </View>
       )}

@@ -10,11 +10,11 @@ import { NumberPadKeys } from "@/components/ui/number-pad-keys";
 import { TextField } from "@/components/ui/text-field";
 import { CellMessage } from "@/components/water/cell-message";
 import { SampleTimeField } from "@/components/water/sample-time-field";
-import { spacing } from "@/constants/layout";
+import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import { getRecordedRange, type StoredReading } from "@/domain/readings";
 import type { Parameter } from "@/domain/reference";
-import { isFlagged } from "@/domain/water-test";
+import { useCellMessage } from "@/hooks/water/use-cell-message";
 import { useReadingCorrection } from "@/hooks/water/use-reading-correction";
 import { applyNumberPadKey } from "@/utils/number-pad-keys";
 
@@ -25,11 +25,18 @@ interface ReadingActionsProps {
 
 export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { controller, fields, evaluation, blockedReason, save } = useReadingCorrection(
+  const { controller, fields, evaluation, blockedReason, saveCorrection } = useReadingCorrection(
     head,
     parameter,
   );
   const { editFields } = controller;
+  const evaluatedCell = {
+    evaluation,
+    range: getRecordedRange(head.entry),
+    decimals: parameter.decimals,
+    note: fields.note,
+  };
+  const message = useCellMessage(evaluatedCell);
 
   return (
     <>
@@ -42,7 +49,7 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
         name="correct"
         reasonStarters={[t("water.reasons.typo"), t("water.reasons.misread")]}
         blockedReason={blockedReason}
-        onSave={save}
+        onSave={saveCorrection}
       >
         <View style={styles.field}>
           <AppText aria-hidden variant="caption" color="textSecondary">
@@ -55,7 +62,8 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
               selectTextOnFocus
               value={fields.text}
               onChangeText={(text) => editFields({ text })}
-              isInvalid={evaluation.status === "invalid" || isFlagged(evaluation)}
+              isInvalid={message !== null}
+              accessibilityHint={message ?? undefined}
               style={styles.value}
             />
             {/* A sheet has no accessory bar. */}
@@ -64,12 +72,7 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
               onKey={(key) => editFields({ text: applyNumberPadKey(fields.text, key) })}
             />
           </View>
-          <CellMessage
-            evaluation={evaluation}
-            range={getRecordedRange(head.entry)}
-            decimals={parameter.decimals}
-            note={fields.note}
-          />
+          <CellMessage {...evaluatedCell} />
         </View>
         <View style={styles.field}>
           <AppText aria-hidden variant="caption" color="textSecondary">
@@ -86,6 +89,7 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
           value={fields.note}
           onChangeText={(note) => editFields({ note })}
           maxLength={MAX_NOTE_LENGTH}
+          inputStyle={styles.note}
         />
       </CorrectionSheet>
     </>
@@ -96,4 +100,5 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   valueRow: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs },
   value: { flex: 1, width: "auto" },
+  note: { minHeight: MIN_TOUCH_TARGET },
 });

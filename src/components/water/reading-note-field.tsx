@@ -50,7 +50,7 @@ export function ReadingNoteField({
         />
         <AttachButton isFilled target={target} subject={subject} />
       </View>
-      {isFlagged(cell.settledEvaluation) && isBlank(cell.note) && (
+      {isFlagged(cell.debouncedEvaluation) && isBlank(cell.note) && (
         <TextStarters
           starters={[t("water.note.retesting"), t("water.note.waterChange")]}
           onSelect={cell.setNote}

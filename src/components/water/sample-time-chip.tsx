@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
-import { useIsNarrow } from "@/hooks/use-is-narrow";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { useSampleTimeText } from "@/hooks/water/use-sample-time-text";
 import type { WaterTest } from "@/hooks/water/use-water-test";
 
@@ -14,7 +14,7 @@ interface SampleTimeChipProps {
 
 export function SampleTimeChip({ test, enclosureId, onPress }: SampleTimeChipProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useWidthClass() !== "regular";
   const { time, label, isEarlierDay } = useSampleTimeText(test, enclosureId);
   return (
     <Chip

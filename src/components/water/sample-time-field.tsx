@@ -29,6 +29,7 @@ export function SampleTimeField({ value, onChange }: SampleTimeFieldProps): Reac
     <>
       <DateTimePicker
         label={t("water.sampleTime.title")}
+        mode="datetime"
         value={value}
         timeZone={timezone}
         onChange={handleChange}

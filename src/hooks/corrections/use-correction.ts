@@ -93,7 +93,7 @@ export function useCorrection<Payload extends CorrectableEntry, Fields = unknown
     },
   });
 
-  async function save(type: RevisionType, changes: Partial<Payload>): Promise<void> {
+  async function saveRevision(type: RevisionType, changes: Partial<Payload>): Promise<void> {
     const correction = createCorrection(renewNestedIds({ ...head.entry, ...changes }), {
       id: draft.getEntryId("correction"),
       userId: session.userId,
@@ -125,8 +125,8 @@ export function useCorrection<Payload extends CorrectableEntry, Fields = unknown
     isVoid: head.entry.isVoid,
     isCorrection,
     canRequestDeletion: head.entry.userId === session.userId && head.syncState !== "synced",
-    saveCorrection: (changes) => void save("correct", changes),
-    saveVoid: () => void save("void", {}),
+    saveCorrection: (changes) => void saveRevision("correct", changes),
+    saveVoid: () => void saveRevision("void", {}),
     deleteEntry: () => deletion.mutate(),
   };
 }

@@ -91,7 +91,7 @@ export function createDraftStore<Values extends FieldValues>({
     identity = nextIdentity;
   }
 
-  async function load(): Promise<void> {
+  async function loadDraft(): Promise<void> {
     const row = await database.read((connection) =>
       findDraft<StoredDraft<Values>>(connection, draftId),
     );
@@ -153,7 +153,7 @@ export function createDraftStore<Values extends FieldValues>({
   }
 
   return {
-    load,
+    load: loadDraft,
     scheduleWrite,
 
     save(entries, remainingValues) {
@@ -184,7 +184,7 @@ export function createDraftStore<Values extends FieldValues>({
     subscribe: () =>
       database.subscribe((topics) => {
         if (topics.has("drafts")) {
-          if (!isAheadOfDatabase()) load().catch(onWriteError);
+          if (!isAheadOfDatabase()) loadDraft().catch(onWriteError);
         } else if (topics.has("attachments") && isEmpty(getValues())) {
           scheduleWrite();
         }

@@ -106,7 +106,7 @@ export function useDraftForm<Values extends FieldValues>({
     [identity],
   );
 
-  async function save(entries: Entry[], remainingValues?: Values): Promise<boolean> {
+  async function saveEntries(entries: Entry[], remainingValues?: Values): Promise<boolean> {
     if (isSavingRef.current || entries.length === 0) return false;
     isSavingRef.current = true;
     setSaveState("saving");
@@ -132,7 +132,7 @@ export function useDraftForm<Values extends FieldValues>({
     getEntryId,
     isSaving: saveState === "saving",
     hasSaveFailed: saveState === "failed",
-    save,
+    save: saveEntries,
     discard: (part) => store.discard(part).catch(reportError),
   };
 }

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import type { Attachment } from "@/db/repositories/attachments";
 import { useAttachments } from "@/hooks/media/use-attachments";
 import type { ViewRequest } from "@/hooks/media/use-media-overlay";
-import { useReference } from "@/hooks/session/use-reference";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
+import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 
 export interface AttachmentViewer {
@@ -31,7 +31,7 @@ export function useAttachmentViewer(
   const { t } = useTranslation();
   const { reportError } = useAppServices();
   const { media, userId } = useSession();
-  const { colleaguesById } = useReference();
+  const getAuthorName = useAuthorName();
   const { formatTimestamp } = useFormatters();
   const attachments = useAttachments(scope);
   const [shownId, setShownId] = useState(attachmentId);
@@ -42,7 +42,6 @@ export function useAttachmentViewer(
   if (!attachment) return null;
 
   const isOwn = attachment.userId === userId;
-  const author = isOwn ? t("common.you") : colleaguesById.get(attachment.userId)?.displayName;
   const kind = t(`media.kinds.${attachment.kind}`);
   const total = attachments.length;
   return {
@@ -50,7 +49,7 @@ export function useAttachmentViewer(
     index,
     attachmentCount: total,
     title: total > 1 ? t("media.viewer.position", { kind, position: index + 1, total }) : kind,
-    subtitle: [author, formatTimestamp(attachment.recordedAt)].filter(Boolean).join(" · "),
+    subtitle: `${getAuthorName(attachment.userId)} · ${formatTimestamp(attachment.recordedAt)}`,
     canRemove: isOwn && attachment.uploadState !== "uploaded",
     removalStatus,
     showIndex: (newIndex) => setShownId(attachments[newIndex]?.id ?? shownId),

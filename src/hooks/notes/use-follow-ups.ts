@@ -27,11 +27,11 @@ export function useFollowUps(): (alert: OpenAlert) => FollowUp[] {
     );
 }
 
-/** The alerts that nobody has picked up come first. Each group keeps its order. */
+/** The alerts without a follow-up come first. Each group keeps its order. */
 export function useAlertsByFollowUp(alerts: OpenAlert[]): OpenAlert[] {
   const getFollowUps = useFollowUps();
-  const isPickedUp = (alert: OpenAlert): boolean => getFollowUps(alert).length > 0;
-  return [...alerts.filter((alert) => !isPickedUp(alert)), ...alerts.filter(isPickedUp)];
+  const hasFollowUp = (alert: OpenAlert): boolean => getFollowUps(alert).length > 0;
+  return [...alerts.filter((alert) => !hasFollowUp(alert)), ...alerts.filter(hasFollowUp)];
 }
 
 export function useStartFollowUp({ enclosure, parameter, reading }: OpenAlert): {

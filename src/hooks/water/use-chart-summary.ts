@@ -4,7 +4,7 @@ import { calculateReadingStatistics, type StoredReading } from "@/domain/reading
 import { useFormatters } from "@/hooks/use-formatters";
 import type { ParameterHistory } from "@/hooks/water/use-water-history";
 
-/** What a screen reader says in place of the chart. */
+/** What a screen reader says instead of the chart. */
 export function useChartSummary({ parameter, readings }: ParameterHistory): string {
   const { t } = useTranslation();
   const { formatDay, formatMeasurement, formatRange } = useFormatters();

@@ -18,7 +18,7 @@ export interface ExhibitForm {
   latestReadings: LatestReadings;
   /** False at the last exhibit in walking order. */
   hasNextExhibit: boolean;
-  save: () => Promise<void>;
+  saveAndClose: () => Promise<void>;
   /** Saves first, then opens the next exhibit at the same parameter and sample time. */
   goToNextExhibit: () => Promise<void>;
 }
@@ -46,8 +46,8 @@ export function useExhibitForm(
     walkingOrder.findIndex(({ id }) => id === enclosure.id) + 1,
   );
 
-  async function save(): Promise<void> {
-    if (await test.save([enclosure])) goBack();
+  async function saveAndClose(): Promise<void> {
+    if (await test.saveReadings([enclosure])) goBack();
   }
 
   async function goToNextExhibit(): Promise<void> {
@@ -61,7 +61,7 @@ export function useExhibitForm(
         listTestedParameters(candidate, reference).some(({ id }) => id === parameterId),
       ) ?? laterEnclosures[0];
     if (!nextEnclosure) return;
-    if (hasValues(sample) && !(await test.save([enclosure]))) return;
+    if (hasValues(sample) && !(await test.saveReadings([enclosure]))) return;
 
     // An exhibit that already has unsaved values keeps the time of its own sample.
     if (sampledAt !== null && !hasValues(getValues(`samples.${nextEnclosure.id}`))) {
@@ -74,7 +74,7 @@ export function useExhibitForm(
     parameters,
     latestReadings,
     hasNextExhibit: laterEnclosures.length > 0,
-    save,
+    saveAndClose,
     goToNextExhibit,
   };
 }

@@ -22,7 +22,7 @@ export interface ReadingCorrection {
   fields: ReadingFields;
   evaluation: CellEvaluation;
   blockedReason: string | null;
-  save: () => void;
+  saveCorrection: () => void;
 }
 
 /** A corrected value is judged by the range that the original was recorded against. */
@@ -53,7 +53,7 @@ export function useReadingCorrection(head: StoredReading, parameter: Parameter):
   );
   const problem = getCellProblem(evaluation, fields.note);
 
-  function save(): void {
+  function saveCorrection(): void {
     if (!("measurement" in evaluation)) return;
     controller.saveCorrection({
       ...evaluation.measurement,
@@ -68,6 +68,6 @@ export function useReadingCorrection(head: StoredReading, parameter: Parameter):
     fields,
     evaluation,
     blockedReason: problem && t(`water.problem.${problem}`, { name: parameter.name }),
-    save,
+    saveCorrection,
   };
 }

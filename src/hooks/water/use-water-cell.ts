@@ -18,7 +18,7 @@ export interface WaterCell {
   /** Follows each keystroke. */
   evaluation: CellEvaluation;
   /** Waits for a pause in typing, because 25.4 passes through 2. */
-  settledEvaluation: CellEvaluation;
+  debouncedEvaluation: CellEvaluation;
   /** Out of range, or text that is no number and no start of one. */
   isMarked: boolean;
 }
@@ -33,12 +33,12 @@ export function useWaterCell(
   const cellName = `samples.${enclosureId}.cells.${parameter.id}` as const;
   const text = useWatch({ control, name: `${cellName}.text` }) ?? "";
   const note = useWatch({ control, name: `${cellName}.note` }) ?? "";
-  const settledText = useDebouncedValue(text);
+  const debouncedText = useDebouncedValue(text);
   const evaluation = evaluateCell(text, parameter, decimalSeparator);
   const isUnfinished =
     evaluation.status === "invalid" &&
     evaluation.reason === "missingDigits" &&
-    text !== settledText;
+    text !== debouncedText;
   const seriesId = { enclosureId, parameterId: parameter.id };
 
   function showRoundedText(): void {
@@ -56,14 +56,14 @@ export function useWaterCell(
     setText: (nextText) => test.setText(seriesId, nextText),
     setNote: (nextNote) => test.setNote(seriesId, nextNote),
     evaluation,
-    settledEvaluation: evaluateCell(settledText, parameter, decimalSeparator),
+    debouncedEvaluation: evaluateCell(debouncedText, parameter, decimalSeparator),
     isMarked: isFlagged(evaluation) || (evaluation.status === "invalid" && !isUnfinished),
   };
 }
 
 /** Plays when the cell goes out of range, and not for a value that was restored or scrolled in. */
-export function useOutOfRangeHaptic({ settledEvaluation }: WaterCell): void {
-  const isOutOfRange = isFlagged(settledEvaluation);
+export function useOutOfRangeHaptic({ debouncedEvaluation }: WaterCell): void {
+  const isOutOfRange = isFlagged(debouncedEvaluation);
   const wasOutOfRangeRef = useRef(isOutOfRange);
   useEffect(() => {
     if (isOutOfRange && !wasOutOfRangeRef.current) playWarningHaptic();

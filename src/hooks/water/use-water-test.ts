@@ -36,8 +36,8 @@ export interface WaterTest {
   hasAttachments(seriesId: SeriesId): boolean;
   listCells(samples: Samples, enclosures: Enclosure[]): EnteredCell[];
   /** Saves the readings of `enclosures` and keeps the rest of the draft. False if nothing was saved. */
-  save(enclosures: Enclosure[]): Promise<boolean>;
-  discard(enclosures: Enclosure[]): Promise<void>;
+  saveReadings(enclosures: Enclosure[]): Promise<boolean>;
+  discardReadings(enclosures: Enclosure[]): Promise<void>;
 }
 
 function isDraftEmpty({ samples }: WaterDraft): boolean {
@@ -99,7 +99,7 @@ export function useWaterTest(): WaterTest {
     form.reset({ samples });
   }
 
-  async function save(enclosures: Enclosure[]): Promise<boolean> {
+  async function saveReadings(enclosures: Enclosure[]): Promise<boolean> {
     const samples = form.getValues("samples");
     const cells = listCells(samples, enclosures);
     if (!cells.every(isReadyToSave)) return false;
@@ -118,7 +118,7 @@ export function useWaterTest(): WaterTest {
     return isSaved;
   }
 
-  function discard(enclosures: Enclosure[]): Promise<void> {
+  function discardReadings(enclosures: Enclosure[]): Promise<void> {
     const samples = form.getValues("samples");
     return draft.discard({
       entryIds: listCells(samples, enclosures).map(getCellReadingId),
@@ -140,7 +140,7 @@ export function useWaterTest(): WaterTest {
     }),
     hasAttachments,
     listCells,
-    save,
-    discard,
+    saveReadings,
+    discardReadings,
   };
 }

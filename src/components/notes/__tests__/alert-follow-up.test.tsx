@@ -45,7 +45,7 @@ test("I’m on it queues a note linked to the reading, and the alert stays open"
   ]);
 });
 
-test("an alert that somebody has picked up sorts below an older one", async () => {
+test("an alert with a follow-up sorts below an older one", async () => {
   const facility = createTestFacility();
   commitReading(facility, {
     value: 8.7,

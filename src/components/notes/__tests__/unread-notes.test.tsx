@@ -35,9 +35,10 @@ test("omits the user's own note", async () => {
 });
 
 test("omits a note that is over a week old", async () => {
-  const recordedAt = new Date(Date.now() - 7.1 * DAY_MS).toISOString();
-
-  await openHome((facility) => commitNote(facility, "relief", { text: "Old note", recordedAt }));
+  await openHome((facility) => {
+    const recordedAt = new Date(facility.serverClock.now() - 7.1 * DAY_MS).toISOString();
+    commitNote(facility, "relief", { text: "Old note", recordedAt });
+  });
 
   expect(screen.queryByText("Old note")).toBeNull();
 });

@@ -40,14 +40,28 @@ async function pickSampleTime(wallClock: string) {
 }
 
 describe("ExhibitWaterScreen", () => {
-  it("saves only the parameters that have a value, with the range that was shown", async () => {
+  it("saves only the parameters that have a value", async () => {
+    const { saveAndReadEntries } = await renderForm();
+
+    await typeInto("pH", "8.1");
+
+    expect(await saveAndReadEntries()).toMatchObject([{ value: 8.1 }]);
+  });
+
+  it("saves a value rounded to its parameter's decimals", async () => {
     const { saveAndReadEntries } = await renderForm();
 
     await typeInto("pH", "8.145");
 
-    expect(await saveAndReadEntries()).toMatchObject([
-      { value: 8.15, rangeMin: 7.8, rangeMax: 8.4 },
-    ]);
+    expect(await saveAndReadEntries()).toMatchObject([{ value: 8.15 }]);
+  });
+
+  it("saves the range that was shown", async () => {
+    const { saveAndReadEntries } = await renderForm();
+
+    await typeInto("pH", "8.1");
+
+    expect(await saveAndReadEntries()).toMatchObject([{ rangeMin: 7.8, rangeMax: 8.4 }]);
   });
 
   it("failure scenario 11: saves 8,7 from a comma keypad as 8.7", async () => {
@@ -198,7 +212,7 @@ describe("ExhibitWaterScreen", () => {
     expect(await screen.findByText("Sampled now")).toBeVisible();
   });
 
-  it("saves the current time in place of a sample time in the future", async () => {
+  it("saves the current time instead of a sample time in the future", async () => {
     const { saveAndReadEntries } = await renderForm();
     await typeInto("pH", "8.1");
 

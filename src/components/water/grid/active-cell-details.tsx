@@ -63,9 +63,9 @@ export function ActiveCellDetails({
         <AppText variant="bodyStrong" numberOfLines={1}>
           {`${enclosure.name} · ${parameter.name}`}
         </AppText>
-        {cell.settledEvaluation.status === "invalid" ? (
+        {cell.debouncedEvaluation.status === "invalid" ? (
           <CellMessage
-            evaluation={cell.settledEvaluation}
+            evaluation={cell.debouncedEvaluation}
             range={parameter}
             decimals={parameter.decimals}
             note={cell.note}

@@ -51,6 +51,7 @@ export function GridNotesSheet({ test, subjects, onClose }: GridNotesSheetProps)
       isOpen={subjects.length > 0}
       onClose={onClose}
       title={t("water.grid.notesTitle", { count: subjects.length })}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
     >
       {subjects.map(({ enclosure, parameter }) => (
         <CellNote
@@ -60,7 +61,6 @@ export function GridNotesSheet({ test, subjects, onClose }: GridNotesSheetProps)
           parameter={parameter}
         />
       ))}
-      <Button label={t("common.done")} onPress={onClose} />
     </Sheet>
   );
 }

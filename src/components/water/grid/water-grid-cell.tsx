@@ -36,8 +36,9 @@ export function WaterGridCell({
     status === "empty" &&
     rowReadings !== undefined &&
     checkDue(parameter.intervalDays, latest?.occurredAt);
+  const needsRetest = status === "empty" && latest?.isOutOfRange === true;
   const hintLines = [
-    isDue && t("water.due"),
+    needsRetest ? t("alerts.retest") : isDue && t("water.due"),
     latest && t("water.grid.last", { value: formatMeasurement(latest, parameter.decimals) }),
   ];
   const noteIcon = isBlank(cell.note) ? undefined : "comment-text-outline";
@@ -48,7 +49,13 @@ export function WaterGridCell({
       value={cell.text}
       onChangeText={cell.setText}
       onBlur={cell.showRoundedText}
-      leading={isDue && <Icon name="circle" size={8} color="warning" style={styles.dueMark} />}
+      leading={
+        needsRetest ? (
+          <Icon name="alert-circle" size={16} color="danger" style={styles.mark} />
+        ) : (
+          isDue && <Icon name="circle" size={8} color="warning" style={styles.mark} />
+        )
+      }
       hint={hintLines.filter(Boolean).join("\n")}
       tone={cell.isMarked ? "danger" : undefined}
       icon={cell.isMarked ? (rangeStatusIcons[status] ?? "alert-circle") : noteIcon}
@@ -59,4 +66,4 @@ export function WaterGridCell({
   );
 }
 
-const styles = StyleSheet.create({ dueMark: { alignSelf: "center", marginLeft: 10 } });
+const styles = StyleSheet.create({ mark: { alignSelf: "center", marginLeft: 10 } });

@@ -44,7 +44,7 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
       isDisabled={!canSave}
       isSaving={test.draft.isSaving}
       hasSaveFailed={test.draft.hasSaveFailed}
-      onSave={() => void test.save(grid.enclosures)}
+      onSave={() => void test.saveReadings(grid.enclosures)}
     >
       <View style={styles.row}>
         <View style={styles.details}>

@@ -1,5 +1,6 @@
+import { getButton } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
-import { acceptCapture, captureMedia, getButton } from "../support/media-steps";
+import { acceptCapture, captureMedia } from "../support/media-steps";
 import { fillReadings, getReadingInput, getSaveButton, openWaterForm } from "../support/water";
 
 test("a test recorded offline survives a restart, reaches PostgreSQL once and shows on a second device", async ({
