@@ -235,7 +235,7 @@ defineScenes("water", [
     hasHistory: false,
     configure(configuration) {
       configuration.parameters = [];
-      for (const enclosure of configuration.enclosures) enclosure.parameters = [];
+      configuration.ranges = [];
     },
     path: getFormPath,
     show: ({ page, t }) => page.getByText(t("water.noParameters.title")).waitFor(),

@@ -2,16 +2,13 @@ import { expect, type Locator } from "@playwright/test";
 
 import type { MediaKind } from "@/domain/media";
 
+import { getButton } from "./accounts";
 import type { Device } from "./device";
 
 export interface LibraryFile {
   name: string;
   mimeType: string;
   buffer: Buffer;
-}
-
-export function getButton({ page }: Device, name: string): Locator {
-  return page.getByRole("button", { name, exact: true });
 }
 
 export function getThumbnail(

@@ -47,7 +47,7 @@ function ExhibitWater({
         isEditing && (
           <SampleTimeChip
             test={test}
-            enclosureId={enclosure.id}
+            enclosure={enclosure}
             onPress={() => setIsTimeSheetOpen(true)}
           />
         )

@@ -59,7 +59,6 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
             <NumberField
               label={parameter.name}
               unit={parameter.unit}
-              selectTextOnFocus
               value={fields.text}
               onChangeText={(text) => editFields({ text })}
               isInvalid={message !== null}

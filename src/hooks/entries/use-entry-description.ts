@@ -14,7 +14,7 @@ export interface EntryDescription {
   subject: string;
   /** "8.70", "Yes", or a note's text. Null for an assessment. */
   value: string | null;
-  /** "Correction" or "Withdrawn". Null for an original. */
+  /** "Correction" or "Voided". Null for an original. */
   revision: string | null;
 }
 
