@@ -1,13 +1,15 @@
 import { registerApp } from "@/register-app";
 
 import { createPreviewDeviceServices } from "./stand-ins/create-preview-device-services";
-import { installAnnouncements } from "./stand-ins/install-announcements";
+import { installAccessibilityInfo } from "./stand-ins/install-accessibility-info";
+import { installBackHandler } from "./stand-ins/install-back-handler";
 import { installBarcodeDetector } from "./stand-ins/install-barcode-detector";
 import { installFontScale } from "./stand-ins/install-font-scale";
-import { loadSystemFont } from "./stand-ins/load-system-font";
+import { loadFonts } from "./stand-ins/load-fonts";
 
-installAnnouncements();
+installAccessibilityInfo();
+installBackHandler();
 installBarcodeDetector();
 installFontScale();
-loadSystemFont();
+loadFonts();
 registerApp(createPreviewDeviceServices());

@@ -23,6 +23,10 @@
         outline: none;
         min-width: 0;
       }
+      /* A multiline input on a phone grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

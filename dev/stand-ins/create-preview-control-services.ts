@@ -1,8 +1,13 @@
 import type { ControlServices } from "@/device/control-services";
 
+import { createTabKeyProps } from "./create-tab-key-props";
 import { PreviewDateTimePicker } from "./preview-date-time-picker";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 export function createPreviewControlServices(): ControlServices {
-  return { TabNavigator: PreviewTabNavigator, DateTimePicker: PreviewDateTimePicker };
+  return {
+    TabNavigator: PreviewTabNavigator,
+    DateTimePicker: PreviewDateTimePicker,
+    createTabKeyProps,
+  };
 }

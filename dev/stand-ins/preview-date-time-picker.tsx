@@ -4,13 +4,14 @@ import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { fontFamilies } from "@/constants/text-variants";
 import type { DateTimePickerProps } from "@/device/control-services";
 import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
-import { formatWallClock, parseWallClock } from "@/utils/wall-clock";
+
+import { formatWallClock, parseWallClock } from "./wall-clock-text";
 
 export function PreviewDateTimePicker({
   label,
   value,
   timeZone,
-  mode = "datetime",
+  mode,
   onChange,
 }: DateTimePickerProps): ReactElement {
   const colors = useColorTokens();

@@ -5,12 +5,12 @@ defineScenes("system", [
   {
     name: "not-found",
     path: "/no-such-screen",
-    variants: ["390", "dark", "820"],
+    variants: "all",
     show: ({ page, t }) => page.getByText(t("system.notFound.title")).waitFor(),
   },
   {
     name: "crash",
-    variants: ["390", "dark", "1180"],
+    variants: "all",
     async show({ device, page, t }) {
       await breakRendering(device);
       await page.getByText(t("system.crash.title")).first().waitFor();
@@ -18,10 +18,22 @@ defineScenes("system", [
   },
   {
     name: "database-failure",
-    variants: ["390", "spanish", "320"],
+    variants: "all",
     async show({ device, page, t }) {
       await breakDatabase(device);
       await page.getByText(t("system.databaseFailure.title")).first().waitFor();
     },
+  },
+  {
+    name: "tab-bar",
+    path: "/alerts",
+    variants: ["390", "spanish", "large-text", "320"],
+    show: ({ page, t }) => page.getByRole("tab", { name: `${t("home.tabs.alerts")}, 2` }).waitFor(),
+  },
+  {
+    name: "grid-with-hidden-columns",
+    path: "/water",
+    variants: ["820"],
+    show: ({ page }) => page.getByRole("button", { name: /more columns$/ }).waitFor(),
   },
 ]);

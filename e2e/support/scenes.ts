@@ -8,25 +8,14 @@ import type { DemoUsername } from "../../dev/demo/accounts";
 import { findAccessibilityViolations, findSmallTouchTargets } from "./accessibility";
 import { SCREENSHOT_DIRECTORY, writeCaptureRecord } from "./capture-records";
 import type { Device } from "./device";
-import { createDevicePool, type DeviceOptions } from "./device-pool";
+import { createDevicePool } from "./device-pool";
 import { test as base, expect } from "./fixtures";
 import { createSceneCache, type SceneCache, type SceneData } from "./scene-cache";
+import { SCENE_VARIANTS, type Variant } from "./scene-variants";
 import type { TestFacility } from "./test-facility";
 
 const MAX_CAPTURE_COUNT = 8;
 const CAPTURE_INTERVAL_MS = 250;
-
-const VARIANTS = {
-  "390": {},
-  dark: { colorScheme: "dark" },
-  spanish: { locale: "es-ES" },
-  "large-text": { fontScale: 2 },
-  "320": { size: "smallPhone" },
-  "820": { size: "tabletPortrait" },
-  "1180": { size: "tablet" },
-} satisfies Record<string, DeviceOptions>;
-
-type Variant = keyof typeof VARIANTS;
 
 export interface SceneContext {
   device: Device;
@@ -83,7 +72,7 @@ function defineCapture(feature: string, scene: Scene, variant: Variant): void {
     const pool = createDevicePool(browser, facility);
     try {
       const device = await pool.openDevice({
-        ...VARIANTS[variant],
+        ...SCENE_VARIANTS[variant],
         path: typeof route === "string" ? route : route(facility),
         storageState,
         deviceScaleFactor: 2,
@@ -117,7 +106,9 @@ function defineCapture(feature: string, scene: Scene, variant: Variant): void {
 export function defineScenes(feature: string, scenes: Scene[]): void {
   for (const scene of scenes) {
     const { variants = ["390"] } = scene;
-    for (const variant of variants === "all" ? (Object.keys(VARIANTS) as Variant[]) : variants) {
+    for (const variant of variants === "all"
+      ? (Object.keys(SCENE_VARIANTS) as Variant[])
+      : variants) {
       defineCapture(feature, scene, variant);
     }
   }

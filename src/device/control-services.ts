@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { TextInputProps, ViewProps } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 
@@ -28,9 +29,16 @@ export interface DateTimePickerProps {
   onChange: (value: number) => void;
 }
 
-/** The platform's own controls, which cannot be drawn in a browser or in Jest. */
+export type TabKeyProps = Pick<TextInputProps, "onKeyPress"> & Pick<ViewProps, "onKeyDown">;
+
+/** The platform's own controls and input handling. */
 export interface ControlServices {
   TabNavigator: ComponentType<TabNavigatorProps>;
   /** Drawn inline. The caller validates the value, for example against the current time. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /**
+   * The props that report Tab in a grid cell. `onTab` returns whether it moved the focus. iOS and
+   * Android omit this: they consume Tab and move the focus themselves, and the grid follows it.
+   */
+  createTabKeyProps?: (onTab: (move: "forward" | "backward") => boolean) => TabKeyProps;
 }

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler } from "react-native";
 
 /** While the caller is mounted, the system's Back runs `onPress` instead of navigating. */
 export function useAndroidBackButton(onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handlePress();
       return true;

@@ -11,6 +11,7 @@ export interface Toast {
 export type ShowToast = (toast: Toast) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
+export const DismissToastContext = createContext<() => void>(() => {});
 
 /** A toast is drawn above the navigator, so it stays visible after its screen closes. */
 export function useToast(): ShowToast {

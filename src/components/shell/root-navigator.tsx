@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useValue } from "@legendapp/state/react";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
@@ -5,15 +6,14 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 
 import { DatabaseFailureScreen } from "@/components/shell/database-failure-screen";
-import { fontSources } from "@/constants/fonts";
 import { useAppServices } from "@/hooks/use-app-services";
 
 export function RootNavigator(): ReactElement | null {
   const { auth } = useAppServices();
   const { status } = useValue(auth.state$);
-  // If a font fails to load, the system font is drawn instead.
-  const [areFontsLoaded, fontError] = useFonts(fontSources);
-  const isReady = (areFontsLoaded || fontError !== null) && status !== "starting";
+  // The text fonts are embedded in the build. Without this, the first screen's icons appear late.
+  const [isIconFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  const isReady = (isIconFontLoaded || fontError !== null) && status !== "starting";
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

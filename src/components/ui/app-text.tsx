@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement } from "react";
+import { createContext, use, type ComponentRef, type ReactElement, type Ref } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/constants/color-tokens";
@@ -9,6 +9,7 @@ import { useColorTokens } from "@/hooks/use-color-tokens";
 export const MaxFontScaleContext = createContext(Infinity);
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<ComponentRef<typeof Text>>;
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";

@@ -17,7 +17,7 @@ interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner in place of the label, and ignores presses. */
   isLoading?: boolean;
   "aria-label"?: string;
   style?: StyleProp<ViewStyle>;
@@ -46,6 +46,8 @@ export function Button({
     ? toneColorNames.neutral
     : variantColorNames[variant];
   const hasBackground = background !== undefined && variant !== "text";
+  // The content keeps its space, so that the button does not change size.
+  const hiddenStyle = isLoading && styles.hidden;
   return (
     <Touchable
       aria-label={accessibleName}
@@ -54,11 +56,18 @@ export function Button({
       onPress={onPress}
       style={[styles.button, hasBackground && { backgroundColor: colors[background] }, style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={foreground} />}
-      <AppText variant="heading" color={foreground} align="center" style={styles.label}>
+      {icon && <Icon name={icon} size={20} color={foreground} style={hiddenStyle} />}
+      <AppText
+        variant="heading"
+        color={foreground}
+        align="center"
+        style={[styles.label, hiddenStyle]}
+      >
         {label}
       </AppText>
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 }
@@ -75,4 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 });

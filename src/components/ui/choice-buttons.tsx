@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Touchable } from "@/components/ui/touchable";
+import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useIsTablet } from "@/hooks/use-is-tablet";
@@ -25,6 +25,7 @@ interface ChoiceButtonsProps<Value> {
   /** "compact" takes the width that it needs, "fill" grows and wraps, "score" has equal widths. */
   variant?: "compact" | "fill" | "score";
   isDisabled?: boolean;
+  firstOptionRef?: TouchableProps["ref"];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -43,6 +44,7 @@ export function ChoiceButtons<Value extends string | number | boolean>({
   onChange,
   variant = "fill",
   isDisabled = false,
+  firstOptionRef,
   style,
 }: ChoiceButtonsProps<Value>): ReactElement {
   const colors = useColorTokens();
@@ -53,11 +55,12 @@ export function ChoiceButtons<Value extends string | number | boolean>({
       aria-label={label}
       style={[styles.group, variant !== "compact" && styles.wrapping, style]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={String(option.value)}
+            ref={index === 0 ? firstOptionRef : undefined}
             role="radio"
             aria-label={option["aria-label"] ?? option.label}
             aria-checked={isSelected}

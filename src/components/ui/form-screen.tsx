@@ -46,29 +46,16 @@ function Footer({ isWide, children }: { isWide?: boolean; children: ReactNode })
 }
 
 /** A pushed screen with a fixed footer, and the accessory bar for its number inputs. */
-export function FormScreen({
-  title,
-  subtitle,
-  actions,
-  onBack,
-  footer,
-  ...bodyProps
-}: FormScreenProps): ReactElement {
+export function FormScreen({ footer, ...props }: FormScreenProps): ReactElement {
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <NumberPadProvider>
       <View style={[styles.screen, { backgroundColor: colors.page }]}>
-        <StackHeader
-          title={title}
-          subtitle={subtitle}
-          actions={actions}
-          onBack={onBack}
-          isWide={bodyProps.isWide}
-        />
-        <ScreenBody keyboardOffset={footerHeight} {...bodyProps} />
-        {bodyProps.isScrollable === false && <KeyboardSpacer />}
+        <StackHeader {...props} />
+        <ScreenBody keyboardOffset={footerHeight} {...props} />
+        {props.isScrollable === false && <KeyboardSpacer />}
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           style={{
@@ -77,7 +64,7 @@ export function FormScreen({
           }}
         >
           <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-            {footer ? <Footer isWide={bodyProps.isWide}>{footer}</Footer> : null}
+            {footer ? <Footer isWide={props.isWide}>{footer}</Footer> : null}
             <NumberPadBar />
           </View>
         </KeyboardStickyView>

@@ -71,8 +71,12 @@ export function HabitatHeader({
   const isFocused = useIsFocused();
   const artwork = getHabitatArtwork(enclosure?.habitat);
   const glyphScale = Math.min(Math.max(height / DEFAULT_HEIGHT, 1), MAX_GLYPH_SCALE);
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
   return (
-    <View style={[styles.header, { paddingTop: insets.top, backgroundColor: artwork.bottomColor }]}>
+    <View style={[styles.header, safeAreaStyle, { backgroundColor: artwork.bottomColor }]}>
       {isFocused && <StatusBar style="light" />}
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <HabitatBackdrop artwork={artwork} />

@@ -1,4 +1,4 @@
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from "react";
+import type { ComponentRef, ReactElement, ReactNode, Ref } from "react";
 import {
   StyleSheet,
   TextInput,
@@ -10,6 +10,7 @@ import {
 } from "react-native";
 
 import { useInputAppearance } from "@/components/ui/use-input-appearance";
+import { useInputFocus } from "@/components/ui/use-input-focus";
 import { useInputText } from "@/components/ui/use-input-text";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/constants/layout";
 import { getMaxFontScale } from "@/constants/text-variants";
@@ -21,6 +22,7 @@ export interface InputBoxProps extends Omit<TextInputProps, "style"> {
   ref?: Ref<TextInputHandle>;
   /** The accessible name. */
   label: string;
+  /** Only colors the box. Phones have no invalid state, so give the reason as `accessibilityHint`. */
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -36,13 +38,11 @@ export function InputBox({
   trailing,
   style,
   inputStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }: InputBoxProps): ReactElement {
   const colors = useColorTokens();
   const appearanceProps = useInputAppearance();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus(inputProps);
   const textProps = useInputText(inputProps);
   return (
     <View
@@ -56,16 +56,7 @@ export function InputBox({
       {leading}
       <TextInput
         aria-label={label}
-        aria-invalid={isInvalid}
         maxFontSizeMultiplier={getMaxFontScale("body")}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
         style={[
           styles.input,
           { color: colors.text },
@@ -74,6 +65,7 @@ export function InputBox({
         ]}
         {...appearanceProps}
         {...inputProps}
+        {...focusProps}
         {...textProps}
       />
       {trailing}

@@ -41,7 +41,7 @@ export function NoticeBanner({
   const colors = useColorTokens();
   const { foreground, background } = toneColorNames[tone];
   const isError = tone === "danger" && !onPress;
-  useAnnouncement(isError ? title : null);
+  useAnnouncement(isError ? [title, message].filter(Boolean).join(". ") : null);
 
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { AppText } from "@/components/ui/app-text";
 import { InputBox, type InputBoxProps } from "@/components/ui/input-box";
 import { useNumberPadTarget } from "@/components/ui/number-pad-context";
+import { useInputFocus } from "@/components/ui/use-input-focus";
 import { fontFamilies, getMaxFontScale } from "@/constants/text-variants";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useFontScale } from "@/hooks/use-font-scale";
@@ -37,13 +38,11 @@ export function NumberField({
   unit,
   hasQualifierKeys = false,
   onNext = focusNextInput,
-  onFocus,
-  onBlur,
   style,
   ...inputProps
 }: NumberFieldProps): ReactElement {
   const colors = useColorTokens();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus(inputProps);
   const width =
     BOX_WIDTH[hasLongUnit(unit) ? "longUnit" : "shortUnit"] * useFontScale(MAX_FONT_SCALE);
   useNumberPadTarget(isFocused, {
@@ -59,14 +58,6 @@ export function NumberField({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       submitBehavior="submit"
       onSubmitEditing={() => onNext()}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
       trailing={
         unit ? (
           <AppText
@@ -83,6 +74,7 @@ export function NumberField({
       style={[{ width }, style]}
       inputStyle={[styles.input, inputProps.isInvalid && { color: colors.danger }]}
       {...inputProps}
+      {...focusProps}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -20,7 +20,7 @@ export interface ScreenBodyProps {
 }
 
 interface InsetProps {
-  /** Space after the scrolled content. */
+  /** The safe area below the scrolled content. */
   bottomInset?: number;
   /** The height of what floats between the keyboard and the content. */
   keyboardOffset?: number;
@@ -36,6 +36,8 @@ export function ScreenBody({
 }: ScreenBodyProps & InsetProps): ReactElement {
   const contentStyle = [styles.content, useContentStyle(isWide)];
   if (!isScrollable) return <View style={[styles.fill, contentStyle]}>{children}</View>;
+  // On iOS, the automatic content inset already covers the safe area.
+  const paddingBottom = spacing.xl + (Platform.OS === "ios" ? 0 : bottomInset);
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
@@ -43,10 +45,7 @@ export function ScreenBody({
       contentInsetAdjustmentBehavior="automatic"
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
-      contentContainerStyle={[
-        contentStyle,
-        { flexGrow: 1, paddingBottom: bottomInset + spacing.xl },
-      ]}
+      contentContainerStyle={[contentStyle, { flexGrow: 1, paddingBottom }]}
     >
       {children}
     </KeyboardAwareScrollView>

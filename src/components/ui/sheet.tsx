@@ -5,12 +5,28 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Text,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText, MaxFontScaleContext } from "@/components/ui/app-text";
+import { AppText, MaxFontScaleContext, type AppTextProps } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { useSheetRegistration } from "@/components/ui/sheet-host";
 import { IsInSheetContext } from "@/components/ui/use-input-text";
@@ -19,6 +35,7 @@ import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useIsFooterHidden } from "@/hooks/use-is-footer-hidden";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+import { DismissToastContext } from "@/hooks/use-toast";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -72,6 +89,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+interface DialogProps extends SheetProps {
+  maxHeight: number;
+  titleRef: AppTextProps["ref"];
+}
+
 function Dialog({
   onClose,
   title,
@@ -79,7 +101,8 @@ function Dialog({
   children,
   footer,
   maxHeight,
-}: SheetProps & { maxHeight: number }): ReactElement {
+  titleRef,
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFooterHidden = useIsFooterHidden();
@@ -97,7 +120,7 @@ function Dialog({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View>
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
               {title}
             </AppText>
             <IconButton
@@ -125,17 +148,40 @@ function OpenSheet(props: SheetProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + spacing.xl;
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<ComponentRef<typeof Text>>(null);
+  const hasOpenedRef = useRef(false);
+  const dismissToast = use(DismissToastContext);
   useSheetRegistration();
   useAndroidBackButton(onClose);
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => dismissToast(), [dismissToast]);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+  }, []);
+
+  // The library leaves a sheet on screen if it unmounts before its first animation, unless it was
+  // dismissed first. A layout effect's cleanup runs before the library's own.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    const dismissIfOpening = (): void => {
+      if (!hasOpenedRef.current) modal?.dismiss();
+    };
+    return dismissIfOpening;
   }, []);
 
   // The library also reports the exit animation that follows an unmount. By then the owner may
   // have opened the sheet again, and must not be told to close it.
   const handleDismiss = (): void => {
     if (modalRef.current) onClose();
+  };
+
+  // The control that had the screen reader's focus is now hidden. The library also reports each
+  // change of height, which must not take the focus from an input.
+  const handleChange = (): void => {
+    if (hasOpenedRef.current || !titleRef.current) return;
+    hasOpenedRef.current = true;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, "focus");
   };
 
   return (
@@ -151,10 +197,11 @@ function OpenSheet(props: SheetProps): ReactElement {
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <BottomSheetView>
-        <Dialog {...props} maxHeight={height - topInset - HANDLE_HEIGHT} />
+        <Dialog {...props} titleRef={titleRef} maxHeight={height - topInset - HANDLE_HEIGHT} />
       </BottomSheetView>
     </BottomSheetModal>
   );

@@ -7,25 +7,13 @@ import { StackHeader, type StackHeaderProps } from "@/components/ui/stack-header
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 /** A screen pushed over the tabs. */
-export function StackScreen({
-  title,
-  subtitle,
-  actions,
-  onBack,
-  ...bodyProps
-}: StackHeaderProps & ScreenBodyProps): ReactElement {
+export function StackScreen(props: StackHeaderProps & ScreenBodyProps): ReactElement {
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   return (
     <View style={{ flex: 1, backgroundColor: colors.page }}>
-      <StackHeader
-        title={title}
-        subtitle={subtitle}
-        actions={actions}
-        onBack={onBack}
-        isWide={bodyProps.isWide}
-      />
-      <ScreenBody bottomInset={insets.bottom} {...bodyProps} />
+      <StackHeader {...props} />
+      <ScreenBody bottomInset={insets.bottom} {...props} />
     </View>
   );
 }

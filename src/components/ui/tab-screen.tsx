@@ -56,7 +56,7 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingTop: insets.top }]}>
-      <ScreenBody {...bodyProps}>
+      <ScreenBody bottomInset={insets.bottom} {...bodyProps}>
         {title !== undefined && <LargeTitle title={title} overline={overline} actions={actions} />}
         {children}
       </ScreenBody>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,10 +8,10 @@ import { toneIcons } from "@/components/ui/notice-banner";
 import { Touchable } from "@/components/ui/touchable";
 import { toneColorNames } from "@/constants/color-tokens";
 import { MIN_TOUCH_TARGET, radii, SCREEN_GUTTER, spacing } from "@/constants/layout";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
-import { ToastContext, type Toast } from "@/hooks/use-toast";
+import { DismissToastContext, ToastContext, type Toast } from "@/hooks/use-toast";
+import { announceMessage } from "@/utils/announce-message";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
@@ -23,7 +23,6 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  useAnnouncement(detail ? `${message}. ${detail}` : message);
   return (
     <View
       style={[styles.layer, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
@@ -61,19 +60,33 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
   );
 }
 
+interface ToastProviderProps {
+  /** The number of stacked screens. A toast's action does not follow the user to a new screen. */
+  stackDepth?: number;
+  children: ReactNode;
+}
+
 /** Shows one toast at a time. Touches pass through it, except on its action. */
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+export function ToastProvider({ stackDepth = 1, children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const dismissToast = useCallback(() => setToast(null), []);
+  const [previousDepth, setPreviousDepth] = useState(stackDepth);
+  if (stackDepth !== previousDepth) {
+    setPreviousDepth(stackDepth);
+    if (stackDepth > previousDepth && toast?.action) setToast(null);
+  }
+
   useEffect(() => {
     if (!toast) return;
+    announceMessage([toast.message, toast.detail].filter(Boolean).join(". "));
     const isLong = Boolean(toast.action ?? toast.detail) || toast.tone === "danger";
     const timer = setTimeout(() => setToast(null), isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onClose={() => setToast(null)} />}
+      <DismissToastContext value={dismissToast}>{children}</DismissToastContext>
+      {toast && <ToastView toast={toast} onClose={dismissToast} />}
     </ToastContext>
   );
 }

@@ -2,7 +2,7 @@ import licenseCatalog from "@/constants/licenses.json";
 
 import manifest from "../../../package.json";
 
-it("lists every dependency (regenerate with npm run generate:licenses)", () => {
+test("the license catalog lists every dependency (regenerate with npm run generate:licenses)", () => {
   const listedNames = licenseCatalog.packages.map(({ name }) => name);
 
   const missingNames = Object.keys(manifest.dependencies).filter(

@@ -7,13 +7,18 @@ import { Button } from "@/components/ui/button";
 import { spacing } from "@/constants/layout";
 import type { DateTimePickerProps } from "@/device/control-services";
 import { ColorSchemeContext, useColorTokens } from "@/hooks/use-color-tokens";
+import { useZoneFormatters } from "@/hooks/use-zone-formatters";
 import { convertFromDeviceDate, convertToDeviceDate } from "@/utils/wall-clock";
 
-function usePickerAppearance(): {
+type PickerProps = Required<Omit<DateTimePickerProps, "label">>;
+
+interface PickerAppearance {
   accentColor: string;
   themeVariant: "light" | "dark";
   locale: string;
-} {
+}
+
+function usePickerAppearance(): PickerAppearance {
   const { i18n } = useTranslation();
   return {
     accentColor: useColorTokens().accent,
@@ -22,42 +27,27 @@ function usePickerAppearance(): {
   };
 }
 
-function IosDateTimePicker({
-  label,
-  value,
-  timeZone,
-  mode = "datetime",
-  onChange,
-}: DateTimePickerProps): ReactElement {
+function IosPicker({ value, timeZone, mode, onChange }: PickerProps): ReactElement {
   const appearance = usePickerAppearance();
   return (
-    <View role="group" aria-label={label}>
-      <DateTimePicker
-        mode={mode}
-        display="spinner"
-        value={new Date(value)}
-        timeZoneName={timeZone}
-        onValueChange={(_, date) => onChange(date.getTime())}
-        {...appearance}
-      />
-    </View>
+    <DateTimePicker
+      mode={mode}
+      display="spinner"
+      value={new Date(value)}
+      timeZoneName={timeZone}
+      onValueChange={(_, date) => onChange(date.getTime())}
+      {...appearance}
+    />
   );
 }
 
 /** Android has separate date and time dialogs, and both work only in the device's zone. */
-function AndroidDateTimePicker({
-  label,
-  value,
-  timeZone,
-  mode = "datetime",
-  onChange,
-}: DateTimePickerProps): ReactElement {
+function AndroidPicker({ value, timeZone, mode, onChange }: PickerProps): ReactElement {
   const appearance = usePickerAppearance();
+  const { formatMonthDay, formatTime } = useZoneFormatters(timeZone);
   // With only a date to pick, its dialog opens at once.
   const [openMode, setOpenMode] = useState<"date" | "time" | null>(mode === "date" ? mode : null);
   const deviceDate = convertToDeviceDate(value, timeZone);
-  const dateLabel = deviceDate.toLocaleDateString(appearance.locale, { dateStyle: "medium" });
-  const timeLabel = deviceDate.toLocaleTimeString(appearance.locale, { timeStyle: "short" });
 
   function handlePick(pickedDate: Date): void {
     const [day, time] = openMode === "date" ? [pickedDate, deviceDate] : [deviceDate, pickedDate];
@@ -66,11 +56,11 @@ function AndroidDateTimePicker({
   }
 
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View style={styles.row}>
       <Button
         variant="secondary"
         icon="calendar"
-        label={dateLabel}
+        label={formatMonthDay(value)}
         onPress={() => setOpenMode("date")}
         style={styles.button}
       />
@@ -78,7 +68,7 @@ function AndroidDateTimePicker({
         <Button
           variant="secondary"
           icon="clock-outline"
-          label={timeLabel}
+          label={formatTime(value)}
           onPress={() => setOpenMode("time")}
           style={styles.button}
         />
@@ -96,8 +86,18 @@ function AndroidDateTimePicker({
   );
 }
 
-export const NativeDateTimePicker =
-  Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker;
+export function NativeDateTimePicker({
+  label,
+  mode = "datetime",
+  ...pickerProps
+}: DateTimePickerProps): ReactElement {
+  const Picker = Platform.OS === "ios" ? IosPicker : AndroidPicker;
+  return (
+    <View role="group" aria-label={label}>
+      <Picker mode={mode} {...pickerProps} />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

@@ -40,3 +40,15 @@ test("the system preference falls back to English", () => {
 test("translations are available synchronously", () => {
   expect(createI18n("es").isInitialized).toBe(true);
 });
+
+test("plurals work without Intl.PluralRules, which Hermes lacks", () => {
+  const constructor = jest.spyOn(Intl, "PluralRules").mockImplementation(() => {
+    throw new TypeError("Intl.PluralRules is not a constructor");
+  });
+  const { t } = createI18n("es");
+
+  const labels = [0, 1, 2].map((count) => t("system.widget.alerts", { count }));
+  constructor.mockRestore();
+
+  expect(labels).toEqual(["alertas", "alerta", "alertas"]);
+});

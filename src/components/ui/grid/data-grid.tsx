@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedRef,
   useAnimatedScrollHandler,
+  useReducedMotion,
   useSharedValue,
 } from "react-native-reanimated";
 
@@ -12,9 +13,15 @@ import { GridCellSlot, HatchedCell } from "@/components/ui/grid/grid-cell-slot";
 import { GridColumnHeader } from "@/components/ui/grid/grid-headers";
 import { GridLine } from "@/components/ui/grid/grid-line";
 import type { DataGridProps, GridColumn, GridRow } from "@/components/ui/grid/grid-types";
+import {
+  MIN_PAGE_WIDTH_FOR_BUTTON,
+  MORE_COLUMNS_BUTTON_WIDTH,
+  MoreColumnsButton,
+} from "@/components/ui/grid/more-columns-button";
 import { GridNavigationContext, type GridNavigation } from "@/components/ui/grid/use-grid-cell";
 import { MAX_GRID_FONT_SCALE, useGridLayout } from "@/components/ui/grid/use-grid-layout";
 import { FIXED_CONTENT_POSITION, radii, spacing } from "@/constants/layout";
+import { useAppServices } from "@/hooks/use-app-services";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { findNextCell, getRevealOffset } from "@/utils/grid-navigation";
 
@@ -40,8 +47,12 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
   ...sizes
 }: DataGridProps<Row, Column>): ReactElement {
   const colors = useColorTokens();
+  const isMotionReduced = useReducedMotion();
+  const { createTabKeyProps } = useAppServices().device.controls;
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const layout = useGridLayout({ columns, viewportWidth: viewport.width, ...sizes });
+  const pageWidth = viewport.width - layout.rowHeaderWidth;
+  const hasRoomForButton = pageWidth >= MIN_PAGE_WIDTH_FOR_BUTTON;
   const listRef = useRef<FlashListRef<Row>>(null);
   const horizontalScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollX = useSharedValue(0);
@@ -52,6 +63,7 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
   const navigation = useMemo<GridNavigation>(
     () => ({
       selection,
+      createTabKeyProps,
       moveFocus(from, move) {
         const nextCell = findNextCell({
           rows,
@@ -66,7 +78,7 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
         return nextCell !== null;
       },
     }),
-    [selection, rows, columns, direction, isCellEnabled],
+    [selection, createTabKeyProps, rows, columns, direction, isCellEnabled],
   );
 
   const revealActiveCell = useEffectEvent(() => {
@@ -76,13 +88,11 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
     const list = listRef.current;
     if (rowIndex < 0 || columnIndex < 0 || !list || viewport.width === 0) return;
 
-    const { rowHeight, headerHeight, rowHeaderWidth, columnWidths } = layout;
+    const { rowHeight, headerHeight, columnOffsets, columnWidths } = layout;
+    const coveredWidth = hasRoomForButton ? MORE_COLUMNS_BUTTON_WIDTH : 0;
     const x = getRevealOffset(
-      { start: scrollX.get(), size: viewport.width - rowHeaderWidth },
-      {
-        start: columnWidths.slice(0, columnIndex).reduce((sum, width) => sum + width, 0),
-        size: columnWidths[columnIndex] ?? 0,
-      },
+      { start: scrollX.get(), size: pageWidth - coveredWidth },
+      { start: columnOffsets[columnIndex] ?? 0, size: columnWidths[columnIndex] ?? 0 },
     );
     const offset = getRevealOffset(
       { start: list.getAbsoluteLastScrollOffset(), size: viewport.height - headerHeight },
@@ -170,6 +180,16 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
               />
             </View>
           </Animated.ScrollView>
+          {hasRoomForButton && (
+            <MoreColumnsButton
+              layout={layout}
+              pageWidth={pageWidth}
+              scrollX={scrollX}
+              onScrollTo={(x) =>
+                horizontalScrollRef.current?.scrollTo({ x, animated: !isMotionReduced })
+              }
+            />
+          )}
         </View>
       </MaxFontScaleContext>
     </GridNavigationContext>

@@ -30,12 +30,13 @@ export function GridButtonCell({
       <Touchable
         ref={buttonRef}
         aria-label={`${cell.label}, ${valueLabel}`}
-        onKeyDown={cell.handleTabKey}
+        onFocus={cell.select}
         onPress={() => {
           cell.select();
           onPress?.();
         }}
         style={styles.button}
+        {...cell.tabKeyProps}
       >
         {children}
       </Touchable>

@@ -25,17 +25,18 @@ export function GridChoiceCell<Value extends string | number | boolean>({
   onChange,
   ...choiceProps
 }: GridChoiceCellProps<Value>): ReactElement {
-  const contentRef = useRef<ComponentRef<typeof View>>(null);
-  const cell = useGridCell(contentRef);
+  const firstOptionRef = useRef<ComponentRef<typeof View>>(null);
+  const cell = useGridCell(firstOptionRef);
   return (
     <GridCellFrame isActive={cell.isActive} tone={tone}>
-      <View ref={contentRef} tabIndex={-1} style={styles.content}>
+      <View style={styles.content}>
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} size={16} color={tone && toneColorNames[tone].foreground} />
           </View>
         )}
         <ChoiceButtons
+          firstOptionRef={firstOptionRef}
           variant="compact"
           label={cell.label}
           onChange={(value) => {

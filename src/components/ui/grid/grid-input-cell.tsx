@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, TextInput, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import type { TextInputHandle } from "@/components/ui/input-box";
 import { useNumberPadTarget } from "@/components/ui/number-pad-context";
 import { useInputAppearance } from "@/components/ui/use-input-appearance";
+import { useInputFocus } from "@/components/ui/use-input-focus";
 import { toneColorNames, type Tone } from "@/constants/color-tokens";
 import type { IconName } from "@/constants/icons";
 import { spacing } from "@/constants/layout";
@@ -26,7 +27,7 @@ interface GridInputCellProps {
   tone?: Tone;
   /** Repeats the meaning of `tone` without color. */
   icon?: IconName;
-  /** Spoken after the name and value, such as "above the range". */
+  /** Spoken after the name and value, such as "above the range". It must explain a danger tone. */
   accessibilityHint?: string;
   /** A control before the input. */
   leading?: ReactNode;
@@ -51,7 +52,7 @@ export function GridInputCell({
   const appearanceProps = useInputAppearance();
   const inputRef = useRef<TextInputHandle>(null);
   const cell = useGridCell(inputRef);
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus({ onFocus: cell.select, onBlur });
   const isNumber = kind === "number";
   const color = tone ? toneColorNames[tone].foreground : "text";
 
@@ -84,7 +85,6 @@ export function GridInputCell({
       <TextInput
         ref={inputRef}
         aria-label={cell.label}
-        aria-invalid={tone === "danger"}
         accessibilityHint={accessibilityHint ?? hint}
         inputMode={isNumber ? "decimal" : "text"}
         enterKeyHint={isNumber ? undefined : "next"}
@@ -93,21 +93,14 @@ export function GridInputCell({
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         submitBehavior="submit"
         onSubmitEditing={handleNext}
-        onKeyPress={cell.handleTabKey}
-        onFocus={() => {
-          setIsFocused(true);
-          cell.select();
-        }}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
         style={[
           styles.input,
           isNumber && styles.number,
           Boolean(icon ?? leading) && styles.afterIcon,
           { color: colors[color] },
         ]}
+        {...cell.tabKeyProps}
+        {...focusProps}
         {...appearanceProps}
         {...inputProps}
       />

@@ -28,7 +28,7 @@ export interface DataGridProps<Row extends GridRow, Column extends GridColumn> {
   rows: readonly Row[];
   columns: readonly Column[];
   selection: GridSelection;
-  /** Where Next, Enter and Tab move. Defaults to "across". */
+  /** Where Next and Enter move, and Tab where the platform reports it. Defaults to "across". */
   direction?: GridDirection;
   /** A cell that is not enabled is hatched, and `renderCell` is not called for it. */
   isCellEnabled?: (row: Row, column: Column) => boolean;

@@ -1,11 +1,12 @@
 import { createContext, use, useEffect, useSyncExternalStore, type RefObject } from "react";
 
+import type { ControlServices, TabKeyProps } from "@/device/control-services";
 import type { GridSelection } from "@/hooks/use-grid-selection";
 import type { CellAddress } from "@/utils/grid-navigation";
 
 export type GridMove = "nextInput" | "forward" | "backward";
 
-export interface GridNavigation {
+export interface GridNavigation extends Pick<ControlServices, "createTabKeyProps"> {
   selection: GridSelection;
   /** Returns false when there is no cell to move to. */
   moveFocus: (from: CellAddress, move: GridMove) => boolean;
@@ -14,19 +15,13 @@ export interface GridNavigation {
 export const GridNavigationContext = createContext<GridNavigation | null>(null);
 export const GridCellContext = createContext<(CellAddress & { label: string }) | null>(null);
 
-interface KeyEvent {
-  nativeEvent: { key: string; shiftKey?: boolean };
-  preventDefault: () => void;
-}
-
 interface GridCellState {
   /** "Row label, column label". */
   label: string;
   isActive: boolean;
   select: () => void;
   moveToNextInput: () => boolean;
-  /** Tab follows the grid's order, which the order of recycled rows does not. */
-  handleTabKey: (event: KeyEvent) => void;
+  tabKeyProps: TabKeyProps | undefined;
 }
 
 /** Connects a cell to its grid, and focuses `focusRef` when the grid moves the focus here. */
@@ -34,7 +29,7 @@ export function useGridCell(focusRef: RefObject<{ focus: () => void } | null>): 
   const navigation = use(GridNavigationContext);
   const cell = use(GridCellContext);
   if (!navigation || !cell) throw new Error("useGridCell requires a DataGrid ancestor");
-  const { selection, moveFocus } = navigation;
+  const { selection, moveFocus, createTabKeyProps } = navigation;
   const { rowId, columnId, label } = cell;
 
   // Each request creates a new address object, so a repeated request for this cell focuses again.
@@ -51,10 +46,6 @@ export function useGridCell(focusRef: RefObject<{ focus: () => void } | null>): 
     isActive: activeAddress !== null,
     select: () => selection.selectCell({ rowId, columnId }),
     moveToNextInput: () => moveFocus(cell, "nextInput"),
-    handleTabKey(event) {
-      const { key, shiftKey } = event.nativeEvent;
-      if (key === "Tab" && moveFocus(cell, shiftKey ? "backward" : "forward"))
-        event.preventDefault();
-    },
+    tabKeyProps: createTabKeyProps?.((move) => moveFocus(cell, move)),
   };
 }

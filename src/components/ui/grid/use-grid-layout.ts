@@ -7,6 +7,8 @@ export interface GridLayout {
   headerHeight: number;
   rowHeaderWidth: number;
   columnWidths: number[];
+  /** Where each column starts, measured from the end of the frozen column. */
+  columnOffsets: number[];
   contentWidth: number;
 }
 
@@ -30,6 +32,10 @@ function estimateColumnWidth(label: string): number {
   return Math.min(max, Math.max(min, padding + perCharacter * label.length));
 }
 
+function sumWidths(widths: number[]): number {
+  return widths.reduce((sum, width) => sum + width, 0);
+}
+
 /** Every size is known before layout, so a cell that is not mounted can be scrolled to. */
 export function useGridLayout({ columns, viewportWidth, ...sizes }: GridLayoutOptions): GridLayout {
   const isTablet = useIsTablet();
@@ -40,15 +46,16 @@ export function useGridLayout({ columns, viewportWidth, ...sizes }: GridLayoutOp
   const minWidths = columns.map(
     ({ label, minWidth = estimateColumnWidth(label) }) => minWidth * scale,
   );
-  const minContentWidth = minWidths.reduce((sum, width) => sum + width, rowHeaderWidth);
+  const minContentWidth = rowHeaderWidth + sumWidths(minWidths);
   const contentWidth = Math.max(minContentWidth, viewportWidth);
+  const spareWidth = (contentWidth - minContentWidth) / columns.length;
+  const columnWidths = minWidths.map((width) => width + spareWidth);
   return {
     rowHeight: Math.round(ROW_HEIGHT * scale),
     headerHeight: Math.round((sizes.headerHeight ?? HEADER_HEIGHT) * scale),
     rowHeaderWidth,
-    columnWidths: minWidths.map(
-      (width) => width + (contentWidth - minContentWidth) / columns.length,
-    ),
+    columnWidths,
+    columnOffsets: columnWidths.map((_, index) => sumWidths(columnWidths.slice(0, index))),
     contentWidth,
   };
 }

@@ -1,7 +1,8 @@
+import { AppRegistry, NativeModules } from "react-native";
+
 import { colorTokens } from "@/constants/color-tokens";
 import { createNativeWidgets } from "@/device/native/create-native-widgets";
 import type { WidgetSnapshot } from "@/widgets/widget-snapshot";
-import { AppRegistry, NativeModules } from "react-native";
 
 interface WidgetNode {
   props: Record<string, unknown>;

@@ -5,9 +5,14 @@ import { I18nextProvider } from "react-i18next";
 import { DataGrid } from "@/components/ui/grid/data-grid";
 import { GridRowHeader } from "@/components/ui/grid/grid-headers";
 import { GridInputCell } from "@/components/ui/grid/grid-input-cell";
+import { AppServicesContext } from "@/hooks/use-app-services";
 import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
 import { createI18n } from "@/i18n/create-i18n";
+import { createAppServices } from "@/services/create-app-services";
 import type { GridDirection } from "@/utils/grid-navigation";
+
+import { createTabKeyProps } from "../../../../../dev/stand-ins/create-tab-key-props";
+import { createTestDeviceServices } from "../../../../../test/stand-ins/create-test-device-services";
 
 const createItems = (name: string, count: number) =>
   Array.from({ length: count }, (_, index) => ({
@@ -46,10 +51,14 @@ async function renderGrid(direction: GridDirection = "across") {
     );
   }
 
+  const device = createTestDeviceServices();
+  device.controls.createTabKeyProps = createTabKeyProps;
   await render(
-    <I18nextProvider i18n={createI18n("en")}>
-      <Grid />
-    </I18nextProvider>,
+    <AppServicesContext value={createAppServices(device)}>
+      <I18nextProvider i18n={createI18n("en")}>
+        <Grid />
+      </I18nextProvider>
+    </AppServicesContext>,
   );
   // FlashList sets state on the frame after its first layout.
   await act(() => new Promise(requestAnimationFrame));
@@ -99,4 +108,12 @@ test("Tab moves down when that is the direction", async () => {
   });
 
   expect(getActiveCell()).toEqual({ rowId: "Tank1", columnId: "Test0" });
+});
+
+test("the active cell follows a focus change that the system makes", async () => {
+  const { getActiveCell } = await renderGrid();
+
+  await fireEvent(screen.getByLabelText("Tank 1, Test 3"), "focus");
+
+  expect(getActiveCell()).toEqual({ rowId: "Tank1", columnId: "Test3" });
 });
