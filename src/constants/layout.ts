@@ -5,7 +5,6 @@ export const radii = { input: 14, card: 18, tile: 22, sheet: 28, pill: 999 } as 
 export const SCREEN_GUTTER = spacing.lg;
 export const MIN_TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 800;
-export const NARROW_WINDOW_MAX_WIDTH = 355;
 export const TABLET_MIN_SHORTEST_SIDE = 600;
 export const ANIMATION_DURATION_MS = 200;
 

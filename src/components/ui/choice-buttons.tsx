@@ -63,6 +63,8 @@ export function ChoiceButtons<Value extends string | number | boolean>({
             ref={index === 0 ? firstOptionRef : undefined}
             role="radio"
             aria-label={option["aria-label"] ?? option.label}
+            // VoiceOver does not read the name of the group.
+            accessibilityHint={label}
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => {

@@ -10,23 +10,9 @@ import { HabitatBackdrop } from "@/components/ui/habitat-backdrop";
 import { HOLDING_ICON, type ArtworkSubject } from "@/components/ui/habitat-thumbnail";
 import { Icon } from "@/components/ui/icon";
 import { StatusPill } from "@/components/ui/status-pill";
-import { Touchable } from "@/components/ui/touchable";
 import { ARTWORK_FOREGROUND_COLOR } from "@/constants/color-tokens";
 import { getHabitatArtwork } from "@/constants/habitat-artwork";
-import type { IconName } from "@/constants/icons";
-import {
-  MAX_CONTENT_WIDTH,
-  MIN_TOUCH_TARGET,
-  radii,
-  SCREEN_GUTTER,
-  spacing,
-} from "@/constants/layout";
-
-interface HeaderAction {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}
+import { MAX_CONTENT_WIDTH, radii, SCREEN_GUTTER, spacing } from "@/constants/layout";
 
 interface HabitatHeaderProps {
   enclosure: ArtworkSubject | undefined;
@@ -34,12 +20,12 @@ interface HabitatHeaderProps {
   subtitle?: string;
   /** The minimum height below the status bar. */
   height?: number;
-  onBack?: () => void;
-  actions?: HeaderAction[];
 }
 
 const DEFAULT_HEIGHT = 240;
 const MAX_GLYPH_SCALE = 1.6;
+/** Long titles make the header taller instead of covering the animal. */
+const GLYPH_AREA_HEIGHT = 152;
 
 /** For a header of the default height. A taller one scales them. */
 const GLYPH_STYLES = [
@@ -49,22 +35,12 @@ const GLYPH_STYLES = [
   { fontSize: 36, right: "4%", top: 132, opacity: 0.35 },
 ] as const;
 
-function HeaderButton({ icon, label, onPress }: HeaderAction): ReactElement {
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={26} style={styles.foreground} />
-    </Touchable>
-  );
-}
-
 /** Full-width artwork that extends under the status bar. Its screen shows no stack header. */
 export function HabitatHeader({
   enclosure,
   title,
   subtitle,
   height = DEFAULT_HEIGHT,
-  onBack,
-  actions = [],
 }: HabitatHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -95,13 +71,6 @@ export function HabitatHeader({
             ]}
           />
         ))}
-        <View style={styles.buttons}>
-          {onBack && <HeaderButton icon="chevron-left" label={t("common.back")} onPress={onBack} />}
-          <View style={styles.spacer} />
-          {actions.map((action) => (
-            <HeaderButton key={action.label} {...action} />
-          ))}
-        </View>
         <View style={styles.titles}>
           {enclosure?.type === "holding" && (
             <View style={styles.pill}>
@@ -132,20 +101,10 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,
-    justifyContent: "space-between",
+    justifyContent: "flex-end",
   },
   foreground: { color: ARTWORK_FOREGROUND_COLOR },
   glyph: { position: "absolute" },
-  buttons: { flexDirection: "row", gap: spacing.sm, padding: spacing.sm },
-  button: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    borderRadius: radii.pill,
-    backgroundColor: "rgba(0, 0, 0, 0.22)",
-  },
-  spacer: { flex: 1 },
   pill: { paddingBottom: spacing.sm },
-  titles: { alignItems: "flex-start", padding: SCREEN_GUTTER, paddingTop: 88 },
+  titles: { alignItems: "flex-start", padding: SCREEN_GUTTER, paddingTop: GLYPH_AREA_HEIGHT },
 });
