@@ -7,6 +7,7 @@ import {
   listStoredEntries,
 } from "@/db/repositories/stored-entries";
 import { entries } from "@/db/schema";
+import { isInList } from "@/db/sql-helpers";
 import type { WaterReading } from "@/domain/entries";
 import type { Qualifier } from "@/domain/number-input";
 import { HISTORY_READING_COUNT, type LatestReading, type StoredReading } from "@/domain/readings";
@@ -110,13 +111,14 @@ export async function listAlertReadings(connection: Connection): Promise<AlertRe
     where: isAlert,
     orderBy: [NEWEST_FIRST],
   });
+  const readingIds = readings.map(({ entry }) => entry.id);
   const runStarts = await connection.values<[string, number]>(sql`
     select id, (
       select min(occurred_at) from entries flagged
       where ${isSameSeries} and is_out_of_range = 1 and occurred_at >= coalesce((
         select max(occurred_at) from entries passed
         where ${isSameSeries} and is_out_of_range = 0), 0))
-    from entries where ${isAlert}`);
+    from entries where ${isInList(entries.id, readingIds)}`);
   const openedAtById = new Map(runStarts);
   return readings.map((reading) => ({
     reading,
