@@ -27,6 +27,9 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useDeviationText } from "@/hooks/water/use-deviation-text";
 
+/** A longer name takes the whole line, and the value moves below it. */
+const MAX_INLINE_NAME_LENGTH = 28;
+
 export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
@@ -39,6 +42,7 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
   const { enclosure, parameter, reading, openedAt } = alert;
   const { entry } = reading;
   const range = getRecordedRange(entry);
+  const isStacked = isLargeText || enclosure.name.length > MAX_INLINE_NAME_LENGTH;
 
   return (
     <Card role="group" aria-label={`${enclosure.name}, ${parameter.name}`} style={styles.card}>
@@ -49,7 +53,7 @@ export function AlertCard({ alert }: { alert: OpenAlert }): ReactElement {
       >
         <HabitatThumbnail enclosure={enclosure} />
         <View style={styles.summary}>
-          <View style={[styles.title, isLargeText && styles.stackedTitle]}>
+          <View style={[styles.title, isStacked && styles.stackedTitle]}>
             <AppText variant="titleSmall">{enclosure.name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {t("alerts.since", { name: parameter.name, time: formatTimestamp(openedAt) })}

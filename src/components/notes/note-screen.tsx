@@ -27,6 +27,7 @@ import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { capitalize } from "@/utils/formatters";
 
 function NoteCard({
   chain: { head, versions },
@@ -45,7 +46,7 @@ function NoteCard({
         <View style={[styles.authorText, isLargeText && styles.wideAuthorText]}>
           <AppText variant="heading">{getAuthorName(userId)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatTimestamp(head.occurredAt)}
+            {capitalize(formatTimestamp(head.occurredAt))}
           </AppText>
         </View>
         <SyncStatePill stored={head} />

@@ -16,6 +16,7 @@ import { DeliveryPill } from "@/components/water/delivery-pill";
 import { RangeGauge } from "@/components/water/range-gauge";
 import { RangeStatusPill } from "@/components/water/range-status-pill";
 import { ReadingActions } from "@/components/water/reading-actions";
+import { ReadingTrend } from "@/components/water/reading-trend";
 import { ReadingValue } from "@/components/water/reading-value";
 import { WaterNotFoundScreen } from "@/components/water/water-not-found-screen";
 import { spacing } from "@/constants/layout";
@@ -87,6 +88,7 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
         chain={chain}
         describeEntry={(version) => formatMeasurement(version, parameter.decimals, parameter.unit)}
       />
+      <ReadingTrend enclosure={enclosure} parameterId={parameter.id} />
     </StackScreen>
   );
 }

@@ -77,6 +77,16 @@ describe("ReadingScreen", () => {
     expect(await readAllEntries(signedIn.session)).toEqual([]);
   });
 
+  it("charts the reading with the others of its parameter", async () => {
+    const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+    const reading = signedIn.buildReading();
+    await signedIn.session.saveEntries({ entries: [signedIn.buildReading(), reading] });
+
+    await renderSignedIn(signedIn, <ReadingScreen readingId={reading.id} />);
+
+    expect(await screen.findByRole("img", { name: /^pH, 2 readings/ })).toBeOnTheScreen();
+  });
+
   it("shows both values and both authors after a correction", async () => {
     await renderColleaguesReading();
 
