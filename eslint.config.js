@@ -3,6 +3,8 @@ const expoConfig = require("eslint-config-expo/flat");
 const i18next = require("eslint-plugin-i18next");
 const { defineConfig, globalIgnores } = require("eslint/config");
 
+const phoneRules = require("./eslint.phone-rules");
+
 const TEST_FILES = ["**/__tests__/**", "test/**", "e2e/**"];
 
 /** Forbids files in `src/<layer>` to import from the listed `src/` directories. */
@@ -67,6 +69,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
+      ...phoneRules,
       "i18next/no-literal-string": "error",
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones: importZones }],
     },
