@@ -9,6 +9,8 @@ import { SCENE_VARIANTS } from "../support/scene-variants";
 import { SCENE_STATES, type SceneState, STATES_BY_ROUTE } from "./route-states";
 
 const NOT_FOUND_ROUTE = "/+not-found";
+/** These replace the whole app, so they do not show the route in their URL. */
+const FAILURE_SCENE_NAMES = ["crash", "database-failure"];
 
 /** Turns `(signed-in)/water/index.tsx` into `/water`. */
 function listAppRoutes(): string[] {
@@ -32,7 +34,10 @@ function hasState(records: CaptureRecord[], state: SceneState): boolean {
 
 /** Prints a table of routes by states for the pictures in screenshots/, and fails on a gap. */
 async function checkCoverage(): Promise<void> {
-  const recordsByRoute = groupBy(await readCaptureRecords(), ({ pathname }) => findRoute(pathname));
+  const routeRecords = (await readCaptureRecords()).filter(
+    ({ sceneName }) => !FAILURE_SCENE_NAMES.includes(sceneName),
+  );
+  const recordsByRoute = groupBy(routeRecords, ({ pathname }) => findRoute(pathname));
   const table: Record<string, Record<string, string>> = {};
   const gaps: string[] = [];
 
