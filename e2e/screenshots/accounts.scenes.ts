@@ -66,7 +66,7 @@ defineScenes("accounts", [
     name: "sign-in-first",
     user: null,
     variants: "all",
-    show: ({ page, t }) => page.getByText(t("auth.tagline")).waitFor(),
+    show: ({ page, t }) => page.getByText(t("auth.signInHint")).waitFor(),
   },
   {
     name: "sign-in-not-found",

@@ -1,7 +1,12 @@
 import { getChoice } from "../support/checklist-actions";
 import { expect } from "../support/fixtures";
 import { defineScenes, type Scene } from "../support/scenes";
-import { createLongNamesScene, createOfflineScene, createReadStateScenes, revokePermission } from "../support/state-scenes";
+import {
+  createLongNamesScene,
+  createOfflineScene,
+  createReadStateScenes,
+  revokePermission,
+} from "../support/state-scenes";
 
 const coralReefPath: Scene["path"] = (facility) =>
   `/checklists/${facility.getEnclosureId("Coral Reef")}`;
@@ -105,7 +110,8 @@ defineScenes("checklist", [
     variants: ["390", "1180"],
     user: "trainee",
     path: "/checklists",
-    show: ({ page, t }) => expect(page.getByText(t("home.empty.title"))).toBeVisible(),
+    show: ({ page, t }) =>
+      expect(page.getByRole("heading", { name: t("home.empty.title") })).toBeVisible(),
   },
   { ...createLongNamesScene(roundScene), variants: ["390", "1180"] },
   {

@@ -147,12 +147,17 @@ export function countOpenItems({ doneCount, requiredCount }: ChecklistProgress):
   return requiredCount - doneCount;
 }
 
-/** The first unfinished enclosure after `enclosureId` in walking order, wrapping around. */
-export function findNextUnfinished<
-  Row extends { enclosure: { id: string }; progress: ChecklistProgress },
->(rows: Row[], enclosureId?: string): Row | undefined {
-  const index = rows.findIndex(({ enclosure }) => enclosure.id === enclosureId);
-  return [...rows.slice(index + 1), ...rows.slice(0, Math.max(index, 0))].find(
-    ({ progress }) => countOpenItems(progress) > 0,
-  );
+export function findFirstUnfinished<Row extends { progress: ChecklistProgress }>(
+  rows: Row[],
+): Row | undefined {
+  return rows.find(({ progress }) => countOpenItems(progress) > 0);
+}
+
+/** The other enclosures in walking order, starting after `enclosureId` and wrapping around. */
+export function listEnclosuresAfter<Item extends { id: string }>(
+  enclosures: Item[],
+  enclosureId: string,
+): Item[] {
+  const index = enclosures.findIndex(({ id }) => id === enclosureId);
+  return index < 0 ? enclosures : [...enclosures.slice(index + 1), ...enclosures.slice(0, index)];
 }

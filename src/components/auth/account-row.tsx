@@ -10,12 +10,16 @@ import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { spacing } from "@/constants/layout";
 import { usePinRefusal, useWorkCounts } from "@/hooks/auth/use-accounts";
+import { useCurrentMinute } from "@/hooks/use-clock-value";
 import { useZoneFormatters } from "@/hooks/use-zone-formatters";
 
 interface AccountRowProps {
   account: Account;
   hasFacilityName: boolean;
 }
+
+/** Within this time, the deadline is shown with its time of day. */
+const NEAR_DEADLINE_MS = 48 * 3_600_000;
 
 export function AccountRow({ account, hasFacilityName }: AccountRowProps): ReactElement {
   const { t } = useTranslation();
@@ -25,11 +29,18 @@ export function AccountRow({ account, hasFacilityName }: AccountRowProps): React
   const counts = useWorkCounts(account.id);
 
   const deadline = getOfflineDeadline(account);
+  const isDeadlineNear = deadline - useCurrentMinute() < NEAR_DEADLINE_MS;
+  const deadlineText = isDeadlineNear
+    ? `${formatMonthDay(deadline)}, ${formatTime(deadline)}`
+    : formatMonthDay(deadline);
   const access = refusal
     ? t(`auth.refusals.${refusal}.title`)
-    : t("auth.offlineUntil", { date: formatMonthDay(deadline), time: formatTime(deadline) });
+    : t("auth.offlineUntil", { deadline: deadlineText });
   const { entryCount = 0, mediaCount = 0 } = counts ?? {};
-  const waitingText = entryCount > 0 ? t("auth.waitingEntries", { count: entryCount }) : t("auth.waitingMedia", { count: mediaCount });
+  const waitingText =
+    entryCount > 0
+      ? t("auth.waitingEntries", { count: entryCount })
+      : t("auth.waitingMedia", { count: mediaCount });
 
   return (
     <ListRow

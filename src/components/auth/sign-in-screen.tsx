@@ -8,6 +8,7 @@ import { AccountRow } from "@/components/auth/account-row";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { FieldError } from "@/components/ui/field-error";
 import { HabitatHeader } from "@/components/ui/habitat-header";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RowGroup } from "@/components/ui/row-group";
@@ -17,6 +18,7 @@ import { useContentStyle } from "@/components/ui/use-content-style";
 import { spacing } from "@/constants/layout";
 import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 const ARTWORK_SUBJECT = { habitat: "jelly" };
 /** As fractions of the window's height. */
@@ -31,6 +33,7 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle();
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const form = useSignInForm();
   const hasAccounts = form.accounts.length > 0;
 
@@ -45,7 +48,7 @@ export function SignInScreen(): ReactElement {
       <HabitatHeader
         enclosure={ARTWORK_SUBJECT}
         title={t("auth.appName")}
-        subtitle={t("auth.tagline")}
+        subtitle={isLargeText ? undefined : t("auth.tagline")}
         height={height * ARTWORK_HEIGHTS[hasAccounts ? "withAccounts" : "withoutAccounts"]}
       />
       <View style={[styles.content, contentStyle]}>
@@ -75,7 +78,7 @@ export function SignInScreen(): ReactElement {
           <TextField
             label={t("auth.facilityName")}
             value={form.facilityName}
-            error={form.errorMessage}
+            error={form.isNameInvalid ? form.errorMessage : null}
             maxLength={MAX_FACILITY_NAME_LENGTH}
             autoCapitalize="words"
             autoComplete="organization"
@@ -84,6 +87,9 @@ export function SignInScreen(): ReactElement {
             onChangeText={form.changeFacilityName}
             onSubmitEditing={form.submit}
           />
+          {form.errorMessage && !form.isNameInvalid ? (
+            <FieldError message={form.errorMessage} />
+          ) : null}
           <Button label={t("auth.continue")} isLoading={form.isPending} onPress={form.submit} />
         </Card>
         <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>

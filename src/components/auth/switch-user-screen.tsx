@@ -8,7 +8,6 @@ import { Button } from "@/components/ui/button";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
-import { ErrorMessage } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
 import type { UserWorkCounts } from "@/db/repositories/queue";
 import { useActiveAccount } from "@/hooks/auth/use-active-account";
@@ -42,7 +41,14 @@ function SwitchNotices({ status, counts, reloadCounts }: SwitchUser): ReactEleme
   return (
     <View style={styles.notices}>
       {status === "loading" && <SkeletonList rowCount={1} />}
-      {status === "error" && <ErrorMessage onRetry={reloadCounts} />}
+      {status === "error" && (
+        <NoticeBanner
+          tone="warning"
+          title={t("auth.switch.countFailed")}
+          message={t("common.tryAgain")}
+          onPress={reloadCounts}
+        />
+      )}
       {status === "syncing" && (
         <NoticeBanner tone="accent" icon="cloud-sync" title={t("auth.switch.syncing")} />
       )}

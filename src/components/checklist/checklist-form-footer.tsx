@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SaveFooter } from "@/components/forms/save-footer";
-import { findNextUnfinished } from "@/domain/checklist";
+import { findFirstUnfinished, listEnclosuresAfter } from "@/domain/checklist";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
 import { useChecklistSave } from "@/hooks/checklist/use-checklist-save";
@@ -16,6 +16,9 @@ interface ChecklistFormFooterProps {
   enclosureId: string;
 }
 
+/** Bounds the read behind the offer of the next enclosure, in a round of all exhibits. */
+const MAX_CANDIDATE_COUNT = 30;
+
 export function ChecklistFormFooter({
   editor,
   enclosureId,
@@ -26,11 +29,13 @@ export function ChecklistFormFooter({
   const showToast = useToast();
   const { date, draft } = editor;
   const { label, hint, isDisabled, save } = useChecklistSave(editor);
-  const { rows } = useChecklistRound(useScopeOfEnclosure(enclosureId).enclosures, date);
+  const { enclosures } = useScopeOfEnclosure(enclosureId);
+  const candidates = listEnclosuresAfter(enclosures, enclosureId).slice(0, MAX_CANDIDATE_COUNT);
+  const { rows } = useChecklistRound(candidates, date);
 
   async function saveAndLeave(): Promise<void> {
     if (!(await save())) return;
-    const next = findNextUnfinished(rows, enclosureId)?.enclosure;
+    const next = findFirstUnfinished(rows)?.enclosure;
     goBack();
     showToast({
       message: t("common.savedOnDevice"),

@@ -13,18 +13,38 @@ import type { ChecklistGridLayout } from "@/hooks/checklist/use-checklist-grid";
 import { useLiveValues } from "@/hooks/checklist/use-live-values";
 import type { GridSelection } from "@/hooks/use-grid-selection";
 
-const COLUMN_LAYOUTS: Record<ChecklistItem["kind"], Partial<GridColumn>> = {
+const COLUMN_LAYOUTS: Record<ChecklistItem["kind"], Partial<GridColumn> & { minWidth: number }> = {
   bool: { minWidth: 156, align: "center", isSkippedByNext: true },
   choice: { minWidth: 124, align: "center", isSkippedByNext: true },
   number: { minWidth: 124, align: "right" },
   text: { minWidth: 220, align: "left" },
 };
 const ROW_HEADER_WIDTH = 236;
+const LABEL_WIDTH = { max: 300, padding: 32, perCharacter: 7 };
+
+/** A long label widens its column, because a tap on Yes or No answers before the footer names it. */
+function createColumn(item: ChecklistItem): GridColumn & { item: ChecklistItem } {
+  const { id, label, kind, unit } = item;
+  const { max, padding, perCharacter } = LABEL_WIDTH;
+  const lineCount = unit ? 1 : 2;
+  const labelWidth = Math.min(max, padding + (perCharacter * label.length) / lineCount);
+  const layout = COLUMN_LAYOUTS[kind];
+  return {
+    ...layout,
+    id,
+    label,
+    caption: unit,
+    minWidth: Math.max(layout.minWidth, labelWidth),
+    item,
+  };
+}
 
 interface EnclosureHeaderProps {
   editor: ChecklistEditor;
   enclosure: Enclosure;
   items: ChecklistItem[];
+  /** For a row that the selected template does not apply to: one that does. */
+  otherTemplate: ChecklistTemplate | undefined;
   rowIndex: number;
   onMount: (rowIndex: number) => void;
 }
@@ -33,18 +53,21 @@ function EnclosureHeader({
   editor,
   enclosure,
   items,
+  otherTemplate,
   rowIndex,
   onMount,
 }: EnclosureHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { edits, getProgress } = useLiveValues(editor, enclosure.id);
   const hasDraft = items.some(({ id }) => edits[id]);
+  const otherTemplateText =
+    otherTemplate && t("checklist.grid.otherTemplate", { name: otherTemplate.name });
   useEffect(() => onMount(rowIndex), [onMount, rowIndex]);
   return (
     <GridRowHeader
       title={enclosure.name}
-      subtitle={hasDraft ? t("common.notSaved") : undefined}
-      subtitleColor="warning"
+      subtitle={hasDraft ? t("common.notSaved") : otherTemplateText}
+      subtitleColor={hasDraft ? "warning" : "textSecondary"}
       leading={<HabitatThumbnail enclosure={enclosure} size={36} />}
       trailing={<ProgressCount progress={getProgress(items)} />}
     />
@@ -67,7 +90,7 @@ export function ChecklistGrid({
   onRowMount,
 }: ChecklistGridProps): ReactElement {
   const { t } = useTranslation();
-  const { enclosures, items, appliesTo } = layout;
+  const { enclosures, items, templates, appliesTo } = layout;
   const rows = useMemo(
     () =>
       enclosures.map((enclosure, index) => ({
@@ -78,17 +101,7 @@ export function ChecklistGrid({
       })),
     [enclosures],
   );
-  const columns = useMemo(
-    () =>
-      items.map((item) => ({
-        ...COLUMN_LAYOUTS[item.kind],
-        id: item.id,
-        label: item.label,
-        caption: item.unit,
-        item,
-      })),
-    [items],
-  );
+  const columns = useMemo(() => items.map(createColumn), [items]);
   const isLoaded = (enclosureId: string): boolean => enclosureId in editor.answers;
   return (
     <DataGrid
@@ -105,6 +118,11 @@ export function ChecklistGrid({
           editor={editor}
           enclosure={enclosure}
           items={appliesTo(id) && isLoaded(id) ? items : []}
+          otherTemplate={
+            appliesTo(id)
+              ? undefined
+              : templates.find(({ enclosureIds }) => enclosureIds.includes(id))
+          }
           rowIndex={index}
           onMount={onRowMount}
         />

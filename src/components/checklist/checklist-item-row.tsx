@@ -26,11 +26,15 @@ interface ChecklistItemRowProps {
   filter: OpenOnlyFilter;
 }
 
+/** About two lines beside an input on a phone. */
+const MAX_INLINE_LABEL_LENGTH = 36;
+
 /** Whether the input needs a line of its own, because the label would be crowded beside it. */
-function useIsInputBelow({ kind, unit }: ChecklistItem): boolean {
+function useIsInputBelow({ kind, label, unit }: ChecklistItem): boolean {
   const isLargeText = useIsLargeText();
   const isNarrowWindow = useWidthClass() === "narrow";
   if (isLargeText || kind === "choice" || kind === "text") return true;
+  if (label.length > MAX_INLINE_LABEL_LENGTH) return true;
   return kind === "number" && (isNarrowWindow || hasLongUnit(unit));
 }
 
@@ -65,7 +69,7 @@ export function ChecklistItemRow({
         <ItemStatusControl cell={cell} />
         <View style={styles.text}>
           <AppText variant="heading">{item.label}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color={cell.isEdited ? "warning" : "textSecondary"}>
             {describeCell(cell, editor.isToday)}
             {isRetired && ` · ${t("checklist.retired")}`}
           </AppText>

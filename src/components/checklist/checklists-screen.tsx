@@ -7,7 +7,7 @@ import { NoEnclosuresMessage } from "@/components/checklist/empty-messages";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage, NoPermissionMessage } from "@/components/ui/status-message";
-import { findNextUnfinished } from "@/domain/checklist";
+import { findFirstUnfinished } from "@/domain/checklist";
 import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
 import { usePermission } from "@/hooks/session/use-reference";
 import { useExhibitScope } from "@/hooks/use-exhibit-scope";
@@ -23,7 +23,7 @@ function FirstUnfinishedChecklist(): ReactElement {
   );
   const [enclosureId, setEnclosureId] = useState<string>();
   const firstRow =
-    findNextUnfinished(rows) ?? rows.find(({ hasChecklist }) => hasChecklist) ?? rows[0];
+    findFirstUnfinished(rows) ?? rows.find(({ hasChecklist }) => hasChecklist) ?? rows[0];
   if (enclosureId === undefined && firstRow) setEnclosureId(firstRow.enclosure.id);
 
   if (enclosureId !== undefined) return <ChecklistFormScreen initialEnclosureId={enclosureId} />;

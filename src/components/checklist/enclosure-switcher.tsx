@@ -48,17 +48,19 @@ function EnclosureOptions({ enclosureId, date, onSelect }: EnclosureOptionsProps
       )}
       {status === "pending" && <SkeletonList />}
       {status === "error" && <ErrorMessage onRetry={retry} />}
-      <RowGroup>
-        {rows.map((row) => (
-          <EnclosureProgressRow
-            key={row.enclosure.id}
-            row={row}
-            hasDraft={drafts.some((draft) => draft.enclosureId === row.enclosure.id)}
-            isSelected={row.enclosure.id === enclosureId}
-            onPress={() => onSelect(row.enclosure.id)}
-          />
-        ))}
-      </RowGroup>
+      <View role="radiogroup" aria-label={t("checklist.switchEnclosure")}>
+        <RowGroup>
+          {rows.map((row) => (
+            <EnclosureProgressRow
+              key={row.enclosure.id}
+              row={row}
+              hasDraft={drafts.some((draft) => draft.enclosureId === row.enclosure.id)}
+              isSelected={row.enclosure.id === enclosureId}
+              onPress={() => onSelect(row.enclosure.id)}
+            />
+          ))}
+        </RowGroup>
+      </View>
       {(matches.length === 0 || matches.length > MAX_ROW_COUNT) && (
         <AppText color="textSecondary" align="center">
           {matches.length > 0

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   // The chip's touch target is taller than the pill that it draws.
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginVertical: -spacing.sm },
   wrapping: { flexWrap: "wrap", marginBottom: 0 },
-  captions: { flex: 1 },
+  captions: { flex: 1, paddingVertical: spacing.sm },
   captionsBelow: { width: "100%" },
   firstLine: {
     flexDirection: "row",

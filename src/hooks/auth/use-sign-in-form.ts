@@ -16,6 +16,8 @@ export interface SignInForm {
   rejection: LoginRejection | null;
   facilityName: string;
   errorMessage: string | null;
+  /** `errorMessage` is about `facilityName`, and not about the network or the account. */
+  isNameInvalid: boolean;
   isPending: boolean;
   changeFacilityName(facilityName: string): void;
   submit(): void;
@@ -38,6 +40,7 @@ export function useSignInForm(): SignInForm {
     rejection: state.status === "signedOut" ? state.rejection : null,
     facilityName,
     errorMessage: errorKey && t(`auth.errors.${errorKey}`),
+    isNameInvalid: isNameMissing || error === "facilityNotFound",
     isPending,
 
     changeFacilityName(text) {
