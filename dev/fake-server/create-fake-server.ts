@@ -4,7 +4,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { Hono, type MiddlewareHandler } from "hono";
 import { cors } from "hono/cors";
 
-import { createSearchText } from "@/domain/search-text";
+import { listSearchWords } from "@/domain/search-text";
 
 import type { Schemas } from "../api-types";
 import {
@@ -31,6 +31,11 @@ export interface FakeServer {
   commitEntry(entry: Schemas["Entry"]): Schemas["Change"];
 }
 
+/** Ignores case, accents and extra spaces. */
+function normalizeName(name: string): string {
+  return listSearchWords(name).join(" ");
+}
+
 function createAuthenticator(state: FakeState): MiddlewareHandler<AuthenticatedEnvironment> {
   return async (context, next) => {
     const token = context.req.header("Authorization")?.replace("Bearer ", "") ?? "";
@@ -54,9 +59,7 @@ function createApp(state: FakeState) {
     })
     .get("/health", (context) => context.json({ status: "ok", time: new Date(state.now()) }))
     .get("/facilities/resolve", (context) => {
-      if (
-        createSearchText(context.req.query("name") ?? "") !== createSearchText(state.facility.name)
-      ) {
+      if (normalizeName(context.req.query("name") ?? "") !== normalizeName(state.facility.name)) {
         return rejectRequest(404, "facility_not_found");
       }
       const signInPath = `/oauth/authorize?facility_id=${state.facility.id}`;
