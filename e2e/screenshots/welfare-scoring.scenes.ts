@@ -123,7 +123,7 @@ defineScenes("welfare", [
     async show(context) {
       const { page, t } = context;
       await openCorrection(context);
-      await getScoreButton(page, "Body condition", 1).click();
+      await getScoreButton(page, "Body condition", 2).click();
       await page.getByRole("button", { name: t("common.save") }).click();
       await page.getByRole("button", { name: t("welfare.correction.wrongScore") }).click();
     },

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TimelineRow } from "@/components/enclosures/timeline-row";
 import { AppText } from "@/components/ui/app-text";
@@ -24,12 +24,7 @@ export function EnclosureTimeline({ enclosureId }: { enclosureId: string }): Rea
   return (
     <>
       <SectionLabel title={t("enclosures.timeline.title")} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.filters}
-        contentContainerStyle={styles.filterRow}
-      >
+      <View style={styles.filters}>
         {[null, ...ENTRY_KINDS].map((kind) => (
           <Chip
             key={kind}
@@ -38,7 +33,7 @@ export function EnclosureTimeline({ enclosureId }: { enclosureId: string }): Rea
             onPress={() => timeline.setKind(kind)}
           />
         ))}
-      </ScrollView>
+      </View>
       {timeline.status === "pending" && <SkeletonList />}
       {timeline.status === "error" && <ErrorMessage onRetry={timeline.retry} />}
       {timeline.status === "success" && timeline.days.length === 0 && (
@@ -69,7 +64,6 @@ export function EnclosureTimeline({ enclosureId }: { enclosureId: string }): Rea
 
 const styles = StyleSheet.create({
   // A chip's touch target is taller than the pill that it draws.
-  filters: { flexGrow: 0, marginVertical: -spacing.sm },
-  filterRow: { gap: spacing.sm },
+  filters: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginVertical: -spacing.sm },
   date: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
 });

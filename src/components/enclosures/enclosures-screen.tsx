@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { EnclosureCardList } from "@/components/enclosures/enclosure-card-list";
 import { EnclosurePane } from "@/components/enclosures/enclosure-pane";
@@ -25,9 +25,13 @@ export function EnclosuresScreen(): ReactElement {
   const selectedEnclosure = isTablet
     ? (enclosuresById.get(selectedId) ?? list.scope.enclosures[0])
     : undefined;
-  const openEnclosure = isTablet
-    ? setSelectedId
-    : (id: string): void => router.push(`/enclosure/${id}`);
+
+  function openEnclosure(enclosureId: string): void {
+    // After a search, the keyboard would cover the lower half of a tablet's pane.
+    Keyboard.dismiss();
+    if (isTablet) setSelectedId(enclosureId);
+    else router.push(`/enclosure/${enclosureId}`);
+  }
 
   return (
     <TabScreen

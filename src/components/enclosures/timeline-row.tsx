@@ -9,11 +9,12 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { ListRow } from "@/components/ui/list-row";
-import { spacing } from "@/constants/layout";
+import { LARGE_FONT_SCALE, spacing } from "@/constants/layout";
 import type { StoredEntry } from "@/domain/entries";
 import { getEntryHref } from "@/hooks/entries/entry-href";
 import { useEntryDescription } from "@/hooks/entries/use-entry-description";
 import { useAuthorName } from "@/hooks/use-author-name";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useFormatters } from "@/hooks/use-formatters";
 
 /** A longer value is a sentence, which goes on its own line. */
@@ -23,6 +24,7 @@ export function TimelineRow({ stored }: { stored: StoredEntry }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatTime } = useFormatters();
+  const iconScale = useFontScale(LARGE_FONT_SCALE);
   const getAuthorName = useAuthorName();
   const { entry, isCurrent, isRejected, syncState, occurredAt } = stored;
   const { feature, title, subject, value, revision } = useEntryDescription()(entry);
@@ -56,9 +58,9 @@ export function TimelineRow({ stored }: { stored: StoredEntry }): ReactElement {
         title={title}
         titleAccessory={
           <>
-            {isAlert && <Icon name="alert-circle" size={17} color="danger" />}
+            {isAlert && <Icon name="alert-circle" size={17 * iconScale} color="danger" />}
             {syncState === "synced" && (
-              <Icon name="cloud-check-outline" size={14} color="textSecondary" />
+              <Icon name="cloud-check-outline" size={14 * iconScale} color="textSecondary" />
             )}
           </>
         }

@@ -55,25 +55,28 @@ export function PrintTagsScreen(): ReactElement {
   const { t } = useTranslation();
   const printing = useTagPrinting();
   const { scope, areAllSelected } = printing;
+  const hasEnclosures = scope.enclosures.length > 0;
   return (
     <FormScreen
       isScrollable={false}
       title={t("enclosures.tags.title")}
       subtitle={t("enclosures.tags.subtitle")}
-      footer={<PrintFooter printing={printing} />}
+      footer={hasEnclosures && <PrintFooter printing={printing} />}
     >
       <RowList
         header={
           <>
-            <SegmentedControl
-              label={t("enclosures.tags.paper")}
-              options={[
-                { value: "a4", label: t("enclosures.tags.a4") },
-                { value: "letter", label: t("enclosures.tags.letter") },
-              ]}
-              value={printing.paperName}
-              onChange={printing.setPaperName}
-            />
+            {hasEnclosures && (
+              <SegmentedControl
+                label={t("enclosures.tags.paper")}
+                options={[
+                  { value: "a4", label: t("enclosures.tags.a4") },
+                  { value: "letter", label: t("enclosures.tags.letter") },
+                ]}
+                value={printing.paperName}
+                onChange={printing.setPaperName}
+              />
+            )}
             <ExhibitScopeControl state={scope} />
           </>
         }

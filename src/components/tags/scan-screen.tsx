@@ -49,6 +49,7 @@ function Viewfinder(): ReactElement {
         <View style={styles.frame} />
         <View style={styles.torch}>
           <Chip
+            tone="neutral"
             icon="flashlight"
             label={t("media.capture.torch")}
             isSelected={isTorchOn}

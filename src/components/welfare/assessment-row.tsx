@@ -11,9 +11,11 @@ import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { DetailLine } from "@/components/welfare/detail-line";
 import { ResultDetails } from "@/components/welfare/result-details";
 import { TotalBlock } from "@/components/welfare/total-block";
+import { LARGE_FONT_SCALE } from "@/constants/layout";
 import { findAnimalResult, listAnimalResults } from "@/domain/welfare/results";
 import { useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { AssessmentChain } from "@/hooks/welfare/use-assessment-queries";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
@@ -27,6 +29,7 @@ interface AssessmentRowProps {
 export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
+  const iconScale = useFontScale(LARGE_FONT_SCALE);
   const getAuthorName = useAuthorName();
   const { formatTimestamp } = useFormatters();
   const { describeSubject, formatTotal } = useWelfareText();
@@ -72,9 +75,7 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
               {formatTotal(result?.total)}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {t("welfare.ofMax", {
-                max: protocol.scaleMax,
-              })}
+              {t("welfare.ofMax", { max: protocol.scaleMax })}
             </AppText>
           </TotalBlock>
         )
@@ -82,7 +83,7 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
       titleAccessory={
         isSynced && (
           <View accessible role="img" aria-label={t("queue.states.synced")}>
-            <Icon name="cloud-check-outline" size={16} color="success" />
+            <Icon name="cloud-check-outline" size={16 * iconScale} color="success" />
           </View>
         )
       }

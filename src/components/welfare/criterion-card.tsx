@@ -11,6 +11,7 @@ import { spacing } from "@/constants/layout";
 import type { WelfareCriterion } from "@/domain/reference";
 import { getScoreLabel } from "@/domain/welfare/scale";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
+import { useHasScoreCaptions } from "@/hooks/welfare/use-has-score-captions";
 import { useScoreCell } from "@/hooks/welfare/use-score-cell";
 
 interface CriterionCardProps {
@@ -27,6 +28,7 @@ export function CriterionCard({ form, animalId, criterion }: CriterionCardProps)
   const [commentState, setCommentState] = useState<"closed" | "restored" | "opened">(
     hasComment ? "restored" : "closed",
   );
+  const hasCaptions = useHasScoreCaptions(form.protocol);
   const isMissing = form.showsUnscored && score === undefined;
   return (
     <Card isInvalid={isMissing} style={styles.card}>
@@ -40,7 +42,7 @@ export function CriterionCard({ form, animalId, criterion }: CriterionCardProps)
               {t("welfare.form.chooseScore")}
             </AppText>
           )}
-          {score !== undefined && (
+          {score !== undefined && !hasCaptions && (
             <AppText variant="caption" color="textSecondary">
               {getScoreLabel(form.protocol, score)}
             </AppText>

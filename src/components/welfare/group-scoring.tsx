@@ -24,6 +24,7 @@ import type { WelfareCriterion } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
 import { useChangeAnnouncement } from "@/hooks/use-announcement";
 import { useIsTablet } from "@/hooks/use-is-tablet";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 import { useScoreProgress } from "@/hooks/welfare/use-score-cell";
 import { useScoreGrid } from "@/hooks/welfare/use-score-grid";
@@ -34,6 +35,7 @@ function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
   const progress = useScoreProgress(form);
   const progressText = t("welfare.form.progress", progress);
   useChangeAnnouncement(progressText);
+  const isNarrow = useWidthClass() === "narrow";
   return (
     <View style={styles.progressRow}>
       <IconButton
@@ -45,7 +47,7 @@ function GroupProgress({ form }: { form: AssessmentForm }): ReactElement {
       />
       <View style={styles.progress}>
         <AppText variant="caption" color="textSecondary">
-          {progressText}
+          {isNarrow ? `${progress.scoredCount}/${progress.cellCount}` : progressText}
         </AppText>
         <ProgressBar progress={progress.scoredCount / progress.cellCount} />
       </View>

@@ -10,7 +10,7 @@ import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RowList } from "@/components/ui/row-list";
 import { SelectableRow } from "@/components/ui/selectable-row";
 import { SkeletonList } from "@/components/ui/skeleton";
-import { EmptyMessage } from "@/components/ui/status-message";
+import { NotFoundMessage } from "@/components/ui/status-message";
 import { AnimalThumbnail } from "@/components/welfare/animal-thumbnail";
 import { WelfareStatusScreen } from "@/components/welfare/welfare-status-screen";
 import { spacing } from "@/constants/layout";
@@ -55,7 +55,10 @@ export function MemberPicker({
         {isLoading ? (
           <SkeletonList />
         ) : (
-          <EmptyMessage icon="paw" title={t("welfare.members.empty")} />
+          <NotFoundMessage
+            title={t("welfare.members.empty")}
+            message={t("welfare.members.emptyMessage")}
+          />
         )}
       </WelfareStatusScreen>
     );

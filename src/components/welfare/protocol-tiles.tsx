@@ -9,6 +9,7 @@ import { IconBadge } from "@/components/ui/icon-badge";
 import { radii, spacing } from "@/constants/layout";
 import type { WelfareProtocol } from "@/domain/reference";
 import { useReference } from "@/hooks/session/use-reference";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
 export function ProtocolTiles({
@@ -19,6 +20,7 @@ export function ProtocolTiles({
   const { t } = useTranslation();
   const { protocols } = useReference();
   const { describeScale } = useWelfareText();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.tiles}>
       {protocols.map((protocol) => {
@@ -29,11 +31,13 @@ export function ProtocolTiles({
         ];
         return (
           <Card key={id} onPress={() => onSelect(protocol)} style={styles.tile}>
-            <IconBadge
-              feature="welfare"
-              icon={intervalDays === null ? "heart-pulse" : "calendar-heart"}
-              size={48}
-            />
+            {!isLargeText && (
+              <IconBadge
+                feature="welfare"
+                icon={intervalDays === null ? "heart-pulse" : "calendar-heart"}
+                size={48}
+              />
+            )}
             <View style={styles.text}>
               <AppText variant="titleSmall">{name}</AppText>
               <AppText variant="caption" color="textSecondary">

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ChoiceButtons } from "@/components/ui/choice-buttons";
 import type { WelfareProtocol } from "@/domain/reference";
 import { getScoreLabel, listScores } from "@/domain/welfare/scale";
-import { useIsTablet } from "@/hooks/use-is-tablet";
+import { useHasScoreCaptions } from "@/hooks/welfare/use-has-score-captions";
 import { useWelfareText } from "@/hooks/welfare/use-welfare-text";
 
 interface ScoreButtonsProps {
@@ -14,14 +14,10 @@ interface ScoreButtonsProps {
   onChange: (score: number) => void;
 }
 
-/** On a longer scale the buttons are too narrow for the labels. */
-const MAX_CAPTION_COUNT = { phone: 3, tablet: 5 };
-
 export function ScoreButtons({ protocol, ...choiceProps }: ScoreButtonsProps): ReactElement {
   const { describeScore } = useWelfareText();
-  const scores = listScores(protocol);
-  const hasCaptions = scores.length <= MAX_CAPTION_COUNT[useIsTablet() ? "tablet" : "phone"];
-  const options = scores.map((score) => ({
+  const hasCaptions = useHasScoreCaptions(protocol);
+  const options = listScores(protocol).map((score) => ({
     value: score,
     label: String(score),
     caption: hasCaptions ? getScoreLabel(protocol, score) : null,
