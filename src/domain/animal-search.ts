@@ -15,7 +15,7 @@ function createNameMatcher(word: string): (name: string) => boolean {
 }
 
 /** Keeps the animals that have every word of `query` in their identifier, species or enclosure. */
-export function searchAnimals(
+export function filterAnimalsByText(
   animals: Animal[],
   query: string,
   { enclosuresById }: Pick<Reference, "enclosuresById">,

@@ -41,6 +41,8 @@ export function EnclosureCardList({
       data={round.rows}
       keyExtractor={({ enclosure }) => enclosure.id}
       contentInsetAdjustmentBehavior="automatic"
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       renderItem={({ item: row }) => (
         <View style={styles.item}>

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
-import { searchAnimals } from "@/domain/animal-search";
+import { filterAnimalsByText } from "@/domain/animal-search";
 import type { Animal, Enclosure, Reference } from "@/domain/reference";
 import { createSearchMatcher, createSearchText } from "@/domain/search-text";
 import { useOpenAlerts } from "@/hooks/alerts/use-open-alerts";
@@ -28,7 +28,7 @@ function searchFacility(reference: Reference, query: string): SearchResults {
   const isMatch = createSearchMatcher(query);
   return {
     enclosures: reference.enclosures.filter(({ name }) => isMatch(createSearchText(name))),
-    animals: searchAnimals(reference.animals, query, reference),
+    animals: filterAnimalsByText(reference.animals, query, reference),
   };
 }
 

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
-import { searchAnimals } from "@/domain/animal-search";
+import { filterAnimalsByText } from "@/domain/animal-search";
 import { groupBy } from "@/domain/group-by";
 import type { Animal } from "@/domain/reference";
 import { listAnimalsIn } from "@/domain/welfare/subjects";
@@ -41,7 +41,7 @@ export function useSubjectSearch(scope: AnimalScope): SubjectSearch {
 
   const subjects = useMemo(() => {
     const animals = deferredQuery
-      ? searchAnimals(searchableAnimals, deferredQuery, reference)
+      ? filterAnimalsByText(searchableAnimals, deferredQuery, reference)
       : scope.animals;
     if (kind === "animal")
       return animals.map((animal) => ({ key: animal.id, animal, memberCount: 1 }));
