@@ -6,7 +6,7 @@ import {
   getServerIds,
   readCurrentIds,
   readQueue,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestSession } from "../../../test/fixtures/test-facility";
 
@@ -16,7 +16,7 @@ async function answerCell({ session, buildAnswer }: TestSession, value: Checklis
     listStoredEntries<ChecklistEntry>(connection, { where: isCurrentEntry }),
   );
   const answer = buildAnswer({ value, ...getChecklistBase(current) });
-  await saveAndSettle(session, answer);
+  await saveAndSync(session, answer);
   return answer;
 }
 
@@ -176,8 +176,8 @@ describe("corrections", () => {
     const otherApp = await facility.openSession({ username: "keeper" });
     const lateCorrection = app.buildReading({ ...correction, value: 8.2 });
     app.setOnline(false);
-    await saveAndSettle(app.session, lateCorrection);
-    await saveAndSettle(otherApp.session, otherApp.buildReading({ ...correction, value: 8.3 }));
+    await saveAndSync(app.session, lateCorrection);
+    await saveAndSync(otherApp.session, otherApp.buildReading({ ...correction, value: 8.3 }));
 
     await reconnectAndSync(app);
     await otherApp.session.syncNow();
@@ -189,7 +189,7 @@ describe("corrections", () => {
   it("leave no current value after a void", async () => {
     const { app, correction } = await arrangeSharedReading();
 
-    await saveAndSettle(app.session, app.buildReading({ ...correction, isVoid: true }));
+    await saveAndSync(app.session, app.buildReading({ ...correction, isVoid: true }));
 
     expect(await readCurrentIds(app.session)).toEqual([]);
   });
@@ -198,7 +198,7 @@ describe("corrections", () => {
     const { facility, app, reading, correction } = await arrangeSharedReading();
     facility.server.state.switches.forbidden = true;
 
-    await saveAndSettle(app.session, app.buildReading(correction));
+    await saveAndSync(app.session, app.buildReading(correction));
 
     expect(await readCurrentIds(app.session)).toEqual([reading.id]);
   });

@@ -1,7 +1,7 @@
 import { attachments } from "@/db/schema";
 import type { Entry } from "@/domain/entries";
 
-import { getIds, readAllEntries, saveAndSettle } from "../../../test/fixtures/sync-queries";
+import { getIds, readAllEntries, saveAndSync } from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
 const DAY_MS = 86_400_000;
@@ -20,7 +20,7 @@ async function arrangeDevice() {
         facility.serverClock.advanceBy(60_000);
         return buildEntry();
       });
-      await saveAndSettle(session, ...entries);
+      await saveAndSync(session, ...entries);
       return entries;
     },
     async syncAfterDays(dayCount: number) {
@@ -35,7 +35,7 @@ async function arrangeDevice() {
 describe("pruning", () => {
   it("keeps notes and checklist answers for 30 days", async () => {
     const { session, buildNote, buildAnswer, syncAfterDays } = await arrangeDevice();
-    await saveAndSettle(session, buildNote(), buildAnswer());
+    await saveAndSync(session, buildNote(), buildAnswer());
 
     expect(await syncAfterDays(29)).toHaveLength(2);
     expect(await syncAfterDays(2)).toEqual([]);
@@ -58,10 +58,10 @@ describe("pruning", () => {
   it("keeps an old original while its correction is kept", async () => {
     const { session, buildNote, syncAfterDays } = await arrangeDevice();
     const note = buildNote();
-    await saveAndSettle(session, note);
+    await saveAndSync(session, note);
     await syncAfterDays(20);
     const correction = buildNote({ rootEntryId: note.id, correctionReason: "Typo" });
-    await saveAndSettle(session, correction);
+    await saveAndSync(session, correction);
 
     expect(await syncAfterDays(20)).toEqual(getIds([note, correction]));
   });
@@ -70,7 +70,7 @@ describe("pruning", () => {
     const { session, facility, buildNote, syncAfterDays } = await arrangeDevice();
     const note = buildNote();
     facility.server.state.switches.forbidden = true;
-    await saveAndSettle(session, note);
+    await saveAndSync(session, note);
 
     expect(await syncAfterDays(400)).toEqual([note.id]);
   });
@@ -78,7 +78,7 @@ describe("pruning", () => {
   it("keeps the parent of an attachment that is not uploaded", async () => {
     const { session, buildNote, syncAfterDays } = await arrangeDevice();
     const note = buildNote();
-    await saveAndSettle(session, note);
+    await saveAndSync(session, note);
     await session.database.write((transaction) =>
       transaction.insert(attachments).values({
         id: crypto.randomUUID(),
@@ -100,7 +100,7 @@ describe("pruning", () => {
   it("goes by the server's time, not by a device clock that is a year ahead", async () => {
     const { session, device, buildNote, syncAfterDays } = await arrangeDevice();
     const note = buildNote();
-    await saveAndSettle(session, note);
+    await saveAndSync(session, note);
 
     device.clock.advanceBy(365 * DAY_MS);
 

@@ -9,7 +9,7 @@ import {
   getServerIds,
   readAllEntries,
   readEntry,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestFacility } from "../../../test/fixtures/test-facility";
 
@@ -205,7 +205,7 @@ describe("a device clock that is 26 hours ahead", () => {
     const app = await facility.openSession({ isOnline: false });
     app.device.clock.advanceBy(26 * 3_600_000);
     const earlyAnswer = app.buildAnswer();
-    await saveAndSettle(app.session, earlyAnswer);
+    await saveAndSync(app.session, earlyAnswer);
     app.setOnline(true);
     await app.session.waitUntilIdle();
     return { ...app, server: facility.server, earlyAnswer };

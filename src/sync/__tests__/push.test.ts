@@ -11,7 +11,7 @@ import {
   getServerIds,
   readEntry,
   readQueue,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
@@ -22,7 +22,7 @@ describe("pushing entries", () => {
     });
     const paths = recordRequestPaths(device);
 
-    await saveAndSettle(session, buildReading());
+    await saveAndSync(session, buildReading());
 
     expect(await readQueue(session)).toMatchObject([{ syncState: "local" }]);
     expect(session.syncStatus$.get()).toMatchObject({ pendingCount: 1, isOnline: false });
@@ -38,7 +38,7 @@ describe("pushing entries", () => {
       factory.buildAssessment(),
       factory.buildReading(),
     ];
-    await saveAndSettle(session, ...entries);
+    await saveAndSync(session, ...entries);
 
     setOnline(true);
     await session.waitUntilIdle();
@@ -56,7 +56,7 @@ describe("pushing entries", () => {
     const app = await createTestFacility().openSession();
     const paths = recordRequestPaths(app.device);
 
-    await saveAndSettle(app.session, app[builder]());
+    await saveAndSync(app.session, app[builder]());
 
     expect(paths).toEqual([path, "/changes"]);
     expect(await readQueue(app.session)).toEqual([]);
@@ -68,7 +68,7 @@ describe("pushing entries", () => {
     const paths = recordRequestPaths(device);
     const readings = Array.from({ length: 2500 }, () => buildReading());
 
-    await saveAndSettle(session, ...readings);
+    await saveAndSync(session, ...readings);
 
     expect(paths.filter((path) => path === "/entries/batch")).toHaveLength(3);
     expect(getServerIds(facility.server)).toEqual(getIds(readings));
@@ -84,7 +84,7 @@ describe("pushing entries", () => {
       return new Promise<void>((resolve) => (releaseFirstBatch = resolve)).then(forward);
     });
 
-    await saveAndSettle(session, ...readings);
+    await saveAndSync(session, ...readings);
 
     expect(getServerIds(facility.server)).toEqual(getIds(readings));
   });
@@ -102,7 +102,7 @@ describe("pushing entries", () => {
       interceptRequests(device, /batch/, (forward, url) =>
         ++requestCount === 1 ? fault(forward, url) : forward(),
       );
-      await saveAndSettle(session, ...readings);
+      await saveAndSync(session, ...readings);
 
       await session.syncNow();
 
@@ -116,7 +116,7 @@ describe("pushing entries", () => {
     interceptRequests(device, /batch/, resetConnection);
     const paths = recordRequestPaths(device);
 
-    await saveAndSettle(session, ...Array.from({ length: 2500 }, () => buildReading()));
+    await saveAndSync(session, ...Array.from({ length: 2500 }, () => buildReading()));
 
     expect(paths).toEqual(["/entries/batch", "/entries/batch"]);
   });
@@ -129,7 +129,7 @@ describe("pushing entries", () => {
     const readings = Array.from({ length: 1000 }, () => buildReading());
     const note = buildNote();
 
-    await saveAndSettle(session, ...readings, note);
+    await saveAndSync(session, ...readings, note);
 
     expect(getServerIds(facility.server)).toEqual([note.id]);
   });
@@ -138,7 +138,7 @@ describe("pushing entries", () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession({ isOnline: false });
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
     device.fetch = facility.server.fetch;
 
     const errorCodes = [];
@@ -168,7 +168,7 @@ describe("pushing entries", () => {
     const { session, device, buildReading } = await createTestFacility().openSession();
     interceptRequests(device, /batch/, async () => new Response(body, { status }));
 
-    await saveAndSettle(session, buildReading(), buildReading());
+    await saveAndSync(session, buildReading(), buildReading());
 
     const failure = { syncState: "failed", lastError: "unexpectedResponse", isRejected: false };
     expect(await readQueue(session)).toMatchObject([failure, failure]);
@@ -185,7 +185,7 @@ describe("pushing entries", () => {
       };
       return response;
     });
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
     device.disk.beforeStatement = () => {};
 
     const restarted = await facility.openSession({ device, isOnline: false });
@@ -210,7 +210,7 @@ describe("pushing entries", () => {
     const note = buildNote();
     interceptRequests(device, /batch|enclosure-notes/, answerWithProblem(422, "validation_failed"));
 
-    await saveAndSettle(session, first, second, note, third, fourth);
+    await saveAndSync(session, first, second, note, third, fourth);
 
     expect(getServerIds(facility.server)).toEqual(getIds([first, second, third, fourth]));
     expect(await readQueue(session)).toMatchObject([
@@ -229,7 +229,7 @@ describe("pushing entries", () => {
     const reading = buildReading();
     facility.server.state.accessTokens.clear();
 
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(getServerIds(facility.server)).toEqual([reading.id]);
   });
@@ -238,7 +238,7 @@ describe("pushing entries", () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession({ isOnline: false });
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     const keeper = await facility.openSession({ device, username: "keeper" });
     expect(getServerIds(facility.server)).toEqual([]);
@@ -253,7 +253,7 @@ describe("pushing entries", () => {
     const { session, device, buildReading } = await facility.openSession();
     const reading = buildReading();
     interceptRequests(device, /water-readings/, loseResponse);
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     const keeper = await facility.openSession({ device, username: "keeper" });
 
@@ -266,7 +266,7 @@ describe("pushing entries", () => {
     const reading = buildReading({ value: 8.2 });
     facility.server.commitEntry({ ...reading, value: 8.3 });
 
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(await readQueue(session)).toMatchObject([{ entry: reading, lastError: "id_reused" }]);
   });
@@ -277,7 +277,7 @@ describe("a forbidden entry", () => {
     const facility = createTestFacility();
     const app = await facility.openSession({ username: "volunteer" });
     const assessment = app.buildAssessment();
-    await saveAndSettle(app.session, assessment);
+    await saveAndSync(app.session, assessment);
     const user = facility.server.state.users.find(({ id }) => id === app.session.userId)!;
     const grantPermission = () => (user.permissions = [...user.permissions, "welfare.write"]);
     return { ...app, server: facility.server, assessment, grantPermission };

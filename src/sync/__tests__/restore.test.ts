@@ -5,7 +5,7 @@ import {
   readCurrentIds,
   readEntry,
   readQueue,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestFacility } from "../../../test/fixtures/test-facility";
 
@@ -18,7 +18,7 @@ async function arrangeTenReadings() {
   const facility = createTestFacility();
   const app = await facility.openSession();
   const readings = Array.from({ length: 10 }, () => app.buildReading());
-  for (const reading of readings) await saveAndSettle(app.session, reading);
+  for (const reading of readings) await saveAndSync(app.session, reading);
   return { ...app, facility, readings };
 }
 
@@ -51,7 +51,7 @@ describe("after the server is restored from a backup", () => {
     restoreBackup(facility, 6);
     const notes = [buildNote(), buildNote()];
 
-    await saveAndSettle(session, ...notes);
+    await saveAndSync(session, ...notes);
 
     const expectedEntries = [...readings.slice(0, 6), ...notes, ...readings.slice(6)];
     expect(getServerIds(facility.server)).toEqual(getIds(expectedEntries));
@@ -61,7 +61,7 @@ describe("after the server is restored from a backup", () => {
     const { facility, session, device, buildNote } = await arrangeTenReadings();
     facility.serverClock.advanceBy(10 * 86_400_000);
     const lostNote = buildNote();
-    await saveAndSettle(session, buildNote(), lostNote);
+    await saveAndSync(session, buildNote(), lostNote);
     restoreBackup(facility, 11);
     interceptRequests(device, /batch|enclosure-notes/, resetConnection);
 
@@ -86,7 +86,7 @@ describe("after the server is restored from a backup", () => {
     const { session, device, buildReading } = await facility.openSession();
     const reading = buildReading();
     const removeFault = interceptRequests(device, /changes/, resetConnection);
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
     removeFault();
     restoreBackup(facility, 0);
 
@@ -102,7 +102,7 @@ describe("after the server is restored from a backup", () => {
     const facility = createTestFacility();
     const { session, device, buildNote } = await facility.openSession();
     const note = buildNote();
-    await saveAndSettle(session, note);
+    await saveAndSync(session, note);
     const uri = device.media.files.writeCacheFile(Uint8Array.of(0xff, 0xd8, 0xff));
     const photoId = await session.media.addAttachment(
       { parentType: "note", parentId: note.id },
@@ -147,8 +147,8 @@ describe("after the server is restored from a backup", () => {
   it("an entry that is older than the feed is resent once, without a loop", async () => {
     const { facility, session, device, readings } = await arrangeTenReadings();
     const answer = facility.getEntryFactory("aquarist").buildAnswer();
-    await saveAndSettle(session, answer);
-    await saveAndSettle(session, facility.getEntryFactory("aquarist").buildNote());
+    await saveAndSync(session, answer);
+    await saveAndSync(session, facility.getEntryFactory("aquarist").buildNote());
     facility.serverClock.advanceBy(10 * 86_400_000);
     restoreBackup(facility, readings.length + 1);
     let pushCount = 0;

@@ -10,7 +10,7 @@ import {
   readAllEntries,
   readEntry,
   readQueue,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
@@ -34,7 +34,7 @@ describe("saving entries", () => {
     const { session, buildReading } = await openOfflineSession();
     const reading = buildReading({ value: 1e-7, note: `O'Neil said "50%" \\ ñ 🐠\n\u0000` });
 
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect((await readEntry(session, reading))?.entry).toEqual(reading);
   });
@@ -72,7 +72,7 @@ describe("saving entries", () => {
   it("refuses an id that is already saved with another value", async () => {
     const { session, buildReading } = await openOfflineSession();
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     const save = session.saveEntries({ entries: [{ ...reading, value: 8.2 }] });
 
@@ -107,7 +107,7 @@ describe("deleting an entry", () => {
   it("removes one that was never sent", async () => {
     const { session, buildReading } = await openOfflineSession();
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(await session.deleteEntry(reading.id)).toBe(true);
     expect(await readAllEntries(session)).toEqual([]);
@@ -117,7 +117,7 @@ describe("deleting an entry", () => {
     const { session, device, buildReading } = await createTestFacility().openSession();
     const reading = buildReading();
     interceptRequests(device, /water-readings/, answerWithProblem(422, "validation_failed"));
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(await session.deleteEntry(reading.id)).toBe(true);
   });
@@ -131,7 +131,7 @@ describe("deleting an entry", () => {
       return forward();
     });
 
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(wasDeleted).toBe(false);
   });
@@ -140,7 +140,7 @@ describe("deleting an entry", () => {
     const { session, device, buildReading } = await createTestFacility().openSession();
     const reading = buildReading();
     interceptRequests(device, /water-readings/, loseResponse);
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(await session.deleteEntry(reading.id)).toBe(false);
     expect(await readQueue(session)).toHaveLength(1);
@@ -149,7 +149,7 @@ describe("deleting an entry", () => {
   it("is refused once the entry is synced", async () => {
     const { session, buildReading } = await createTestFacility().openSession();
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     expect(await session.deleteEntry(reading.id)).toBe(false);
   });
@@ -158,7 +158,7 @@ describe("deleting an entry", () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession({ isOnline: false });
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
 
     const keeper = await facility.openSession({ device, username: "keeper", isOnline: false });
 

@@ -10,7 +10,7 @@ import {
   getServerIds,
   readEntry,
   readQueue,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
@@ -39,7 +39,7 @@ async function arrangeFailingReading(fault: RequestHandler) {
     return fault(forward, url);
   });
   const reading = app.buildReading();
-  await saveAndSettle(app.session, reading);
+  await saveAndSync(app.session, reading);
   return { ...app, ...facility, reading, attemptTimes, removeFault };
 }
 
@@ -56,7 +56,7 @@ describe("retries", () => {
     const fault = answerWithProblem(429, "rate_limited", { "Retry-After": "90" });
     const { session, attemptTimes, buildReading } = await arrangeFailingReading(fault);
 
-    await saveAndSettle(session, buildReading());
+    await saveAndSync(session, buildReading());
     await advanceTime(session, 100 * SECOND_MS);
 
     expect(attemptTimes).toEqual([0, 90 * SECOND_MS]);
@@ -91,7 +91,7 @@ describe("the engine", () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession({ isOnline: false });
     const reading = buildReading();
-    await saveAndSettle(session, reading);
+    await saveAndSync(session, reading);
     device.fetch = facility.server.fetch;
 
     await advanceTime(session, 30 * SECOND_MS);

@@ -10,7 +10,7 @@ import { createCorrection, groupIntoChains } from "@/domain/corrections";
 import type { WaterReading } from "@/domain/entries";
 import type { Session } from "@/sync/open-session";
 
-import { saveAndSettle } from "../../../../test/fixtures/sync-queries";
+import { saveAndSync } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
 const NOW_MS = Date.parse("2027-01-10T18:00Z");
@@ -53,7 +53,7 @@ describe("listAlertReadings", () => {
   it("includes a reading that has not synced", async () => {
     const { session, buildReading } = await openSession(false);
 
-    await saveAndSettle(session, buildReading({ value: 8.7 }));
+    await saveAndSync(session, buildReading({ value: 8.7 }));
 
     expect(await readAlertValues(session)).toEqual([8.7]);
   });
@@ -61,7 +61,7 @@ describe("listAlertReadings", () => {
   it("closes an alert after an in-range retest", async () => {
     const { session, buildReading } = await openSession();
 
-    await saveAndSettle(
+    await saveAndSync(
       session,
       buildReading({ value: 8.7, sampledAt: getTimeBefore(1) }),
       buildReading(),
@@ -73,7 +73,7 @@ describe("listAlertReadings", () => {
   it("keeps an alert open when an older in-range reading arrives later", async () => {
     const { session, buildReading } = await openSession();
 
-    await saveAndSettle(
+    await saveAndSync(
       session,
       buildReading({ value: 8.7 }),
       buildReading({ sampledAt: getTimeBefore(1) }),
@@ -85,10 +85,10 @@ describe("listAlertReadings", () => {
   it("lets a retest close the alert of a reading dated in the future", async () => {
     const facility = createTestFacility({ time: NOW_MS });
     const { session, buildReading } = await facility.openSession();
-    await saveAndSettle(session, buildReading({ value: 8.7, sampledAt: getTimeBefore(-26) }));
+    await saveAndSync(session, buildReading({ value: 8.7, sampledAt: getTimeBefore(-26) }));
     facility.serverClock.setTime(NOW_MS + HOUR_MS);
 
-    await saveAndSettle(session, buildReading({ sampledAt: getTimeBefore(-1) }));
+    await saveAndSync(session, buildReading({ sampledAt: getTimeBefore(-1) }));
 
     expect(await readAlertValues(session)).toEqual([]);
   });
@@ -96,9 +96,9 @@ describe("listAlertReadings", () => {
   it("reopens an alert when its retest is voided", async () => {
     const { session, buildReading } = await openSession();
     const retest = buildReading();
-    await saveAndSettle(session, buildReading({ value: 8.7, sampledAt: getTimeBefore(1) }), retest);
+    await saveAndSync(session, buildReading({ value: 8.7, sampledAt: getTimeBefore(1) }), retest);
 
-    await saveAndSettle(session, buildCorrection(session, retest, { isVoid: true }));
+    await saveAndSync(session, buildCorrection(session, retest, { isVoid: true }));
 
     expect(await readAlertValues(session)).toEqual([8.7]);
   });
@@ -108,7 +108,7 @@ describe("listAlertReadings", () => {
     const readings = [8.9, 8.1, 8.6, 8.7].map((value, index) =>
       buildReading({ value, sampledAt: getTimeBefore(4 - index) }),
     );
-    await saveAndSettle(session, ...readings);
+    await saveAndSync(session, ...readings);
 
     const [alert] = await session.database.read(listAlertReadings);
 
@@ -120,7 +120,7 @@ describe("reading history", () => {
   it("returns the latest value with its qualifier", async () => {
     const { session, buildReading } = await openSession();
     const latest = buildReading({ value: 8.2, qualifier: ">" });
-    await saveAndSettle(session, latest, buildReading({ sampledAt: getTimeBefore(1) }));
+    await saveAndSync(session, latest, buildReading({ sampledAt: getTimeBefore(1) }));
 
     const readings = await session.database.read((connection) =>
       getLatestReadings(connection, [latest]),
@@ -132,7 +132,7 @@ describe("reading history", () => {
   it("lists only the newest 30 readings", async () => {
     const { session, buildReading } = await openSession();
     const values = Array.from({ length: 35 }, (_, index) => index);
-    await saveAndSettle(
+    await saveAndSync(
       session,
       ...values.map((value) => buildReading({ value, sampledAt: getTimeBefore(value) })),
     );
@@ -143,7 +143,7 @@ describe("reading history", () => {
   it("keeps a voided reading in the list of versions", async () => {
     const { session, buildReading } = await openSession();
     const reading = buildReading();
-    await saveAndSettle(session, reading, buildCorrection(session, reading, { isVoid: true }));
+    await saveAndSync(session, reading, buildCorrection(session, reading, { isVoid: true }));
 
     const versions = await session.database.read((connection) =>
       listReadingVersions(connection, reading),
@@ -165,7 +165,7 @@ describe("reading history", () => {
       [second, 8.2],
     ] as const) {
       device.setOnline(false);
-      await saveAndSettle(device.session, buildCorrection(device.session, reading, { value }));
+      await saveAndSync(device.session, buildCorrection(device.session, reading, { value }));
     }
 
     for (const device of [second, first, second]) {

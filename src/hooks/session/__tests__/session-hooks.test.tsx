@@ -7,7 +7,7 @@ import { useSyncStatus } from "@/hooks/session/use-sync-status";
 
 import { findUser } from "../../../../dev/demo/facility-definitions";
 import { openScreenSession, renderHookSignedIn } from "../../../../test/fixtures/render-signed-in";
-import { saveAndSettle } from "../../../../test/fixtures/sync-queries";
+import { saveAndSync } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../../test/fixtures/test-facility";
 
 function useEntryCountOnReadings() {
@@ -25,7 +25,7 @@ describe("session hooks", () => {
     const { result } = await renderHookSignedIn(signedIn, () => useEntryCountOnReadings().data);
     await waitFor(() => expect(result.current).toBe(0));
 
-    await act(() => saveAndSettle(session, buildReading()));
+    await act(() => saveAndSync(session, buildReading()));
 
     await waitFor(() => expect(result.current).toBe(1));
   });
@@ -35,7 +35,7 @@ describe("session hooks", () => {
     const { session, buildNote } = signedIn;
     const { result } = await renderHookSignedIn(signedIn, useSyncStatus);
 
-    await act(() => saveAndSettle(session, buildNote(), buildNote()));
+    await act(() => saveAndSync(session, buildNote(), buildNote()));
 
     expect(result.current.pendingCount).toBe(2);
   });

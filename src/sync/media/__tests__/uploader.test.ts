@@ -12,7 +12,7 @@ import {
   getServerIds,
   readAllEntries,
   readQueue,
-  saveAndSettle,
+  saveAndSync,
 } from "../../../../test/fixtures/sync-queries";
 import { createTestFacility, type TestSession } from "../../../../test/fixtures/test-facility";
 import {
@@ -63,7 +63,7 @@ it("uploads a photo after its entry", async () => {
 it("uploads a photo that is added to a synced entry", async () => {
   const { user, session, server } = await setUp();
   const reading = user.buildReading();
-  await saveAndSettle(session, reading);
+  await saveAndSync(session, reading);
 
   const photo = await attachPhoto(user, reading);
   await waitForUploads(session);
@@ -279,7 +279,7 @@ it("failure scenario 20: a reading saved during a 100 MB upload that breaks at 6
   const { breakUpload } = await heldUpload;
   const laterReading = user.buildReading();
 
-  await saveAndSettle(session, laterReading);
+  await saveAndSync(session, laterReading);
   expect(session.media.activeUpload$.peek()).toEqual({ attachmentId: photo.id, percent: 60 });
   breakUpload();
   await waitForUploads(session);
