@@ -3,10 +3,10 @@ import type { Page } from "@playwright/test";
 import {
   getChoice,
   getEnclosureRow,
-  getSaveButton,
   getSyncBadge,
   saveTemperature,
 } from "../support/checklist-actions";
+import { getSaveButton } from "../support/form-actions";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 

@@ -2,7 +2,8 @@ import { colorTokens } from "@/constants/color-tokens";
 
 import { convertToCssColor } from "../support/css-color";
 import { expect, test } from "../support/fixtures";
-import { getReadingInput, getSaveButton, openWaterForm } from "../support/water";
+import { getSaveButton } from "../support/form-actions";
+import { getReadingInput, openWaterForm } from "../support/water";
 
 const DANGER_COLOR = convertToCssColor(colorTokens.light.danger);
 

@@ -1,4 +1,5 @@
-import { getChoice, getEnclosureRow, getSaveButton } from "../support/checklist-actions";
+import { getChoice, getEnclosureRow } from "../support/checklist-actions";
+import { getSaveButton } from "../support/form-actions";
 import { expect, test } from "../support/fixtures";
 
 test("a 7-item yes/no checklist takes 9 taps from Home", async ({ openDevice }) => {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { getChoice, getSaveButton, getSyncBadge } from "../support/checklist-actions";
+import { getChoice, getSyncBadge } from "../support/checklist-actions";
+import { getSaveButton } from "../support/form-actions";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 

@@ -1,5 +1,6 @@
 import { getButton } from "../support/accounts";
-import { getChoice, getSaveButton } from "../support/checklist-actions";
+import { getChoice } from "../support/checklist-actions";
+import { getSaveButton } from "../support/form-actions";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import { drawPhoto } from "../support/media-files";

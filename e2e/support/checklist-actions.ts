@@ -1,4 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
+import { getSaveButton } from "./form-actions";
 
 export function getEnclosureRow(page: Page, enclosureName: string): Locator {
   return page.getByRole("button", { name: new RegExp(`^${enclosureName},`) });
@@ -9,10 +10,6 @@ export function getChoice(page: Page, label: string, choice: string): Locator {
   return page
     .getByRole("radiogroup", { name: label, exact: true })
     .getByRole("radio", { name: choice, exact: true });
-}
-
-export function getSaveButton(page: Page): Locator {
-  return page.getByRole("button", { name: /^Save/ });
 }
 
 export function getSyncBadge(page: Page): Locator {

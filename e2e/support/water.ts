@@ -11,10 +11,6 @@ export async function fillReadings(page: Page, textsByName: Record<string, strin
   }
 }
 
-export function getSaveButton(page: Page): Locator {
-  return page.getByRole("button", { name: /^Save/ });
-}
-
 /** From Home, through the exhibit picker. */
 export async function openWaterForm(page: Page, enclosureName: string): Promise<void> {
   await page.getByRole("button", { name: /^Water Quality/ }).click();

@@ -1,6 +1,7 @@
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
-import { fillReadings, getReadingInput, getSaveButton, openWaterForm } from "../support/water";
+import { getSaveButton } from "../support/form-actions";
+import { fillReadings, getReadingInput, openWaterForm } from "../support/water";
 
 const HOUR_MS = 3_600_000;
 const REEF_PH = { user: "aquarist", enclosure: "Coral Reef", parameter: "pH" } as const;

@@ -1,7 +1,8 @@
 import { getButton } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import { acceptCapture, captureMedia } from "../support/media-steps";
-import { fillReadings, getReadingInput, getSaveButton, openWaterForm } from "../support/water";
+import { getSaveButton } from "../support/form-actions";
+import { fillReadings, getReadingInput, openWaterForm } from "../support/water";
 
 test("a test recorded offline survives a restart, reaches PostgreSQL once and shows on a second device", async ({
   facility,

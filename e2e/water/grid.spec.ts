@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
-import { fillReadings, getReadingInput, getSaveButton } from "../support/water";
+import { getSaveButton } from "../support/form-actions";
+import { fillReadings, getReadingInput } from "../support/water";
 
 const ADDED_TANK_COUNT = 50;
 const ROW_NUMBER = 40;
