@@ -22,9 +22,10 @@ async function executeOnServer(statement: string) {
 }
 
 /** Creates an empty database on the server that DATABASE_URL names. */
-export async function createTemporaryDatabase() {
+export async function createTemporaryDatabase({ encoding }: { encoding?: string } = {}) {
   const name = `tidefern_test_${randomBytes(6).toString("hex")}`;
-  await executeOnServer(`CREATE DATABASE ${name}`);
+  const options = encoding ? `TEMPLATE template0 ENCODING '${encoding}' LOCALE 'C'` : "";
+  await executeOnServer(`CREATE DATABASE ${name} ${options}`);
   return {
     url: getDatabaseUrl(name),
     drop: () => executeOnServer(`DROP DATABASE ${name} WITH (FORCE)`),

@@ -63,7 +63,7 @@ async function fetchHistoryPage(
   return page;
 }
 
-/** Resolves with the changes of every page, in commit order. */
+/** Resolves with the changes of every page. They are in commit order only within a page. */
 export async function fetchHistory(api: ApiClient, enclosureIds: string[]): Promise<Change[]> {
   const pages: Change[][] = [];
   let cursor: string | undefined;

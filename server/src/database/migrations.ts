@@ -16,6 +16,9 @@ export type Migration = (context: MigrationContext) => Promise<unknown>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 
+/** SQL_ASCII stores the client's UTF-8 bytes without conversion. */
+const SUPPORTED_ENCODINGS = ["UTF8", "SQL_ASCII"];
+
 /** Umzug's own Sequelize storage cannot write inside the migration's transaction. */
 const storage: UmzugStorage<MigrationContext> = {
   async executed({ context: { sequelize, transaction } }) {
@@ -56,8 +59,24 @@ function createUmzug(context: MigrationContext): Umzug<MigrationContext> {
   });
 }
 
+/**
+ * In an encoding such as WIN1252, one "₃" or emoji fails the INSERT of its whole commit group, and
+ * its device repeats that batch forever.
+ */
+async function assertSupportedEncoding(sequelize: Sequelize): Promise<void> {
+  const [row] = await sequelize.query<{ encoding: string }>(
+    "SELECT current_setting('server_encoding') AS encoding",
+    { type: QueryTypes.SELECT },
+  );
+  if (row && SUPPORTED_ENCODINGS.includes(row.encoding)) return;
+  throw new AdminError(
+    `The database's encoding (${row?.encoding}) cannot store all text. Create the database with ENCODING 'UTF8'.`,
+  );
+}
+
 /** Applies all pending migrations in one transaction. Concurrent callers wait for the lock. */
-export function runMigrations(sequelize: Sequelize): Promise<string[]> {
+export async function runMigrations(sequelize: Sequelize): Promise<string[]> {
+  await assertSupportedEncoding(sequelize);
   return sequelize.transaction(async (transaction) => {
     await sequelize.query("SELECT pg_advisory_xact_lock(hashtext('schema_migrations'))", {
       transaction,
@@ -78,6 +97,8 @@ export function listPendingMigrations(sequelize: Sequelize): Promise<string[]> {
 }
 
 export async function assertMigrated(sequelize: Sequelize): Promise<void> {
+  // A backup can be restored into a database that has another encoding.
+  await assertSupportedEncoding(sequelize);
   const pendingNames = await listPendingMigrations(sequelize);
   if (pendingNames.length === 0) return;
   throw new AdminError(

@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { database } from "../../../test/database.js";
 import { createTemporaryDatabase } from "../../../test/temporary-database.js";
 import { connectDatabase } from "../connect.js";
-import { listPendingMigrations, runMigrations } from "../migrations.js";
+import { assertMigrated, listPendingMigrations, runMigrations } from "../migrations.js";
 
 test("concurrent runs apply each migration once", async () => {
   const { url, drop } = await createTemporaryDatabase();
@@ -17,6 +17,17 @@ test("concurrent runs apply each migration once", async () => {
   expect(pendingNames).toContain("001-create-reference-data");
   expect(appliedNames.flat()).toEqual(pendingNames);
   expect(await listPendingMigrations(sequelize)).toEqual([]);
+});
+
+test.each([
+  { name: "runMigrations", run: runMigrations },
+  { name: "assertMigrated", run: assertMigrated },
+])("$name refuses a database whose encoding cannot store all text", async ({ run }) => {
+  const { url, drop } = await createTemporaryDatabase({ encoding: "WIN1252" });
+  const { sequelize } = connectDatabase({ url, poolSize: 1 });
+  onTestFinished(() => sequelize.close().then(drop));
+
+  await expect(run(sequelize)).rejects.toThrow("encoding (WIN1252)");
 });
 
 test("the table of every model has the model's columns", async () => {

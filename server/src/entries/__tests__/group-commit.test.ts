@@ -103,6 +103,20 @@ test("a missing predecessor refuses only its own submission", async () => {
   expect(outcomes).toEqual([null, ["accepted"]]);
 });
 
+test("extreme values that the schema allows do not fail their group", async () => {
+  const { user, buildAssessment, buildNote, buildReading } = await setUpFacility();
+  const assessment = buildAssessment();
+  const repeatedId = randomUUID();
+  const entries = [
+    { ...assessment, scores: assessment.scores.map((score) => ({ ...score, id: repeatedId })) },
+    buildNote({ text: "NH₃ 🐧 \u0001 \uffff \\u0000 $1" }),
+    buildReading({ value: Number.MIN_VALUE, rangeMin: 0, rangeMax: Number.MAX_VALUE }),
+  ];
+  const submissions = await Promise.all(entries.map((entry) => buildSubmission(user, [entry])));
+
+  expect(await commitTogether(...submissions)).toEqual([["accepted"], ["accepted"], ["accepted"]]);
+});
+
 test("a submission does not join a transaction that failed to start", async () => {
   const { user, buildReading } = await setUpFacility();
   const submission = await buildSubmission(user, [buildReading()]);
