@@ -14,7 +14,7 @@ export interface ChecklistChange {
   baseVersion: number;
   supersedesId: string | null;
   /** Why the change cannot be saved. */
-  problem: "invalidNumber" | "attachmentNeedsAnswer" | null;
+  problem: "invalidNumber" | "textTooLong" | "attachmentNeedsAnswer" | null;
 }
 
 interface ChangeSources {
@@ -55,6 +55,7 @@ export function listChecklistChanges({
         decimalSeparator,
       );
       const { baseVersion, supersedesId } = edits[itemId] ?? getChecklistBase(answer);
+      const inputProblem = error && (error === "textTooLong" ? error : "invalidNumber");
       const attachmentProblem =
         value === null && attachedIds.includes(itemId) ? "attachmentNeedsAnswer" : null;
       return [
@@ -63,7 +64,7 @@ export function listChecklistChanges({
           value,
           baseVersion,
           supersedesId,
-          problem: error ? "invalidNumber" : attachmentProblem,
+          problem: inputProblem ?? attachmentProblem,
         },
       ];
     });

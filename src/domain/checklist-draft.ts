@@ -7,6 +7,7 @@ import {
   type InvalidNumberReason,
 } from "@/domain/number-input";
 import type { ChecklistItem } from "@/domain/reference";
+import { isTooLong, MAX_NOTE_LENGTH } from "@/domain/text-limits";
 
 /** What an input holds: a boolean for yes/no, otherwise raw text. An empty string is no answer. */
 export type ChecklistInput = string | boolean;
@@ -33,10 +34,9 @@ export interface ChecklistCellAddress {
   item: ChecklistItem;
 }
 
-type ParsedInput = { value: ChecklistValue; error: InvalidNumberReason | null };
+type ParsedInput = { value: ChecklistValue; error: InvalidNumberReason | "textTooLong" | null };
 
 export const CHECKLIST_DRAFT_KEY_PREFIX = "checklist/";
-export const MAX_TEXT_ANSWER_LENGTH = 2000;
 
 /** Items define no precision, so only the limit on significant digits applies in practice. */
 export const CHECKLIST_DECIMALS = 6;
@@ -58,7 +58,11 @@ export function parseChecklistInput(
   decimalSeparator: DecimalSeparator,
 ): ParsedInput {
   if (typeof input === "boolean") return { value: input, error: null };
-  if (item.kind !== "number") return { value: input.trim() || null, error: null };
+  if (item.kind !== "number") {
+    return isTooLong(input, MAX_NOTE_LENGTH)
+      ? { value: null, error: "textTooLong" }
+      : { value: input.trim() || null, error: null };
+  }
 
   const result = parseNumberInput(input, { decimals: CHECKLIST_DECIMALS, decimalSeparator });
   if (result.status === "empty") return { value: null, error: null };
@@ -123,7 +127,7 @@ export function getCellKey(enclosureId: string, itemId: string): string {
   return `${enclosureId}/${itemId}`;
 }
 
-/** The edited value if there is an edit, otherwise the saved one. An invalid number has no value. */
+/** The edited value if there is an edit, otherwise the saved one. Invalid input has no value. */
 export function getDisplayedValue(
   item: ChecklistItem,
   edit: ChecklistEdit | null | undefined,

@@ -1,8 +1,5 @@
 import { getChainId, type CorrectableEntry, type StoredEntry } from "@/domain/entries";
 
-/** The server's limit for a note or a correction reason. */
-export const MAX_NOTE_LENGTH = 2000;
-
 /** An original entry and its corrections. */
 export interface CorrectionChain<Payload extends CorrectableEntry> {
   /** The id of the original. */

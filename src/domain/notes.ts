@@ -1,4 +1,3 @@
-import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import type { EnclosureNote } from "@/domain/entries";
 
 /** How long a note stays on Home and at the top of its enclosure. */
@@ -16,10 +15,6 @@ export function createNote({ text, ...fields }: NoteFields, nowMs: number): Encl
     correctionReason: null,
     isVoid: false,
   };
-}
-
-export function countExcessCharacters(text: string): number {
-  return Math.max(0, text.trim().length - MAX_NOTE_LENGTH);
 }
 
 export function getNoteDraftKey(enclosureId: string): string {

@@ -12,6 +12,7 @@ import {
   type SeriesId,
   type TestedParameter,
 } from "@/domain/tested-parameters";
+import { isTooLong, MAX_NOTE_LENGTH } from "@/domain/text-limits";
 
 /** One reading, as typed. */
 export interface CellDraft {
@@ -44,7 +45,7 @@ export type CellEvaluation =
   | { status: "invalid"; reason: InvalidNumberReason }
   | { status: RangeStatus; measurement: Measurement };
 
-export type CellProblem = "invalidNumber" | "missingNote" | "missingValue";
+export type CellProblem = "invalidNumber" | "missingNote" | "missingValue" | "noteTooLong";
 
 export interface EnteredCell {
   enclosure: Enclosure;
@@ -110,6 +111,7 @@ export function isFlagged({ status }: CellEvaluation): boolean {
 export function getCellProblem(evaluation: CellEvaluation, note: string): CellProblem | null {
   if (evaluation.status === "empty") return "missingValue";
   if (evaluation.status === "invalid") return "invalidNumber";
+  if (isTooLong(note, MAX_NOTE_LENGTH)) return "noteTooLong";
   return isFlagged(evaluation) && isBlank(note) ? "missingNote" : null;
 }
 

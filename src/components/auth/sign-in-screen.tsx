@@ -23,7 +23,6 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 const ARTWORK_SUBJECT = { habitat: "jelly" };
 /** As fractions of the window's height. */
 const ARTWORK_HEIGHTS = { withAccounts: 0.34, withoutAccounts: 0.48 };
-const MAX_FACILITY_NAME_LENGTH = 200;
 /** Keeps the error and Continue, which follow the input, above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
 
@@ -79,7 +78,6 @@ export function SignInScreen(): ReactElement {
             label={t("auth.facilityName")}
             value={form.facilityName}
             error={form.isNameInvalid ? form.errorMessage : null}
-            maxLength={MAX_FACILITY_NAME_LENGTH}
             autoCapitalize="words"
             autoComplete="organization"
             autoCorrect={false}

@@ -9,7 +9,6 @@ import { Icon } from "@/components/ui/icon";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import type { Tone } from "@/constants/color-tokens";
 import type { IconName } from "@/constants/icons";
-import { MAX_TEXT_ANSWER_LENGTH } from "@/domain/checklist-draft";
 import type { ChecklistItem, Enclosure } from "@/domain/reference";
 import { useChecklistCell, type ChecklistCell } from "@/hooks/checklist/use-checklist-cell";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
@@ -101,7 +100,6 @@ export function ChecklistGridCell({
       kind={item.kind}
       value={String(input)}
       readOnly={isReadOnly}
-      maxLength={MAX_TEXT_ANSWER_LENGTH}
       hint={
         typeof previousValue === "number"
           ? t("checklist.grid.lastValue", { value: formatValue(previousValue) })

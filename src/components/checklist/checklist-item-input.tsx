@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { ChoiceButtons } from "@/components/ui/choice-buttons";
 import { NumberField } from "@/components/ui/number-field";
 import { TextField } from "@/components/ui/text-field";
-import { MAX_TEXT_ANSWER_LENGTH, type ChecklistInput } from "@/domain/checklist-draft";
+import type { ChecklistInput } from "@/domain/checklist-draft";
 import type { ChecklistCell } from "@/hooks/checklist/use-checklist-cell";
 import { useChecklistText } from "@/hooks/checklist/use-checklist-text";
 
@@ -44,6 +44,8 @@ export function ChecklistItemInput({
     label: item.label,
     value: String(input),
     readOnly: isReadOnly,
+    isInvalid: cell.error !== null,
+    accessibilityHint: cell.error ?? undefined,
     onChangeText: onChange,
     onFocus: () => onFocusChange(true),
     onBlur: () => onFocusChange(false),
@@ -51,8 +53,6 @@ export function ChecklistItemInput({
   return item.kind === "number" ? (
     <NumberField
       unit={item.unit}
-      isInvalid={cell.error !== null}
-      accessibilityHint={cell.error ?? undefined}
       style={isWide ? styles.wideNumber : styles.number}
       {...textProps}
     />
@@ -60,7 +60,6 @@ export function ChecklistItemInput({
     <TextField
       isLabelHidden
       multiline
-      maxLength={MAX_TEXT_ANSWER_LENGTH}
       placeholder={isReadOnly ? undefined : t("checklist.textPlaceholder")}
       {...textProps}
     />

@@ -6,8 +6,9 @@ import { TextStarters } from "@/components/corrections/text-starters";
 import { SaveFooter } from "@/components/forms/save-footer";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
-import { MAX_NOTE_LENGTH } from "@/domain/corrections";
+import { MAX_NOTE_LENGTH } from "@/domain/text-limits";
 import type { CorrectionController, RevisionType } from "@/hooks/corrections/use-correction";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 
 interface CorrectionSheetProps {
   controller: CorrectionController;
@@ -32,7 +33,15 @@ export function CorrectionSheet({
   const reason = controller.reasons[name];
   const setReason = (text: string): void => controller.setReason(name, text);
   const isReasonMissing = reason.trim() === "";
-  const hint = blockedReason ?? (isReasonMissing ? t("corrections.reasonRequired") : null);
+  const reasonError = useLengthError(reason, MAX_NOTE_LENGTH);
+
+  function getHint(): string | null {
+    if (blockedReason) return blockedReason;
+    if (isReasonMissing) return t("corrections.reasonRequired");
+    return reasonError && t("corrections.reasonTooLong");
+  }
+
+  const hint = getHint();
   return (
     <Sheet
       isOpen={controller.openSheetName === name}
@@ -57,7 +66,7 @@ export function CorrectionSheet({
           label={t("corrections.reason")}
           value={reason}
           onChangeText={setReason}
-          maxLength={MAX_NOTE_LENGTH}
+          error={reasonError}
         />
         {isReasonMissing && <TextStarters starters={reasonStarters} onSelect={setReason} />}
       </View>

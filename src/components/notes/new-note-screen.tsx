@@ -14,8 +14,8 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { ErrorMessage, NoPermissionMessage, NotFoundMessage } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
-import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import type { Enclosure } from "@/domain/reference";
+import { MAX_NOTE_LENGTH } from "@/domain/text-limits";
 import { useNoteForm } from "@/hooks/notes/use-note-form";
 import { usePermission, useReference } from "@/hooks/session/use-reference";
 

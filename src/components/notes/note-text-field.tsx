@@ -2,22 +2,22 @@ import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TextField } from "@/components/ui/text-field";
-import { countExcessCharacters } from "@/domain/notes";
+import { MAX_NOTE_LENGTH } from "@/domain/text-limits";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 
 type NoteTextFieldProps = Omit<ComponentProps<typeof TextField>, "label" | "error"> & {
   value: string;
 };
 
-/** Has no `maxLength`, which would truncate pasted text without a message. */
 export function NoteTextField(props: NoteTextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const excessCount = countExcessCharacters(props.value);
+  const error = useLengthError(props.value, MAX_NOTE_LENGTH);
   return (
     <TextField
       multiline
       label={t("notes.label")}
       placeholder={t("notes.placeholder")}
-      error={excessCount > 0 ? t("notes.tooLong", { count: excessCount }) : null}
+      error={error}
       {...props}
     />
   );

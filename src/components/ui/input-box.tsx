@@ -18,7 +18,8 @@ import { useColorTokens } from "@/hooks/use-color-tokens";
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
-export interface InputBoxProps extends Omit<TextInputProps, "style"> {
+/** `maxLength` truncates pasted text without a message: use `useLengthError` instead. */
+export interface InputBoxProps extends Omit<TextInputProps, "style" | "maxLength"> {
   ref?: Ref<TextInputHandle>;
   /** The accessible name. */
   label: string;

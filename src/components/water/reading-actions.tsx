@@ -11,9 +11,10 @@ import { TextField } from "@/components/ui/text-field";
 import { CellMessage } from "@/components/water/cell-message";
 import { SampleTimeField } from "@/components/water/sample-time-field";
 import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
-import { MAX_NOTE_LENGTH } from "@/domain/corrections";
 import { getRecordedRange, type StoredReading } from "@/domain/readings";
 import type { Parameter } from "@/domain/reference";
+import { MAX_NOTE_LENGTH } from "@/domain/text-limits";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 import { useCellMessage } from "@/hooks/water/use-cell-message";
 import { useReadingCorrection } from "@/hooks/water/use-reading-correction";
 import { applyNumberPadKey } from "@/utils/number-pad-keys";
@@ -37,6 +38,7 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
     note: fields.note,
   };
   const message = useCellMessage(evaluatedCell);
+  const noteError = useLengthError(fields.note, MAX_NOTE_LENGTH);
 
   return (
     <>
@@ -87,7 +89,7 @@ export function ReadingActions({ head, parameter }: ReadingActionsProps): ReactE
           label={t("water.note.title")}
           value={fields.note}
           onChangeText={(note) => editFields({ note })}
-          maxLength={MAX_NOTE_LENGTH}
+          error={noteError}
           inputStyle={styles.note}
         />
       </CorrectionSheet>

@@ -7,8 +7,9 @@ import { AttachButton } from "@/components/media/attach-button";
 import { AttachmentStrip } from "@/components/media/attachment-strip";
 import { TextField } from "@/components/ui/text-field";
 import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
-import { MAX_NOTE_LENGTH } from "@/domain/corrections";
+import { MAX_NOTE_LENGTH } from "@/domain/text-limits";
 import { isBlank, isFlagged } from "@/domain/water-test";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { WaterCell } from "@/hooks/water/use-water-cell";
 import type { WaterTest } from "@/hooks/water/use-water-test";
@@ -30,6 +31,7 @@ export function ReadingNoteField({
 }: ReadingNoteFieldProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const error = useLengthError(cell.note, MAX_NOTE_LENGTH);
   const target = test.getAttachmentTarget(cell.seriesId);
   return (
     <View>
@@ -42,7 +44,7 @@ export function ReadingNoteField({
           value={cell.note}
           onChangeText={cell.setNote}
           onFocus={onFocus}
-          maxLength={MAX_NOTE_LENGTH}
+          error={error}
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
           inputStyle={styles.input}

@@ -92,7 +92,7 @@ function LiveTotal({ form, animalId }: AnimalProps): ReactElement {
   );
 }
 
-/** The form for one animal. While a criterion is unscored, Save scrolls to it. */
+/** The form for one animal. While a criterion is invalid, Save scrolls to it. */
 export function AnimalScoring({
   form,
   animalId,
@@ -114,9 +114,9 @@ export function AnimalScoring({
   const { protocol, draft } = form;
 
   function handleSave(): void {
-    const unscoredCell = form.validateScores();
-    if (!unscoredCell) return onSave();
-    const index = protocol.criteria.findIndex(({ id }) => id === unscoredCell.criterionId);
+    const invalidCell = form.validateScores();
+    if (!invalidCell) return onSave();
+    const index = protocol.criteria.findIndex(({ id }) => id === invalidCell.criterionId);
     const y = protocol.criteria
       .slice(0, index)
       .reduce(
@@ -124,7 +124,9 @@ export function AnimalScoring({
         criteriaTop.current,
       );
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
-    announceMessage(t("welfare.form.needsScore", { name: protocol.criteria[index]?.label }));
+    announceMessage(
+      t(`welfare.form.${invalidCell.problem}`, { name: protocol.criteria[index]?.label }),
+    );
   }
 
   return (

@@ -3,7 +3,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { TextField } from "@/components/ui/text-field";
-import { getCellKey, MAX_COMMENT_LENGTH, type ScoreCell } from "@/domain/welfare/score-sheet";
+import { MAX_COMMENT_LENGTH } from "@/domain/text-limits";
+import { getCellKey, type ScoreCell } from "@/domain/welfare/score-sheet";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 
 interface CommentFieldProps {
@@ -24,6 +26,7 @@ export function CommentField({
     control: form.control,
     compute: ({ comments }) => comments[getCellKey(cell)] ?? "",
   });
+  const error = useLengthError(comment, MAX_COMMENT_LENGTH);
   return (
     <TextField
       multiline
@@ -31,7 +34,7 @@ export function CommentField({
       autoFocus={autoFocus}
       label={t("welfare.form.commentOn", { criterion: criterionLabel })}
       placeholder={t("welfare.form.commentPlaceholder")}
-      maxLength={MAX_COMMENT_LENGTH}
+      error={error}
       value={comment}
       onChangeText={(text) => form.setComment(cell, text)}
     />

@@ -20,9 +20,9 @@ interface ScoreGridCellProps {
 }
 
 function getCellTone(
-  cell: Record<"isMissing" | "isWorst" | "isException", boolean>,
+  cell: Record<"isInvalid" | "isWorst" | "isException", boolean>,
 ): Tone | undefined {
-  if (cell.isMissing) return "danger";
+  if (cell.isInvalid) return "danger";
   if (cell.isWorst) return "warning";
   return cell.isException ? "accent" : undefined;
 }
@@ -30,10 +30,10 @@ function getCellTone(
 export function ScoreGridCell({ form, cell, text }: ScoreGridCellProps): ReactElement {
   const { t } = useTranslation();
   const { protocol } = form;
-  const { score, hasComment, isException } = useScoreCell(form, cell);
+  const { score, hasComment, isCommentTooLong, isException } = useScoreCell(form, cell);
   const isMissing = form.showsUnscored && score === undefined;
   const isWorst = score === getWorstScore(protocol);
-  const tone = getCellTone({ isMissing, isWorst, isException });
+  const tone = getCellTone({ isInvalid: isMissing || isCommentTooLong, isWorst, isException });
   const color = tone && toneColorNames[tone].foreground;
   const scoreLabel =
     score === undefined ? t("welfare.group.notScored") : text.describeScore(protocol, score);

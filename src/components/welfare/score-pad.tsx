@@ -27,12 +27,13 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
   const { t } = useTranslation();
   const { describeScale, getIdentifier } = useWelfareText();
   const isWide = useWindowDimensions().width >= TABLET_MIN_SHORTEST_SIDE;
-  const { score, hasComment } = useScoreCell(form, cell);
+  const { score, hasComment, isCommentTooLong } = useScoreCell(form, cell);
   const [isCommentOpen, setIsCommentOpen] = useState(false);
   const { protocol } = form;
   const criterionLabel = protocol.criteria.find(({ id }) => id === cell.criterionId)?.label ?? "";
   const title = `${getIdentifier(cell.animalId)} · ${criterionLabel}`;
   const isMissing = form.showsUnscored && score === undefined;
+  const problem = isMissing ? "chooseScore" : isCommentTooLong && "shortenComment";
   const scoreLabel = score === undefined ? null : getScoreLabel(protocol, score);
   const animal = useReference().animalsById.get(cell.animalId);
   const caption = [animal && getSpeciesName(animal), scoreLabel ?? describeScale(protocol)]
@@ -46,11 +47,11 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
             {title}
           </AppText>
           <AppText
-            role={isMissing ? "alert" : undefined}
-            variant={isMissing ? "captionStrong" : "caption"}
-            color={isMissing ? "danger" : "textSecondary"}
+            role={problem ? "alert" : undefined}
+            variant={problem ? "captionStrong" : "caption"}
+            color={problem ? "danger" : "textSecondary"}
           >
-            {isMissing ? t("welfare.form.chooseScore") : caption}
+            {problem ? t(`welfare.form.${problem}`) : caption}
           </AppText>
         </View>
         <IconButton

@@ -14,7 +14,7 @@ export interface ScoringProps {
   entryId?: string;
   /** Epoch milliseconds of the assessment being corrected. */
   assessedAt?: number;
-  /** Called once every cell is scored. */
+  /** Called once every cell is valid. */
   onSave: () => void;
   /** Replaces `form.draft.discard`. */
   onDiscard?: () => Promise<void>;

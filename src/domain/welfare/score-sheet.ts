@@ -1,9 +1,9 @@
 import type { WelfareAssessment, WelfareScore } from "@/domain/entries";
 import type { WelfareCriterion } from "@/domain/reference";
+import { isTooLong, MAX_COMMENT_LENGTH } from "@/domain/text-limits";
 import { calculateTotal } from "@/domain/welfare/total";
 
 // The server's limits.
-export const MAX_COMMENT_LENGTH = 500;
 const MAX_ANIMAL_COUNT = 500;
 const MAX_SCORE_COUNT = 25_000;
 
@@ -114,6 +114,23 @@ export function listUnscoredCells(
   );
 }
 
+export interface InvalidCell extends ScoreCell {
+  problem: "needsScore" | "needsShorterComment";
+}
+
+/** The first unscored cell, or else the first whose comment is too long. */
+export function findInvalidCell(
+  sheet: ScoreSheet,
+  criteria: readonly WelfareCriterion[],
+): InvalidCell | null {
+  const [unscoredCell] = listUnscoredCells(sheet, criteria);
+  if (unscoredCell) return { ...unscoredCell, problem: "needsScore" };
+  const commentedCell = listCells(sheet.animalIds, criteria).find((cell) =>
+    isTooLong(getCellComment(sheet, cell) ?? "", MAX_COMMENT_LENGTH),
+  );
+  return commentedCell ? { ...commentedCell, problem: "needsShorterComment" } : null;
+}
+
 /** True if any cell differs in score or comment from the same cell of `original`. */
 export function hasSheetChanged(
   sheet: ScoreSheet,
@@ -129,6 +146,24 @@ export function hasSheetChanged(
       );
     }),
   );
+}
+
+/** `nextBase`, with each score and comment in which `sheet` differs from `base`. */
+export function rebaseSheet(
+  sheet: ScoreSheet,
+  { base, nextBase }: { base: ScoreSheet; nextBase: ScoreSheet },
+  criteria: readonly WelfareCriterion[],
+): ScoreSheet {
+  const rebased = createEmptySheet(sheet.animalIds);
+  for (const cell of listCells(sheet.animalIds, criteria)) {
+    const isScoreEdited = getCellScore(sheet, cell) !== getCellScore(base, cell);
+    const isCommentEdited = getCellComment(sheet, cell) !== getCellComment(base, cell);
+    const score = getCellScore(isScoreEdited ? sheet : nextBase, cell);
+    const comment = getCellComment(isCommentEdited ? sheet : nextBase, cell);
+    if (score !== undefined) rebased.cellScores[getCellKey(cell)] = score;
+    if (comment !== null) rebased.comments[getCellKey(cell)] = comment;
+  }
+  return rebased;
 }
 
 export function createScoreRecords(

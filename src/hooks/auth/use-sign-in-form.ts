@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import type { Account } from "@/auth/account-registry";
 import type { LoginRejection } from "@/auth/auth-state";
+import { MAX_FACILITY_NAME_LENGTH } from "@/domain/text-limits";
 import { useAccounts } from "@/hooks/auth/use-accounts";
 import { useBrowserSignIn } from "@/hooks/auth/use-browser-sign-in";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 import { useAppServices } from "@/hooks/use-app-services";
 
 export interface SignInForm {
@@ -31,6 +33,7 @@ export function useSignInForm(): SignInForm {
   const [facilityName, setFacilityName] = useState(accounts.at(-1)?.facility.name ?? "");
   const [isNameMissing, setIsNameMissing] = useState(false);
   const errorKey = isNameMissing ? "facilityNameMissing" : error;
+  const lengthError = useLengthError(facilityName, MAX_FACILITY_NAME_LENGTH);
 
   return {
     accounts: [...accounts].sort((first, second) =>
@@ -39,8 +42,8 @@ export function useSignInForm(): SignInForm {
     hasSeveralFacilities: new Set(accounts.map(({ facility }) => facility.id)).size > 1,
     rejection: state.status === "signedOut" ? state.rejection : null,
     facilityName,
-    errorMessage: errorKey && t(`auth.errors.${errorKey}`),
-    isNameInvalid: isNameMissing || error === "facilityNotFound",
+    errorMessage: lengthError ?? (errorKey && t(`auth.errors.${errorKey}`)),
+    isNameInvalid: isNameMissing || lengthError !== null || error === "facilityNotFound",
     isPending,
 
     changeFacilityName(text) {
@@ -51,7 +54,7 @@ export function useSignInForm(): SignInForm {
 
     submit() {
       if (facilityName.trim() === "") setIsNameMissing(true);
-      else signIn({ facilityName });
+      else if (lengthError === null) signIn({ facilityName });
     },
   };
 }

@@ -10,7 +10,9 @@ import {
   type ChecklistInput,
 } from "@/domain/checklist-draft";
 import type { ChecklistValue } from "@/domain/entries";
+import { MAX_NOTE_LENGTH } from "@/domain/text-limits";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
+import { useLengthError } from "@/hooks/forms/use-length-error";
 import { useFormatters } from "@/hooks/use-formatters";
 
 export interface ChecklistCell extends ChecklistCellAddress {
@@ -37,6 +39,7 @@ export function useChecklistCell(
   const edit = useWatch({ control: form.control, name, exact: true });
   const answer = editor.answers[enclosureId]?.[item.id];
   const { value, error } = getDisplayedValue(item, edit, answer, decimalSeparator);
+  const lengthError = useLengthError(String(edit?.input ?? ""), MAX_NOTE_LENGTH);
 
   return {
     ...address,
@@ -47,7 +50,8 @@ export function useChecklistCell(
         applyInput({ input, edit: form.getValues(name), answer, decimalSeparator }),
       ),
     status: getItemStatus(item, value),
-    error: error && formatNumberError(error, CHECKLIST_DECIMALS),
+    error:
+      error === "textTooLong" ? lengthError : error && formatNumberError(error, CHECKLIST_DECIMALS),
     isEdited: Boolean(edit),
     isReadOnly: editor.readOnlyReason !== null,
     answer,

@@ -131,13 +131,10 @@ export function createDraftStore<Values extends FieldValues>({
     void writeDraft();
   }
 
-  /**
-   * Runs a transaction that leaves `nextDraft` in the database, then shows `nextDraft` with
-   * the edits that the user made meanwhile.
-   */
+  /** Runs a transaction, then shows `nextDraft`, with the edits made meanwhile if `keepsEdits`. */
   async function commitDraft(
     runTransaction: () => Promise<unknown>,
-    nextDraft: StoredDraft<Values> | null,
+    { nextDraft, keepsEdits }: { nextDraft: StoredDraft<Values> | null; keepsEdits: boolean },
   ): Promise<void> {
     // A copy, because react-hook-form edits nested values in place.
     const submittedValues = JSON.parse(JSON.stringify(getValues())) as Values;
@@ -145,7 +142,10 @@ export function createDraftStore<Values extends FieldValues>({
     try {
       await runTransaction();
       const draft = nextDraft ?? createEmptyDraft();
-      showDraft({ ...draft, values: mergeEdits(draft.values, submittedValues, getValues()) });
+      const values = keepsEdits
+        ? mergeEdits(draft.values, submittedValues, getValues())
+        : draft.values;
+      showDraft({ ...draft, values });
     } finally {
       isSaving = false;
       scheduleWrite();
@@ -165,10 +165,10 @@ export function createDraftStore<Values extends FieldValues>({
               values: remainingValues,
             }
           : undefined;
-      return commitDraft(
-        () => session.saveEntries({ entries, draftKey, remainingDraft }),
-        remainingDraft ?? null,
-      );
+      return commitDraft(() => session.saveEntries({ entries, draftKey, remainingDraft }), {
+        nextDraft: remainingDraft ?? null,
+        keepsEdits: true,
+      });
     },
 
     discard(part) {
@@ -178,7 +178,10 @@ export function createDraftStore<Values extends FieldValues>({
         part
           ? deleteEntryAttachments(transaction, part.entryIds)
           : deleteDraft(transaction, draftId);
-      return commitDraft(() => database.write(discardRows), remainingDraft);
+      return commitDraft(() => database.write(discardRows), {
+        nextDraft: remainingDraft,
+        keepsEdits: part !== undefined,
+      });
     },
 
     subscribe: () =>

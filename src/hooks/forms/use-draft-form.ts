@@ -123,6 +123,11 @@ export function useDraftForm<Values extends FieldValues>({
     return isSaved;
   }
 
+  function handleDiscardError(error: unknown): void {
+    reportError(error);
+    showToast({ tone: "danger", message: t("forms.discardFailed") });
+  }
+
   const unloadedStatus = hasLoadFailed ? "error" : "loading";
   return {
     draftKey,
@@ -133,6 +138,6 @@ export function useDraftForm<Values extends FieldValues>({
     isSaving: saveState === "saving",
     hasSaveFailed: saveState === "failed",
     save: saveEntries,
-    discard: (part) => store.discard(part).catch(reportError),
+    discard: (part) => store.discard(part).catch(handleDiscardError),
   };
 }

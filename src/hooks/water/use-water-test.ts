@@ -113,9 +113,16 @@ export function useWaterTest(): WaterTest {
         sampledAt: getSampledAt(samples[cell.enclosure.id]),
       }),
     );
-    const isSaved = await draft.save(readings, { samples: omitSamples(samples, enclosures) });
-    if (isSaved) showSavedNotice(readings);
-    return isSaved;
+    if (!(await draft.save(readings, { samples: omitSamples(samples, enclosures) }))) return false;
+    // A value typed during the save belongs to the saved sample, whose time left the draft with it.
+    for (const { id } of enclosures) {
+      const keptSample = form.getValues(`samples.${id}`);
+      if (hasValues(keptSample) && !keptSample?.time) {
+        form.setValue(`samples.${id}.time`, samples[id]?.time);
+      }
+    }
+    showSavedNotice(readings);
+    return true;
   }
 
   function discardReadings(enclosures: Enclosure[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWatch, type Control } from "react-hook-form";
 
 import type { WelfareScore } from "@/domain/entries";
@@ -7,11 +7,13 @@ import {
   countReplacedScores,
   createScoreRecords,
   fillColumn,
+  findInvalidCell,
   getCellKey,
   hasSheetChanged,
-  listUnscoredCells,
+  rebaseSheet,
   replaceColumn,
   setCellScore,
+  type InvalidCell,
   type ScoreCell,
   type Scores,
   type ScoreSheet,
@@ -24,6 +26,8 @@ import { playWarningHaptic } from "@/utils/haptics";
 export interface AssessmentValues extends ScoreSheet {
   /** Lets the list of drafts open this form again. */
   target: AssessmentTarget;
+  /** The sheet before the user's edits. */
+  base: ScoreSheet;
 }
 
 /** The state that the one-animal form and the group grid share. Cells watch their own values. */
@@ -34,7 +38,7 @@ export interface AssessmentForm {
   /** Empty until a group's members are chosen. */
   animalIds: string[];
   setAnimalIds: (animalIds: string[]) => void;
-  /** A score or a comment differs from the initial sheet. */
+  /** A score or a comment differs from the base sheet. */
   hasChanges: boolean;
   setScore: (cell: ScoreCell, score: number) => void;
   setComment: (cell: ScoreCell, comment: string) => void;
@@ -46,24 +50,25 @@ export interface AssessmentForm {
   canUndo: boolean;
   /** True after a blocked save, so that unscored cells are highlighted. */
   showsUnscored: boolean;
-  /** Returns the first unscored cell, or null when the assessment can be saved. */
-  validateScores: () => ScoreCell | null;
+  /** Returns the first invalid cell, or null when the assessment can be saved. */
+  validateScores: () => InvalidCell | null;
   createScores: () => WelfareScore[];
 }
 
 const MAX_UNDO_COUNT = 50;
 
+/** `baseSheet` is empty for a new assessment, and the version in force for a correction. */
 export function useAssessmentForm(
   protocol: WelfareProtocol,
   target: AssessmentTarget,
-  initialSheet: ScoreSheet,
+  baseSheet: ScoreSheet,
 ): AssessmentForm {
   const { device } = useAppServices();
-  const isChanged = (sheet: ScoreSheet): boolean =>
-    hasSheetChanged(sheet, initialSheet, protocol.criteria);
+  const isChanged = (values: AssessmentValues): boolean =>
+    hasSheetChanged(values, values.base, protocol.criteria);
   const draft = useDraftForm<AssessmentValues>({
     draftKey: getDraftKey(target),
-    defaultValues: { ...initialSheet, target },
+    defaultValues: { ...baseSheet, target, base: baseSheet },
     isEmpty: (values) => !isChanged(values),
   });
   const { control, getValues, setValue, setValues } = draft.form;
@@ -72,6 +77,20 @@ export function useAssessmentForm(
   const undoStack = useRef<Scores[]>([]);
   const [canUndo, setCanUndo] = useState(false);
   const [showsUnscored, setShowsUnscored] = useState(false);
+
+  // A correction saves the whole sheet, so one begun before a colleague's would revert theirs.
+  const rebaseDraft = useEffectEvent((nextBase: ScoreSheet) => {
+    const values = getValues();
+    const { base } = values;
+    if (!hasSheetChanged(nextBase, base, protocol.criteria)) return;
+    const sheet = rebaseSheet(values, { base, nextBase }, protocol.criteria);
+    draft.form.reset({ ...sheet, target, base: nextBase });
+    undoStack.current = [];
+    setCanUndo(false);
+  });
+  useEffect(() => {
+    if (draft.status === "ready") rebaseDraft(baseSheet);
+  }, [draft.status, baseSheet]);
 
   function changeScores(scores: Scores): void {
     const { columnScores, cellScores } = getValues();
@@ -106,11 +125,11 @@ export function useAssessmentForm(
     canUndo,
     showsUnscored,
     validateScores() {
-      const [unscoredCell] = listUnscoredCells(getValues(), protocol.criteria);
-      if (!unscoredCell) return null;
+      const invalidCell = findInvalidCell(getValues(), protocol.criteria);
+      if (!invalidCell) return null;
       setShowsUnscored(true);
       playWarningHaptic();
-      return unscoredCell;
+      return invalidCell;
     },
     createScores: () =>
       createScoreRecords(getValues(), protocol.criteria, () => device.random.createUuid()),

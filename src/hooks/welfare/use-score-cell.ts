@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 
+import { isTooLong, MAX_COMMENT_LENGTH } from "@/domain/text-limits";
 import {
   calculateAnimalTotal,
   getCellComment,
@@ -16,6 +17,7 @@ import type { AssessmentForm } from "@/hooks/welfare/use-assessment-form";
 interface ScoreCellState {
   score: number | undefined;
   hasComment: boolean;
+  isCommentTooLong: boolean;
   /** The score was set for this animal, and differs from the one applied to its column. */
   isException: boolean;
 }
@@ -25,9 +27,11 @@ export function useScoreCell({ control }: AssessmentForm, cell: ScoreCell): Scor
     control,
     compute: (values) => {
       const columnScore = values.columnScores[cell.criterionId];
+      const comment = getCellComment(values, cell);
       return {
         score: getCellScore(values, cell),
-        hasComment: getCellComment(values, cell) !== null,
+        hasComment: comment !== null,
+        isCommentTooLong: isTooLong(comment ?? "", MAX_COMMENT_LENGTH),
         isException:
           columnScore !== undefined &&
           (values.cellScores[getCellKey(cell)] ?? columnScore) !== columnScore,

@@ -13,7 +13,7 @@ interface ScoreGrid {
   selection: GridSelection;
   /** Filling an empty cell moves on to the next empty one; changing a score stays on its cell. */
   scoreCell: (cell: ScoreCell, score: number) => void;
-  /** Returns true when every cell is scored, and otherwise moves to the first that is not. */
+  /** Returns true when every cell is valid, and otherwise moves to the first that is not. */
   validateScores: () => boolean;
 }
 
@@ -47,7 +47,7 @@ export function useScoreGrid(form: AssessmentForm): ScoreGrid {
     const cell = form.validateScores();
     if (!cell) return true;
     selection.focusCell({ rowId: cell.animalId, columnId: cell.criterionId });
-    announceMessage(t("welfare.form.needsScore", { name: getIdentifier(cell.animalId) }));
+    announceMessage(t(`welfare.form.${cell.problem}`, { name: getIdentifier(cell.animalId) }));
     return false;
   }
 

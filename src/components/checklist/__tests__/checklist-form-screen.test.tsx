@@ -223,3 +223,12 @@ describe("Open only", () => {
     expect(screen.getByLabelText("Temperature")).toHaveDisplayValue("2");
   });
 });
+
+test("refuses a text answer over 2,000 characters", async () => {
+  await openForm(await openScreenSession(createLosAngelesFacility(), { isOnline: false }));
+
+  await fireEvent.changeText(screen.getByLabelText("Remarks"), "x".repeat(2003));
+
+  expect(screen.getByText("Shorten this by 3 characters. The limit is 2000.")).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Save/ })).toBeDisabled();
+});

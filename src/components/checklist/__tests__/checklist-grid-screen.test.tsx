@@ -132,3 +132,16 @@ test("saves a value under its own row and column", async () => {
     expect.objectContaining({ ...address, value: 8 }),
   );
 });
+
+test("refuses a text answer over 2,000 characters", async () => {
+  const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+  await renderSignedIn(signedIn, <ChecklistGridScreen />);
+  const input = await screen.findByLabelText("Coral Reef, Remarks");
+  await act(() => new Promise(requestAnimationFrame));
+
+  await fireEvent(input, "focus");
+  await fireEvent.changeText(input, "x".repeat(2003));
+
+  expect(screen.getByText("Shorten this by 3 characters. The limit is 2000.")).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Save/ })).toBeDisabled();
+});

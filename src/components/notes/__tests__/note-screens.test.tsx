@@ -15,7 +15,7 @@ test("a note over 2,000 characters is kept, and says how much to cut", async () 
 
   await fireEvent.changeText(await screen.findByLabelText("Note"), "x".repeat(2003));
 
-  expect(screen.getByText("Shorten the note by 3 characters.")).toBeOnTheScreen();
+  expect(screen.getByText("Shorten this by 3 characters. The limit is 2000.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Save note" })).toBeDisabled();
 });
 
@@ -30,7 +30,7 @@ test("a correction over 2,000 characters is kept, and says how much to cut", asy
   await fireEvent.changeText(await screen.findByLabelText("Note"), "x".repeat(2003));
   await fireEvent.press(screen.getByRole("button", { name: "Typo" }));
 
-  expect(screen.getByText("Shorten the note by 3 characters.")).toBeOnTheScreen();
+  expect(screen.getByText("Shorten this by 3 characters. The limit is 2000.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Save correction" })).toBeDisabled();
 });
 

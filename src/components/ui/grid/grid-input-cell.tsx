@@ -32,7 +32,6 @@ interface GridInputCellProps {
   /** A control before the input. */
   leading?: ReactNode;
   hasQualifierKeys?: boolean;
-  maxLength?: number;
   readOnly?: boolean;
 }
 

@@ -239,6 +239,37 @@ describe("ExhibitWaterScreen", () => {
     expect(screen.getByLabelText("pH")).toHaveDisplayValue("");
   });
 
+  it("gives a value typed while a save commits the time of the saved sample", async () => {
+    const { device, session } = await renderForm();
+    await typeInto("pH", "8.1");
+    await pickSampleTime("2027-01-10T08:30");
+    await fireEvent.press(screen.getByRole("button", { name: "Close" }));
+    const salinityInput = screen.getByLabelText("Salinity");
+    device.disk.beforeStatement = (sql) => {
+      if (sql.includes("insert into entries")) salinityInput.props.onChangeText("35");
+    };
+    await fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
+    await screen.findByText("Saved on this device");
+    device.disk.beforeStatement = () => {};
+
+    await fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
+    await waitFor(() => expect(screen.getByLabelText("Salinity")).toHaveDisplayValue(""));
+
+    const [first, second] = await act(() => readAllEntries(session));
+    expect(second!.occurredAt).toBe(first!.occurredAt);
+  });
+
+  it("refuses a note over 2,000 characters", async () => {
+    await renderForm();
+    await typeInto("pH", "8.1");
+    await fireEvent.press(screen.getByHintText("Add a note or photo"));
+
+    await typeInto("Note for pH", "x".repeat(2003));
+
+    expect(screen.getByText("Shorten this by 3 characters. The limit is 2000.")).toBeVisible();
+    expect(screen.getByRole("button", { name: /^Save/ })).toBeDisabled();
+  });
+
   it("clears the inputs after a confirmed discard", async () => {
     await renderForm();
     await typeInto("pH", "8.1");

@@ -122,6 +122,20 @@ describe("ReadingScreen", () => {
     expect(screen.getByRole("button", { name: "Save correction" })).toBeDisabled();
   });
 
+  it.each(["Note", "Reason"])(
+    "refuses a correction whose %s has over 2,000 characters",
+    async (label) => {
+      await renderColleaguesReading();
+      await pressButton("Correct");
+      await pressButton("Typing mistake");
+
+      await fireEvent.changeText(screen.getByLabelText(label), "x".repeat(2003));
+
+      expect(screen.getByText("Shorten this by 3 characters. The limit is 2000.")).toBeVisible();
+      expect(screen.getByRole("button", { name: "Save correction" })).toBeDisabled();
+    },
+  );
+
   it("restores an unsaved correction when the screen opens again", async () => {
     const { reopenScreen } = await renderColleaguesReading();
     await pressButton("Correct");

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { TabletWaterScreen } from "@/components/water/tablet-water-screen";
@@ -38,4 +38,18 @@ test("a grid of 400 exhibits reads the latest readings of its mounted rows only"
   const readSeriesIds = jest.mocked(getLatestReadings).mock.calls.flatMap(([, ids]) => ids);
   const readEnclosureIds = new Set(readSeriesIds.map(({ enclosureId }) => enclosureId));
   expect(readEnclosureIds.size).toBe(screen.getAllByLabelText(/^Tank \d+, pH$/).length);
+});
+
+test("refuses a note over 2,000 characters, and offers to open it", async () => {
+  const signedIn = await openScreenSession(createTestFacility(), { isOnline: false });
+  await renderSignedIn(signedIn, <AssignedExhibitsGrid />);
+  await fireEvent.changeText(await screen.findByLabelText("Coral Reef, pH"), "8.7");
+  await act(() => new Promise(requestAnimationFrame));
+  await fireEvent.press(screen.getByRole("button", { name: "1 reading needs a note" }));
+
+  await fireEvent.changeText(screen.getByLabelText("Note for Coral Reef, pH"), "x".repeat(2003));
+  await fireEvent.press(screen.getByRole("button", { name: "Done" }));
+
+  expect(screen.getByRole("button", { name: "1 note to check" })).toBeVisible();
+  expect(screen.getByRole("button", { name: /^Save/ })).toBeDisabled();
 });

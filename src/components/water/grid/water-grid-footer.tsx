@@ -35,8 +35,11 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
   const activeCell = useActiveCell(selection);
   const activeRow = grid.rows.find(({ id }) => id === activeCell?.rowId);
   const activeParameter = activeCell && activeRow?.parametersById.get(activeCell.columnId);
-  const valueProblemCells = problemCells.filter(({ problem }) => problem !== "missingNote");
+  const valueProblemCells = problemCells.filter(
+    ({ problem }) => problem === "invalidNumber" || problem === "missingValue",
+  );
   const [valueProblemCell] = valueProblemCells;
+  const hasLongNote = problemCells.some(({ problem }) => problem === "noteTooLong");
 
   return (
     <SaveFooter
@@ -84,7 +87,9 @@ export function WaterGridFooter({ test, grid, selection }: WaterGridProps): Reac
             <Chip
               tone="danger"
               icon="comment-plus"
-              label={t("water.grid.notesNeeded", { count: problemCells.length })}
+              label={t(hasLongNote ? "water.grid.notesToCheck" : "water.grid.notesNeeded", {
+                count: problemCells.length,
+              })}
               onPress={() => setNoteSubjects(problemCells)}
             />
           )}

@@ -1,4 +1,4 @@
-import { act, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { listDrafts } from "@/db/repositories/drafts";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
@@ -134,6 +134,20 @@ test("gives text typed while a save commits an entry id of its own", async () =>
   expect(result.current.getEntryId("first")).not.toBe(entry.id);
 });
 
+test("leaves no draft after a discard, even of an edit made while it commits", async () => {
+  const signedIn = await openOfflineDevice();
+  const { result, typeText } = await openForm(signedIn);
+  await typeText("first", "8");
+
+  await act(async () => {
+    const discarding = result.current.discard();
+    result.current.form.setValue("first", "8.1");
+    await discarding;
+  });
+
+  expect(await readDrafts(signedIn)).toEqual([]);
+});
+
 test("follows an edit made by a second form with the same key", async () => {
   const signedIn = await openOfflineDevice();
   const firstForm = await openForm(signedIn);
@@ -156,4 +170,17 @@ test("failure scenario 7: on a full disk, Save reports the failure and the form 
 
   expect(result.current.hasSaveFailed).toBe(true);
   expect(result.current.form.getValues("first")).toBe("8.1");
+});
+
+test("reports a discard that fails", async () => {
+  const signedIn = await openOfflineDevice();
+  const { result, typeText } = await openForm(signedIn);
+  await typeText("first", "8.1");
+  signedIn.device.disk.beforeStatement = (sql) => {
+    if (sql.startsWith('delete from "drafts"')) throw new Error("disk I/O error");
+  };
+
+  await act(() => result.current.discard());
+
+  expect(screen.getByText("Couldn’t discard. Your draft is still here.")).toBeOnTheScreen();
 });
