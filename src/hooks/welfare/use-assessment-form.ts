@@ -83,10 +83,12 @@ export function useAssessmentForm(
     const values = getValues();
     const { base } = values;
     if (!hasSheetChanged(nextBase, base, protocol.criteria)) return;
-    const sheet = rebaseSheet(values, { base, nextBase }, protocol.criteria);
-    draft.form.reset({ ...sheet, target, base: nextBase });
-    undoStack.current = [];
-    setCanUndo(false);
+    const rebaseScores = (scores: Scores): ScoreSheet =>
+      rebaseSheet({ ...values, ...scores }, { base, nextBase }, protocol.criteria);
+    undoStack.current = undoStack.current
+      .map(rebaseScores)
+      .map(({ columnScores, cellScores }) => ({ columnScores, cellScores }));
+    draft.form.reset({ ...rebaseScores(values), target, base: nextBase });
   });
   useEffect(() => {
     if (draft.status === "ready") rebaseDraft(baseSheet);
