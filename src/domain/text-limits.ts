@@ -14,3 +14,9 @@ export function countExcessCharacters(text: string, maxLength: number): number {
 export function isTooLong(text: string, maxLength: number): boolean {
   return countExcessCharacters(text, maxLength) > 0;
 }
+
+/** The server refuses NUL and unpaired surrogates, which pasted text can hold and nobody can see. */
+export function removeUnstorableCharacters(text: string): string {
+  // With the `u` flag, the range does not match half of a surrogate pair.
+  return text.replace(/[\0\uD800-\uDFFF]/gu, "");
+}

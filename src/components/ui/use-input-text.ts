@@ -1,5 +1,7 @@
 import { createContext, use, useState } from "react";
 
+import { removeUnstorableCharacters } from "@/domain/text-limits";
+
 export const IsInSheetContext = createContext(false);
 
 interface InputText {
@@ -20,7 +22,8 @@ export function useInputText({ value, onChangeText }: InputText): InputText {
   if (typed && !isPending) setTyped(null);
   return {
     value: isPending ? typed.text : value,
-    onChangeText(text) {
+    onChangeText(rawText) {
+      const text = removeUnstorableCharacters(rawText);
       if (isInSheet) setTyped({ text, replacedValue: value });
       onChangeText?.(text);
     },

@@ -6,6 +6,7 @@ import {
   moveAttachments,
   queueDraftAttachments,
 } from "@/db/repositories/attachment-lifecycle";
+import { deleteDraft, listDrafts } from "@/db/repositories/drafts";
 import { getEntryKey, updateChains, upsertEntries } from "@/db/repositories/entry-writes";
 import { findQueueItem } from "@/db/repositories/queue";
 import { entries, outbox } from "@/db/schema";
@@ -88,6 +89,18 @@ async function relinkSuccessors(transaction: Transaction, deleted: ChecklistEntr
       and exists (select 1 from outbox where entry_id = entries.id and not may_be_on_server)`);
 }
 
+/** The key of a correction's draft contains its chain's id. Without the chain, no screen opens it. */
+async function deleteOrphanedDrafts(
+  transaction: Transaction,
+  userId: string,
+  chainId: string,
+): Promise<void> {
+  if ((await transaction.$count(entries, eq(entries.chainId, chainId))) > 0) return;
+  for (const draft of await listDrafts(transaction, userId)) {
+    if (draft.key.includes(chainId)) await deleteDraft(transaction, draft);
+  }
+}
+
 /** Resolves with false, and deletes nothing, unless the server certainly lacks the user's entry. */
 export async function deleteQueuedEntry(
   transaction: Transaction,
@@ -99,6 +112,7 @@ export async function deleteQueuedEntry(
   await transaction.delete(entries).where(eq(entries.id, entryId));
   await deleteEntryAttachments(transaction, [entryId]);
   if (item.entry.kind === "checklist") await relinkSuccessors(transaction, item.entry);
+  else await deleteOrphanedDrafts(transaction, userId, getEntryKey(item.entry).chainId);
   await updateChains(transaction, [getEntryKey(item.entry)]);
   transaction.markChanged("outbox");
   return true;

@@ -16,13 +16,13 @@ import { createTestFacility } from "../../../test/fixtures/test-facility";
 
 const DRAFT_KEY = "water";
 
-function storeDraft({ database, userId }: Session) {
-  const draft = { userId, key: DRAFT_KEY, values: { ph: "8,1" }, updatedAt: 0 };
+function storeDraft({ database, userId }: Session, key = DRAFT_KEY) {
+  const draft = { userId, key, values: { ph: "8,1" }, updatedAt: 0 };
   return database.write((transaction) => saveDraft(transaction, draft));
 }
 
-function readDraft({ database, userId }: Session) {
-  return database.read((connection) => findDraft(connection, { userId, key: DRAFT_KEY }));
+function readDraft({ database, userId }: Session, key = DRAFT_KEY) {
+  return database.read((connection) => findDraft(connection, { userId, key }));
 }
 
 function openOfflineSession() {
@@ -111,6 +111,28 @@ describe("deleting an entry", () => {
 
     expect(await session.deleteEntry(reading.id)).toBe(true);
     expect(await readAllEntries(session)).toEqual([]);
+  });
+
+  it("deletes the draft of its correction", async () => {
+    const { session, buildReading } = await openOfflineSession();
+    const reading = buildReading();
+    await saveAndSync(session, reading);
+    await storeDraft(session, `correction/${reading.id}`);
+
+    await session.deleteEntry(reading.id);
+
+    expect(await readDraft(session, `correction/${reading.id}`)).toBeNull();
+  });
+
+  it("keeps the user's other drafts", async () => {
+    const { session, buildReading } = await openOfflineSession();
+    const reading = buildReading();
+    await saveAndSync(session, reading);
+    await storeDraft(session);
+
+    await session.deleteEntry(reading.id);
+
+    expect(await readDraft(session)).toMatchObject({ values: { ph: "8,1" } });
   });
 
   it("removes one that the server rejected", async () => {

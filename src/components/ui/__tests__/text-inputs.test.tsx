@@ -87,3 +87,16 @@ describe("a text field in a sheet", () => {
     expect(screen.getByLabelText("Reason")).toHaveDisplayValue("");
   });
 });
+
+test.each([
+  ["drops a NUL", "Fed\0 twice", "Fed twice"],
+  ["drops an unpaired surrogate", "Fed \uD83D", "Fed "],
+  ["keeps an emoji", "Fed 🐠", "Fed 🐠"],
+])("a text field %s", async (_title, pastedText, expectedText) => {
+  const onChangeText = jest.fn();
+  await render(<TextField label="Note" value="" onChangeText={onChangeText} />);
+
+  await fireEvent.changeText(screen.getByLabelText("Note"), pastedText);
+
+  expect(onChangeText).toHaveBeenCalledWith(expectedText);
+});

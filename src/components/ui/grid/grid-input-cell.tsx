@@ -10,6 +10,7 @@ import type { TextInputHandle } from "@/components/ui/input-box";
 import { useNumberPadTarget } from "@/components/ui/number-pad-context";
 import { useInputAppearance } from "@/components/ui/use-input-appearance";
 import { useInputFocus } from "@/components/ui/use-input-focus";
+import { useInputText } from "@/components/ui/use-input-text";
 import { toneColorNames, type Tone } from "@/constants/color-tokens";
 import type { IconName } from "@/constants/icons";
 import { spacing } from "@/constants/layout";
@@ -52,6 +53,7 @@ export function GridInputCell({
   const inputRef = useRef<TextInputHandle>(null);
   const cell = useGridCell(inputRef);
   const { isFocused, focusProps } = useInputFocus({ onFocus: cell.select, onBlur });
+  const textProps = useInputText(inputProps);
   const isNumber = kind === "number";
   const color = tone ? toneColorNames[tone].foreground : "text";
 
@@ -102,6 +104,7 @@ export function GridInputCell({
         {...focusProps}
         {...appearanceProps}
         {...inputProps}
+        {...textProps}
       />
     </GridCellFrame>
   );
