@@ -25,6 +25,10 @@ import { createAssetsRouter } from "./pages/router.js";
 import { createPasswordLinkRouter } from "./password-links/router.js";
 import { createReferenceRouter } from "./reference/router.js";
 
+// Feed pages are most of the traffic. Level 3 takes about half the CPU time of the default, and a
+// larger output chunk needs fewer calls into the thread pool.
+const COMPRESSION_OPTIONS = { level: 3, chunkSize: 64 * 1024 };
+
 export function createApp(dependencies: Dependencies): Express {
   const { config, database, logger } = dependencies;
   const app = express();
@@ -33,7 +37,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(setCommonHeaders, createSecurityHeaders(config), createCorsHeaders(config));
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(createAuthenticator(database), createRateLimiter(config));
 
   // A load balancer probes an instance directly, without TLS.

@@ -32,7 +32,7 @@ const CONNECTION_SETTINGS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000`;
+  PRAGMA cache_size = -32000`;
 
 function createConnection(driver: SqlDriver): Connection {
   return drizzle(
