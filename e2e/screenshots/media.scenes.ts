@@ -13,14 +13,15 @@ import {
   waitForViewfinder,
 } from "../support/media-steps";
 import { defineScenes, type Scene, type SceneContext } from "../support/scenes";
+import type { TestFacility } from "../support/test-facility";
 
 const ITEM = "All animals seen";
 const PHONE_LANDSCAPE = { width: 844, height: 390 };
 
-const CHECKLIST: Pick<Scene, "path" | "hasHistory"> = {
-  path: (facility) => `/checklists/${facility.getEnclosureId("Coral Reef")}`,
-  hasHistory: false,
-};
+const getChecklistPath = (facility: TestFacility) =>
+  `/checklists/${facility.getEnclosureId("Coral Reef")}`;
+
+const CHECKLIST: Pick<Scene, "path" | "hasHistory"> = { path: getChecklistPath, hasHistory: false };
 
 const WATER_GRID: Pick<Scene, "path" | "hasHistory"> = { path: "/water", hasHistory: false };
 
@@ -172,15 +173,15 @@ defineScenes("media", [
     ...CHECKLIST,
     async show(context) {
       const { device, page, facility, t } = context;
+      const checklistPath = getChecklistPath(facility);
       await attachPhoto(context);
       await answerYesAndSave(device, ITEM);
-      await page
-        .getByRole("button", { name: t("home.tiles.waitingCount", { count: 0 }) })
-        .waitFor();
+      await device.open(checklistPath);
+      await getThumbnail(device, "photo", "uploaded").waitFor();
       await device.goOffline();
       // The preview's files are in Cache Storage.
       await page.evaluate(() => caches.delete("tidefern-media"));
-      await device.open(`/checklists/${facility.getEnclosureId("Coral Reef")}`);
+      await device.open(checklistPath);
       await getThumbnail(device, "photo", "uploaded").click();
       await page.getByText(t("media.viewer.offlineTitle")).waitFor();
     },

@@ -54,6 +54,8 @@ async function openCorrection(context: SceneContext): Promise<void> {
   const { page, t } = context;
   await openLatestReading(context);
   await page.getByRole("button", { name: t("corrections.correct.action"), exact: true }).click();
+  // `click` waits for the sheet to stop moving. Focusing a moving input scrolls the sheet's frame.
+  await page.getByRole("heading", { name: t("corrections.correct.title") }).click();
   await getReadingInput(page, "pH").fill("8.17");
 }
 
@@ -64,6 +66,7 @@ async function saveCorrection(context: SceneContext): Promise<void> {
   await page.getByRole("button", { name: t("water.reasons.typo") }).click();
   await page.getByRole("button", { name: t("corrections.correct.save") }).click();
   await page.getByRole("heading", { name: t("corrections.title") }).waitFor();
+  await page.getByText(t("common.savedOnDevice")).waitFor({ state: "hidden" });
 }
 
 const picker: Scene = {

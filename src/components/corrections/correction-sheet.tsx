@@ -64,6 +64,7 @@ export function CorrectionSheet({
       <View>
         <TextField
           label={t("corrections.reason")}
+          placeholder={t("corrections.reasonPlaceholder")}
           value={reason}
           onChangeText={setReason}
           error={reasonError}

@@ -42,7 +42,11 @@ export function SaveFooter({
         <FieldError message={`${t("forms.saveFailed")} ${t("forms.freeUpStorage")}`} />
       )}
       {hint ? (
-        <AppText variant="caption" color="textSecondary" align={children ? "right" : "center"}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align={children && !isHalfWidth ? "right" : "center"}
+        >
           {hint}
         </AppText>
       ) : null}

@@ -2,10 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Card } from "@/components/ui/card";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Skeleton } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
+import { PLOT_HEIGHT } from "@/components/water/chart-plot";
 import { ParameterChartCard } from "@/components/water/parameter-chart-card";
 import { spacing } from "@/constants/layout";
 import { HISTORY_READING_COUNT } from "@/domain/readings";
@@ -60,7 +62,13 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
             style={[styles.cards, styles.loading]}
           >
             {[0, 1, 2].map((index) => (
-              <Skeleton key={index} width={cardWidth} height={CARD_HEIGHT} />
+              <Card key={index} style={{ width: cardWidth, height: CARD_HEIGHT }}>
+                <View style={styles.skeletonHeader}>
+                  <Skeleton width="35%" height={18} />
+                  <Skeleton width="20%" height={18} />
+                </View>
+                <Skeleton height={PLOT_HEIGHT} />
+              </Card>
             ))}
           </View>
         )}
@@ -72,4 +80,5 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
 const styles = StyleSheet.create({
   cards: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
   loading: { width: "100%" },
+  skeletonHeader: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
   chevron: { marginHorizontal: -6 },

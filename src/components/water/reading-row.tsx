@@ -35,7 +35,7 @@ export function ReadingRow({ stored, parameter, children }: ReadingRowProps): Re
 
   return (
     <ListRow
-      title={`${capitalize(formatDay(occurredAt))} ${formatTime(occurredAt)}`}
+      title={`${capitalize(formatDay(occurredAt))}, ${formatTime(occurredAt)}`}
       titleColor={stored.isCurrent ? "text" : "textSecondary"}
       subtitle={getAuthorName(entry.userId)}
       trailing={

@@ -22,6 +22,7 @@ import { WaterNotFoundScreen } from "@/components/water/water-not-found-screen";
 import { spacing } from "@/constants/layout";
 import type { CorrectionChain } from "@/domain/corrections";
 import type { WaterReading } from "@/domain/entries";
+import { hasBound } from "@/domain/range";
 import { getReadingStatus, getRecordedRange } from "@/domain/readings";
 import type { Enclosure, Parameter } from "@/domain/reference";
 import { useCorrectionChain } from "@/hooks/corrections/use-correction-chain";
@@ -29,6 +30,18 @@ import { usePermission, useReference } from "@/hooks/session/use-reference";
 import { useAuthorName } from "@/hooks/use-author-name";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useSampleAmmonia } from "@/hooks/water/use-sample-ammonia";
+
+function ReadingStatusPill({ reading }: { reading: WaterReading }): ReactElement {
+  const { t } = useTranslation();
+  if (reading.isVoid) {
+    return <StatusPill tone="neutral" icon="cancel" label={t("corrections.version.voided")} />;
+  }
+  const status = getReadingStatus(reading);
+  if (status === "inRange" && hasBound(getRecordedRange(reading))) {
+    return <StatusPill tone="success" icon="check" label={t("water.status.inRange")} />;
+  }
+  return <RangeStatusPill status={status} />;
+}
 
 interface ReadingDetailsProps {
   chain: CorrectionChain<WaterReading>;
@@ -56,11 +69,7 @@ function ReadingDetails({ chain, enclosure, parameter }: ReadingDetailsProps): R
       <Card>
         <View style={styles.valueLine}>
           <ReadingValue reading={entry} parameter={parameter} variant="valueDisplay" />
-          {entry.isVoid ? (
-            <StatusPill tone="neutral" icon="cancel" label={t("corrections.version.voided")} />
-          ) : (
-            <RangeStatusPill status={getReadingStatus(entry)} />
-          )}
+          <ReadingStatusPill reading={entry} />
         </View>
         <View style={styles.lines}>
           <RangeGauge range={range} measurement={entry.isVoid ? null : entry} />
