@@ -76,6 +76,7 @@ export function SignInScreen(): ReactElement {
         <Card>
           <TextField
             label={t("auth.facilityName")}
+            placeholder={t("auth.facilityNamePlaceholder")}
             value={form.facilityName}
             error={form.isNameInvalid ? form.errorMessage : null}
             autoCapitalize="words"
@@ -91,7 +92,7 @@ export function SignInScreen(): ReactElement {
           <Button label={t("auth.continue")} isLoading={form.isPending} onPress={form.submit} />
         </Card>
         <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>
-          {t("auth.signInHint")}
+          {form.hint}
         </AppText>
       </View>
     </KeyboardAwareScrollView>

@@ -40,7 +40,7 @@ function ChoiceSheetCell({
         onPress={() => setIsOpen(!cell.isReadOnly)}
       >
         {icon && <Icon name={icon} size={16} color="warning" />}
-        {isAnswered && (
+        {isAnswered ? (
           <AppText
             variant="bodyStrong"
             color={tone ? "warning" : "text"}
@@ -48,6 +48,10 @@ function ChoiceSheetCell({
             align="center"
           >
             {input}
+          </AppText>
+        ) : (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {t("checklist.notAnswered")}
           </AppText>
         )}
         {!cell.isReadOnly && <Icon name="chevron-down" size={18} color="textSecondary" />}

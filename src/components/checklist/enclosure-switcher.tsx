@@ -17,6 +17,7 @@ import { createSearchMatcher, createSearchText } from "@/domain/search-text";
 import { useChecklistRound } from "@/hooks/checklist/use-checklist-round";
 import { useScopeOfEnclosure } from "@/hooks/checklist/use-scope-of-enclosure";
 import { useUnsavedChecklists } from "@/hooks/checklist/use-unsaved-checklists";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 /** A sheet's rows are not virtualized, so a longer list is searched instead. */
 const MAX_ROW_COUNT = 30;
@@ -80,8 +81,9 @@ export function EnclosureSwitcher({
 }: EnclosureOptionsProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, !isLargeText && styles.trimmedMargins]}>
       <Chip
         icon="swap-horizontal"
         label={t("checklist.switchEnclosure")}
@@ -106,11 +108,7 @@ export function EnclosureSwitcher({
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than the pill that it draws.
-  chips: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  // At the default text size, a chip's touch target is taller than the pill that it draws.
+  trimmedMargins: { marginVertical: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { radii } from "@/constants/layout";
 import type { ChecklistTemplate } from "@/domain/reference";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useEditedTemplateIds } from "@/hooks/checklist/use-edited-template-ids";
@@ -46,4 +47,7 @@ export function TemplateTabs({
   );
 }
 
-const styles = StyleSheet.create({ scroller: { flexGrow: 0, flexShrink: 0 } });
+const styles = StyleSheet.create({
+  // The radius rounds the edge at which overflowing tabs are clipped.
+  scroller: { flexGrow: 0, flexShrink: 0, borderRadius: radii.input },
+});

@@ -93,4 +93,4 @@ export function ConflictSheet({
   );
 }
 
-const styles = StyleSheet.create({ versions: { flexDirection: "row", gap: spacing.md } });
+const styles = StyleSheet.create({ versions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md } });

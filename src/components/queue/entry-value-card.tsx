@@ -7,6 +7,7 @@ import type { Entry } from "@/domain/entries";
 import { useEntryDescription } from "@/hooks/entries/use-entry-description";
 import { useEntryMeasurement } from "@/hooks/queue/use-entry-measurement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 interface EntryValueCardProps {
   label: string;
@@ -19,6 +20,7 @@ const MAX_LARGE_VALUE_LENGTH = 14;
 
 export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): ReactElement {
   const colors = useColorTokens();
+  const isLargeText = useIsLargeText();
   const description = useEntryDescription()(entry);
   const measurement = useEntryMeasurement(entry);
   const value = description.value ?? description.subject;
@@ -27,7 +29,7 @@ export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): 
       accessible
       role="group"
       aria-label={`${label}: ${value}, ${caption}`}
-      style={[styles.card, { backgroundColor: colors.page, borderColor: colors.border }]}
+      style={[styles.card, isLargeText && styles.fullWidth, { backgroundColor: colors.page, borderColor: colors.border }]}
     >
       <AppText variant="label" color="textSecondary">
         {label}
@@ -48,6 +50,7 @@ export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  card: { flexGrow: 1, flexBasis: 0, gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  fullWidth: { flexBasis: "100%" },
   measurement: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
 });

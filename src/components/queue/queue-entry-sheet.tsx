@@ -56,7 +56,7 @@ export function QueueEntrySheet({ queueEntry, onClose }: QueueEntrySheetProps): 
         <EntryValueCard
           label={t(`queue.states.${syncState}`)}
           entry={entry}
-          caption={formatTimestamp(entry.recordedAt)}
+          caption={t("queue.savedAt", { time: formatTimestamp(entry.recordedAt) })}
         />
       </View>
       <AttachmentStrip parentId={entry.id} />

@@ -20,6 +20,8 @@ export interface SignInForm {
   errorMessage: string | null;
   /** `errorMessage` is about `facilityName`, and not about the network or the account. */
   isNameInvalid: boolean;
+  /** The next step, after an error whose message names only the cause. Otherwise what Continue does. */
+  hint: string;
   isPending: boolean;
   changeFacilityName(facilityName: string): void;
   submit(): void;
@@ -44,6 +46,8 @@ export function useSignInForm(): SignInForm {
     facilityName,
     errorMessage: lengthError ?? (errorKey && t(`auth.errors.${errorKey}`)),
     isNameInvalid: isNameMissing || lengthError !== null || error === "facilityNotFound",
+    hint: t(
+ error === "facilityNotFound" || error === "noFieldAccess" ? `auth.errorHints.${error}` : "auth.signInHint"),
     isPending,
 
     changeFacilityName(text) {
