@@ -114,7 +114,7 @@ defineScenes("enclosures", [
     name: "print-tags-empty",
     user: "trainee",
     path: "/tags",
-    show: ({ page, t }) => page.getByText(t("home.empty.title")).waitFor(),
+    show: ({ page, t }) => page.getByRole("heading", { name: t("home.empty.title") }).waitFor(),
   },
   {
     name: "print-tags-error",
@@ -137,6 +137,15 @@ defineScenes("enclosures", [
     show: ({ device, facility: { definitions } }) => openTagSheet(device.context, definitions),
   },
   scan,
+  {
+    name: "scan-instruction",
+    path: "/enclosures",
+    async show({ page, device, t }) {
+      await device.grantCameraAndMicrophone();
+      await page.getByRole("button", { name: t("enclosures.scan.title") }).click();
+      await page.getByText(t("enclosures.scan.instruction")).waitFor();
+    },
+  },
   {
     name: "scan-no-permission",
     path: "/scan",

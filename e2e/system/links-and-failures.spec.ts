@@ -33,7 +33,7 @@ test("after a render error, the app starts again at Home", async ({ openDevice }
   await expect(getHeading(device, "Something went wrong")).toBeVisible();
 
   await repairFault(device);
-  await device.page.getByRole("button", { name: "Start again" }).click();
+  await device.page.getByRole("button", { name: "Restart the app" }).click();
 
   await expect(getHeading(device, "Today")).toBeVisible();
 });

@@ -118,6 +118,10 @@ test("scoring an empty cell moves to the next one, past the rows on screen", asy
   await expect(page.getByText("80 of 80 scored")).toBeVisible();
 });
 
+test("a phone's grid counts the criteria that are cut off", async ({ colonyGrid }) => {
+  await expect(colonyGrid.page.getByText("+2", { exact: true })).toBeVisible();
+});
+
 test("a repeated press on a score needs no second undo", async ({ colonyGrid }) => {
   const { page } = colonyGrid;
   await applyToAll(colonyGrid, ["Nutrition"], 4);

@@ -35,7 +35,7 @@ export interface Formatters {
   formatTime(instant: Instant): string;
   /** "today", "yesterday", "Fri" within a week, then "Dec 12" */
   formatDay(instant: Instant): string;
-  /** "9:40" today, then "yesterday 16:50", "Fri 16:50", "Dec 12 16:50" */
+  /** "9:40" today, then "yesterday 16:50", "Fri 16:50", "Dec 12, 16:50" */
   formatTimestamp(instant: Instant): string;
   /** "just now", "5 min ago", "3 h ago", "2 days ago" */
   formatAge(instant: Instant, now: Instant): string;
@@ -120,7 +120,10 @@ export function createFormatters(settings: FormatterSettings): Formatters {
 
   function formatTimestamp(instant: Instant): string {
     const time = formatTime(instant);
-    return countDaysSince(instant) === 0 ? time : `${formatDay(instant)} ${time}`;
+    if (countDaysSince(instant) === 0) return time;
+    const day = formatDay(instant);
+    // Without the comma, the digits of "Jan 2 14:30" run together.
+    return /\d$/.test(day) ? `${day}, ${time}` : `${day} ${time}`;
   }
 
   function formatAge(instant: Instant, now: Instant): string {

@@ -40,7 +40,9 @@ export function EnclosureBanner({
       </View>
       <View style={styles.text}>
         {enclosure.type === "holding" && (
-          <StatusPill tone="warning" icon={HOLDING_ICON} label={t("common.holding")} />
+          <View style={styles.pill}>
+            <StatusPill tone="warning" icon={HOLDING_ICON} label={t("common.holding")} />
+          </View>
         )}
         <AppText
           role={isLarge ? "heading" : undefined}
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, alignItems: "flex-start", justifyContent: "flex-end" },
+  pill: { paddingBottom: spacing.xs },
   foreground: { color: ARTWORK_FOREGROUND_COLOR },
   glyph: { alignSelf: "center", position: "relative" },
 });

@@ -60,7 +60,10 @@ export function EnclosureCard({
               color={doneCount === requiredCount ? "success" : "text"}
             >{`${doneCount}/${requiredCount}`}</AppText>
             <View style={styles.fill}>
-              <ProgressBar progress={doneCount / requiredCount} />
+              <ProgressBar
+                progress={doneCount / requiredCount}
+                trackColor={isSelected ? "card" : "input"}
+              />
             </View>
           </>
         ) : (

@@ -98,7 +98,7 @@ function AnimalsSection({ enclosure }: SectionProps): ReactElement | null {
   if (!animals) return null;
   return (
     <>
-      <SectionLabel title={t("enclosures.animals")} count={animals.length} />
+      <SectionLabel title={t("enclosures.animals")} />
       <RowGroup>
         {animals.slice(0, visibleCount).map((animal) => (
           <AnimalRow key={animal.id} animal={animal} subtitle={describeSpecies(animal)} />

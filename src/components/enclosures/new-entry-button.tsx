@@ -3,11 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { MaxFontScaleContext } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { IconBadge } from "@/components/ui/icon-badge";
 import { OptionTile, OptionTileGrid } from "@/components/ui/option-tile";
 import { Sheet } from "@/components/ui/sheet";
-import { spacing } from "@/constants/layout";
+import { LARGE_FONT_SCALE, spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useEntryOptions } from "@/hooks/enclosures/use-entry-options";
 
@@ -20,12 +21,14 @@ export function NewEntryButton({ enclosure }: { enclosure: Enclosure }): ReactEl
   if (options.length === 0) return null;
   return (
     <>
-      <Button
-        icon="plus"
-        label={t("enclosures.newEntry")}
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      />
+      <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+        <Button
+          icon="plus"
+          label={t("enclosures.newEntry")}
+          onPress={() => setIsOpen(true)}
+          style={styles.button}
+        />
+      </MaxFontScaleContext>
       <Sheet
         isOpen={isOpen}
         title={t("enclosures.newEntry")}

@@ -78,7 +78,7 @@ export function ExportEnclosures({ selectedIds, onChange }: SelectionProps): Rea
   const names = selected
     .slice(0, MAX_LISTED_NAME_COUNT)
     .map(({ name }) => name)
-    .join(", ");
+    .join(" · ");
 
   return (
     <>

@@ -24,10 +24,13 @@ function PrintFooter({ printing }: { printing: TagPrinting }): ReactElement {
   const summary = `${t("enclosures.tags.tagCount", { count: selectedEnclosures.length })} · ${t("enclosures.tags.pageCount", { count: pageCount })}`;
   return (
     <>
-      {hasFailed && <FieldError message={t("enclosures.tags.failed")} />}
-      <AppText variant="caption" color="textSecondary" align="center">
-        {isDisabled ? t("enclosures.tags.noneSelected") : summary}
-      </AppText>
+      {hasFailed && !isDisabled ? (
+        <FieldError message={t("enclosures.tags.failed")} />
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {isDisabled ? t("enclosures.tags.noneSelected") : summary}
+        </AppText>
+      )}
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -67,15 +70,18 @@ export function PrintTagsScreen(): ReactElement {
         header={
           <>
             {hasEnclosures && (
-              <SegmentedControl
-                label={t("enclosures.tags.paper")}
-                options={[
-                  { value: "a4", label: t("enclosures.tags.a4") },
-                  { value: "letter", label: t("enclosures.tags.letter") },
-                ]}
-                value={printing.paperName}
-                onChange={printing.setPaperName}
-              />
+              <>
+                <SectionLabel title={t("enclosures.tags.paper")} />
+                <SegmentedControl
+                  label={t("enclosures.tags.paper")}
+                  options={[
+                    { value: "a4", label: t("enclosures.tags.a4") },
+                    { value: "letter", label: t("enclosures.tags.letter") },
+                  ]}
+                  value={printing.paperName}
+                  onChange={printing.setPaperName}
+                />
+              </>
             )}
             <ExhibitScopeControl state={scope} />
           </>

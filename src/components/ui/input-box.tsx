@@ -50,6 +50,7 @@ export function InputBox({
       style={[
         styles.box,
         { backgroundColor: colors.input, borderColor: isFocused ? colors.accent : colors.input },
+        inputProps.readOnly && { backgroundColor: colors.page, borderColor: colors.page },
         isInvalid && { backgroundColor: colors.dangerTint, borderColor: colors.danger },
         style,
       ]}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Bar } from "react-native-progress";
 import { useReducedMotion } from "react-native-reanimated";
 
+import type { ColorName } from "@/constants/color-tokens";
 import { ANIMATION_DURATION_MS } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
@@ -11,12 +12,17 @@ interface ProgressBarProps {
   progress: number;
   /** The accessible name. Omit it where adjacent text already states the progress. */
   label?: string;
+  trackColor?: ColorName;
 }
 
 const BAR_HEIGHT = 6;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
-export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  progress,
+  label,
+  trackColor = "input",
+}: ProgressBarProps): ReactElement {
   const colors = useColorTokens();
   const isMotionReduced = useReducedMotion();
   return (
@@ -36,7 +42,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement
         borderWidth={0}
         borderRadius={BAR_HEIGHT / 2}
         color={progress >= 1 ? colors.success : colors.accent}
-        unfilledColor={colors.input}
+        unfilledColor={colors[trackColor]}
         animated={!isMotionReduced}
         animationType="timing"
         animationConfig={ANIMATION_CONFIG}

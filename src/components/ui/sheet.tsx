@@ -104,6 +104,7 @@ function Dialog({
   titleRef,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   const isFooterHidden = useIsFooterHidden();
   // Padding lifts the content over the keyboard. The library's `bottomInset` cannot: an open sheet
@@ -135,7 +136,7 @@ function Dialog({
         <IsInSheetContext value>{children}</IsInSheetContext>
       </ScrollView>
       {footer && !isFooterHidden ? (
-        <View style={styles.footer}>
+        <View style={[styles.footer, { borderColor: colors.border }]}>
           <MaxFontScaleContext value={LARGE_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </View>
       ) : null}
@@ -224,8 +225,9 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
   },
   titleRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
   title: { flex: 1 },

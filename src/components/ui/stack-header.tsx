@@ -57,7 +57,7 @@ function TabletHeader({
   return (
     <View style={[styles.tabletHeader, contentStyle, { paddingTop: insets.top + spacing.lg }]}>
       <Stack.Screen options={{ title, headerShown: false }} />
-      <View style={styles.tabletTitleRow}>
+      <View style={[styles.tabletTitleRow, Boolean(actions) && styles.besideActions]}>
         <BackButton onBack={onBack} />
         <View style={styles.titles}>
           {subtitle ? (
@@ -160,6 +160,8 @@ const styles = StyleSheet.create({
     minHeight: 60,
     marginLeft: -spacing.md,
   },
+  // A long title wraps before it pushes icon buttons onto a line of their own.
+  besideActions: { maxWidth: "80%" },
   tabletActions: {
     flexDirection: "row",
     flexWrap: "wrap",

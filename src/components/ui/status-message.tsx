@@ -46,7 +46,14 @@ function StatusMessage({
     <View style={styles.container}>
       {picture}
       <MessageText {...textProps} />
-      {action && <Button variant="secondary" label={action.label} onPress={action.onPress} />}
+      {action && (
+        <Button
+          variant="secondary"
+          label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -119,4 +126,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   text: { gap: spacing.sm, maxWidth: 360 },
+  action: { minWidth: 160, marginTop: spacing.xs },
 });

@@ -18,9 +18,14 @@ export interface StatusPillProps {
 export function StatusPill({ label, tone, icon }: StatusPillProps): ReactElement {
   const colors = useColorTokens();
   const foreground = tone ? toneColorNames[tone].foreground : "text";
-  const backgroundColor = tone && colors[toneColorNames[tone].background];
+  const backgroundColor = colors[tone ? toneColorNames[tone].background : "card"];
   return (
-    <View style={[styles.pill, { backgroundColor, borderColor: backgroundColor ?? colors.border }]}>
+    <View
+      style={[
+        styles.pill,
+        { backgroundColor, borderColor: tone ? backgroundColor : colors.border },
+      ]}
+    >
       {icon && <Icon name={icon} size={16} color={foreground} />}
       <AppText variant="captionStrong" color={foreground} style={styles.label}>
         {label}

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   names: { flex: 1, alignItems: "flex-start", gap: 2 },
   taxon: { fontStyle: "italic" },
   // A chip's touch target is taller than the pill that it draws.
-  enclosureLink: { maxWidth: "100%", marginVertical: -spacing.xs },
+  enclosureLink: { maxWidth: "100%", marginBottom: -spacing.xs },
 });

@@ -58,7 +58,14 @@ export function AssessmentRow({ chain, animalId }: AssessmentRowProps): ReactEle
     <ListRow
       title={animalId ? protocolName : describeSubject(entry.animalIds)}
       subtitle={animalId ? [byline, details].filter(Boolean).join(" · ") : `${details}\n${byline}`}
-      leading={!animalId && <AnimalThumbnail animalId={entry.animalIds[0]} />}
+      leading={
+        !animalId && (
+          <AnimalThumbnail
+            animalId={entry.animalIds[0]}
+            hasHabitatIcon={entry.animalIds.length > 1}
+          />
+        )
+      }
       trailing={
         protocol && (
           <TotalBlock>

@@ -30,7 +30,7 @@ function DraftRow({ values }: { values: AssessmentValues }): ReactElement | null
     <ListRow
       title={describeSubject(animalIds)}
       subtitle={`${protocol.name} · ${progress}`}
-      leading={<AnimalThumbnail animalId={animalIds[0]} />}
+      leading={<AnimalThumbnail animalId={animalIds[0]} hasHabitatIcon={animalIds.length > 1} />}
       trailing={<StatusPill tone="warning" label={t("common.notSaved")} />}
       onPress={() =>
         router.push(

@@ -41,7 +41,7 @@ function CellPad({ form, cell, onScore }: PadProps & { cell: ScoreCell }): React
     .join(" · ");
   return (
     <View style={isWide ? styles.widePad : styles.narrowPad}>
-      <View style={[styles.titleRow, isWide && styles.fill]}>
+      <View style={[styles.titleRow, isWide ? styles.fill : styles.narrowTitleRow]}>
         <View style={styles.fill}>
           <AppText variant="heading" numberOfLines={2}>
             {title}
@@ -113,5 +113,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   titleRow: { flexDirection: "row", alignItems: "center" },
+  // Aligns the comment icon, which is smaller than its touch target, with the last score.
+  narrowTitleRow: { marginRight: -spacing.sm },
   fill: { flex: 1 },
 });

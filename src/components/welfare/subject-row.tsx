@@ -47,7 +47,7 @@ export function SubjectRow({
       hasChevron
       title={title}
       subtitle={subtitle}
-      leading={<AnimalThumbnail animalId={animal.id} />}
+      leading={<AnimalThumbnail animalId={animal.id} hasHabitatIcon={kind === "enclosure"} />}
       onPress={() => onSelect(target)}
     />
   );

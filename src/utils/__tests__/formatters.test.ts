@@ -20,8 +20,8 @@ describe("createFormatters", () => {
     ["2027-01-11T01:30Z", "17:30"],
     ["2027-01-10T07:59Z", "yesterday 23:59"],
     ["2027-01-08T20:00Z", "Fri 12:00"],
-    ["2027-01-03T20:00Z", "Jan 3 12:00"],
-    ["2026-01-03T20:00Z", "Jan 3, 2026 12:00"],
+    ["2027-01-03T20:00Z", "Jan 3, 12:00"],
+    ["2026-01-03T20:00Z", "Jan 3, 2026, 12:00"],
   ])("shows %s in the facility's zone as %j", (instant, expectedText) => {
     expect(english.formatTimestamp(instant)).toBe(expectedText);
   });

@@ -13,11 +13,7 @@ import { GridCellSlot, HatchedCell } from "@/components/ui/grid/grid-cell-slot";
 import { GridColumnHeader } from "@/components/ui/grid/grid-headers";
 import { GridLine } from "@/components/ui/grid/grid-line";
 import type { DataGridProps, GridColumn, GridRow } from "@/components/ui/grid/grid-types";
-import {
-  MIN_PAGE_WIDTH_FOR_BUTTON,
-  MORE_COLUMNS_BUTTON_WIDTH,
-  MoreColumnsButton,
-} from "@/components/ui/grid/more-columns-button";
+import { getStripWidth, MoreColumnsStrip } from "@/components/ui/grid/more-columns-strip";
 import { GridNavigationContext, type GridNavigation } from "@/components/ui/grid/use-grid-cell";
 import { MAX_GRID_FONT_SCALE, useGridLayout } from "@/components/ui/grid/use-grid-layout";
 import { FIXED_CONTENT_POSITION, radii, spacing } from "@/constants/layout";
@@ -52,7 +48,6 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const layout = useGridLayout({ columns, viewportWidth: viewport.width, ...sizes });
   const pageWidth = viewport.width - layout.rowHeaderWidth;
-  const hasRoomForButton = pageWidth >= MIN_PAGE_WIDTH_FOR_BUTTON;
   const listRef = useRef<FlashListRef<Row>>(null);
   const horizontalScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollX = useSharedValue(0);
@@ -89,9 +84,8 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
     if (rowIndex < 0 || columnIndex < 0 || !list || viewport.width === 0) return;
 
     const { rowHeight, headerHeight, columnOffsets, columnWidths } = layout;
-    const coveredWidth = hasRoomForButton ? MORE_COLUMNS_BUTTON_WIDTH : 0;
     const x = getRevealOffset(
-      { start: scrollX.get(), size: pageWidth - coveredWidth },
+      { start: scrollX.get(), size: pageWidth - getStripWidth(pageWidth) },
       { start: columnOffsets[columnIndex] ?? 0, size: columnWidths[columnIndex] ?? 0 },
     );
     const offset = getRevealOffset(
@@ -123,6 +117,7 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
     />
   );
 
+  const hasCaptions = columns.some(({ caption }) => caption);
   const maxHeight = layout.headerHeight + rows.length * layout.rowHeight + 2 * BORDER_WIDTH;
   return (
     <GridNavigationContext value={navigation}>
@@ -164,7 +159,11 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
                 cells={columns.map(
                   (column) =>
                     renderColumnHeader?.(column) ?? (
-                      <GridColumnHeader key={column.id} column={column} />
+                      <GridColumnHeader
+                        key={column.id}
+                        column={column}
+                        isTopAligned={hasCaptions}
+                      />
                     ),
                 )}
               />
@@ -180,8 +179,8 @@ export function DataGrid<Row extends GridRow, Column extends GridColumn>({
               />
             </View>
           </Animated.ScrollView>
-          {hasRoomForButton && (
-            <MoreColumnsButton
+          {viewport.width > 0 && (
+            <MoreColumnsStrip
               layout={layout}
               pageWidth={pageWidth}
               scrollX={scrollX}

@@ -7,10 +7,16 @@ import { Touchable } from "@/components/ui/touchable";
 import type { ColorName } from "@/constants/color-tokens";
 import { spacing } from "@/constants/layout";
 
-export function GridColumnHeader({ column }: { column: GridColumn }): ReactElement {
+interface GridColumnHeaderProps {
+  column: GridColumn;
+  /** Set when any column has a caption, so that all labels share a baseline. */
+  isTopAligned: boolean;
+}
+
+export function GridColumnHeader({ column, isTopAligned }: GridColumnHeaderProps): ReactElement {
   const { label, caption, align = "right" } = column;
   return (
-    <View style={styles.columnHeader}>
+    <View style={[styles.columnHeader, isTopAligned && styles.topAligned]}>
       <AppText variant="captionStrong" align={align} numberOfLines={caption ? 1 : 2}>
         {label}
       </AppText>
@@ -64,6 +70,7 @@ export function GridRowHeader({
 
 const styles = StyleSheet.create({
   columnHeader: { flex: 1, justifyContent: "center", paddingHorizontal: spacing.md },
+  topAligned: { justifyContent: "flex-start", paddingTop: spacing.sm },
   rowHeader: {
     flex: 1,
     flexDirection: "row",

@@ -11,7 +11,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_TARGET } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
-interface MoreColumnsButtonProps {
+interface MoreColumnsStripProps {
   layout: GridLayout;
   /** The visible width beside the frozen column. */
   pageWidth: number;
@@ -19,29 +19,37 @@ interface MoreColumnsButtonProps {
   onScrollTo: (x: number) => void;
 }
 
-export const MORE_COLUMNS_BUTTON_WIDTH = MIN_TOUCH_TARGET;
-/** With less room beside the frozen column, the button would hide too much of the grid. */
-export const MIN_PAGE_WIDTH_FOR_BUTTON = 360;
+/** With less room beside the frozen column, a touch target would hide too much of the grid. */
+const MIN_PAGE_WIDTH_FOR_BUTTON = 360;
+const NARROW_STRIP_WIDTH = 28;
 /** Scroll offsets are rounded to whole pixels, and column widths are not. */
 const ROUNDING_TOLERANCE = 1;
 
-/** Covers the right edge while columns are cut off there, counts them, and scrolls to them. */
-export function MoreColumnsButton({
+export function getStripWidth(pageWidth: number): number {
+  return pageWidth >= MIN_PAGE_WIDTH_FOR_BUTTON ? MIN_TOUCH_TARGET : NARROW_STRIP_WIDTH;
+}
+
+/**
+ * Covers the right edge while columns are cut off there, and counts them. Where it is as wide as a
+ * touch target, it is a button that scrolls to them.
+ */
+export function MoreColumnsStrip({
   layout: { columnOffsets, columnWidths, headerHeight },
   pageWidth,
   scrollX,
   onScrollTo,
-}: MoreColumnsButtonProps): ReactElement | null {
+}: MoreColumnsStripProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const [hiddenCount, setHiddenCount] = useState(0);
+  const width = getStripWidth(pageWidth);
   const columnEnds = columnOffsets.map((offset, index) => offset + (columnWidths[index] ?? 0));
 
   useAnimatedReaction(
     () => {
       const visibleEnd = scrollX.get() + pageWidth + ROUNDING_TOLERANCE;
       if (columnEnds.every((end) => end <= visibleEnd)) return 0;
-      return columnEnds.filter((end) => end > visibleEnd - MORE_COLUMNS_BUTTON_WIDTH).length;
+      return columnEnds.filter((end) => end > visibleEnd - width).length;
     },
     (count, previousCount) => {
       if (count !== previousCount) scheduleOnRN(setHiddenCount, count);
@@ -50,32 +58,49 @@ export function MoreColumnsButton({
 
   if (hiddenCount === 0) return null;
 
-  return (
+  const style = [
+    styles.strip,
+    { width, backgroundColor: colors.accentTint, borderColor: colors.border },
+  ];
+  const content = (
+    <>
+      <View style={[styles.count, { height: headerHeight }]}>
+        <AppText
+          variant="captionStrong"
+          color="accent"
+          maxFontSizeMultiplier={1}
+        >{`+${hiddenCount}`}</AppText>
+      </View>
+      <View style={styles.arrow}>
+        <Icon name="chevron-right" color="accent" />
+      </View>
+    </>
+  );
+  return width < MIN_TOUCH_TARGET ? (
+    <View aria-hidden style={[style, styles.passThrough]}>
+      {content}
+    </View>
+  ) : (
     <Touchable
       aria-label={t("common.grid.moreColumns", { count: hiddenCount })}
       onPress={() => onScrollTo(columnOffsets.at(-hiddenCount) ?? 0)}
-      style={[styles.button, { backgroundColor: colors.accentTint, borderColor: colors.border }]}
+      style={style}
     >
-      <View style={[styles.count, { height: headerHeight }]}>
-        <AppText variant="captionStrong" color="accent">{`+${hiddenCount}`}</AppText>
-      </View>
-      <View style={styles.arrow}>
-        <Icon name="chevron-right" size={26} color="accent" />
-      </View>
+      {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  strip: {
     position: "absolute",
     top: 0,
     right: 0,
     bottom: 0,
     alignItems: "center",
-    width: MORE_COLUMNS_BUTTON_WIDTH,
     borderLeftWidth: 1,
   },
+  passThrough: { pointerEvents: "none" },
   count: { justifyContent: "center" },
   arrow: { flex: 1, justifyContent: "center" },
 });
