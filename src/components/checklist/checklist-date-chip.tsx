@@ -35,9 +35,19 @@ export function ChecklistDateChip({
         aria-label={t("checklist.changeDay", { date: getLabel(date) })}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet isOpen={isOpen} title={t("checklist.chooseDay")} options={dates.map((option, ageInDays) => ({
-  value: option, label: getLabel(option), caption: ageInDays < EDITABLE_DAY_COUNT ? formatShortDate(option) : t("checklist.readOnly") }))}
-  value={date} onSelect={setDate} onClose={() => setIsOpen(false)} />
+      <OptionSheet
+        isOpen={isOpen}
+        title={t("checklist.chooseDay")}
+        options={dates.map((option, ageInDays) => ({
+          value: option,
+          label: getLabel(option),
+          caption:
+            ageInDays < EDITABLE_DAY_COUNT ? formatShortDate(option) : t("checklist.readOnly"),
+        }))}
+        value={date}
+        onSelect={setDate}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

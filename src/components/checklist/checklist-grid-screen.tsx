@@ -15,10 +15,6 @@ import { useChecklistDate, type ChecklistDate } from "@/hooks/checklist/use-chec
 import { useChecklistEditor, type ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useChecklistGrid, type ChecklistGridLayout } from "@/hooks/checklist/use-checklist-grid";
 import { useRequestedRows } from "@/hooks/checklist/use-requested-rows";
-import {
-  useTemplateProgress,
-  type ProgressByTemplateId,
-} from "@/hooks/checklist/use-template-progress";
 import { useExhibitScope, type ExhibitScopeState } from "@/hooks/use-exhibit-scope";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useGridSelection, type GridSelection } from "@/hooks/use-grid-selection";
@@ -27,17 +23,10 @@ interface GridBodyProps {
   editor: ChecklistEditor;
   layout: ChecklistGridLayout;
   selection: GridSelection;
-  progressByTemplateId: ProgressByTemplateId;
   onRowMount: (rowIndex: number) => void;
 }
 
-function GridBody({
-  editor,
-  layout,
-  selection,
-  progressByTemplateId,
-  onRowMount,
-}: GridBodyProps): ReactElement {
+function GridBody({ editor, layout, selection, onRowMount }: GridBodyProps): ReactElement {
   const { template, templates } = layout;
 
   if (editor.status === "loading") return <SkeletonList rowCount={6} />;
@@ -50,7 +39,6 @@ function GridBody({
       <TemplateTabs
         editor={editor}
         templates={templates}
-        progressByTemplateId={progressByTemplateId}
         selectedId={template.id}
         onSelect={(templateId) => {
           selection.selectCell(null);
@@ -85,8 +73,6 @@ function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
     checklistDate,
     requestedEnclosures: requestedRows,
   });
-  // Reads run in hook order, so the count over all rows does not delay the visible ones.
-  const progressByTemplateId = useTemplateProgress(layout.templates, enclosures, editor.date);
   const selection = useGridSelection();
   return (
     <FormScreen
@@ -107,13 +93,7 @@ function DatedGrid({ scope, checklistDate }: DatedGridProps): ReactElement {
         )
       }
     >
-      <GridBody
-        editor={editor}
-        layout={layout}
-        selection={selection}
-        progressByTemplateId={progressByTemplateId}
-        onRowMount={requestRow}
-      />
+      <GridBody editor={editor} layout={layout} selection={selection} onRowMount={requestRow} />
     </FormScreen>
   );
 }

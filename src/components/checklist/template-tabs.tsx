@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -7,12 +7,11 @@ import { radii } from "@/constants/layout";
 import type { ChecklistTemplate } from "@/domain/reference";
 import type { ChecklistEditor } from "@/hooks/checklist/use-checklist-editor";
 import { useEditedTemplateIds } from "@/hooks/checklist/use-edited-template-ids";
-import type { ProgressByTemplateId } from "@/hooks/checklist/use-template-progress";
+import { useTemplateProgress } from "@/hooks/checklist/use-template-progress";
 
 interface TemplateTabsProps {
   editor: ChecklistEditor;
   templates: ChecklistTemplate[];
-  progressByTemplateId: ProgressByTemplateId;
   selectedId: string;
   onSelect: (templateId: string) => void;
 }
@@ -21,12 +20,17 @@ interface TemplateTabsProps {
 export function TemplateTabs({
   editor,
   templates,
-  progressByTemplateId,
   selectedId,
   onSelect,
 }: TemplateTabsProps): ReactElement {
   const { t } = useTranslation();
   const editedTemplateIds = useEditedTemplateIds(editor, templates);
+  // Deferred, so that the count over all rows is read after the answers of the visible ones.
+  const progressByTemplateId = useTemplateProgress(
+    useDeferredValue(templates),
+    useDeferredValue(editor.enclosures),
+    editor.date,
+  );
 
   function getLabel({ id, name }: ChecklistTemplate): string {
     if (editedTemplateIds.includes(id)) return `${name} · ${t("common.notSaved")}`;

@@ -5,7 +5,7 @@ import type { ChecklistTemplate, Enclosure } from "@/domain/reference";
 import { useDatabaseQuery } from "@/hooks/session/use-database-query";
 import { useReference } from "@/hooks/session/use-reference";
 
-export type ProgressByTemplateId = Partial<
+type ProgressByTemplateId = Partial<
   Record<string, Pick<ChecklistProgress, "doneCount" | "requiredCount">>
 >;
 
