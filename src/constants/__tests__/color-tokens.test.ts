@@ -1,12 +1,15 @@
 import {
+  ARTWORK_FOREGROUND_COLOR,
   colorTokens,
   FEATURE_GLYPH_COLOR,
   featureColors,
   toneColorNames,
   type ColorName,
 } from "@/constants/color-tokens";
+import { artworkByHabitat, getHabitatArtwork } from "@/constants/habitat-artwork";
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_LARGE_TEXT_CONTRAST_RATIO = 3;
 
 /** WCAG 2.2 relative luminance of a `#RRGGBB` color. */
 function getLuminance(color: string) {
@@ -54,3 +57,14 @@ test.each(["light", "dark"] as const)(
 test.each(Object.entries(featureColors))("a glyph on the %s color reaches 4.5:1", (_, color) => {
   expect(getContrastRatio(FEATURE_GLYPH_COLOR, color)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
 });
+
+test.each([...artworkByHabitat.keys(), null])(
+  "a title on the %s artwork reaches 3:1",
+  (habitat) => {
+    const { topColor } = getHabitatArtwork(habitat);
+
+    expect(getContrastRatio(ARTWORK_FOREGROUND_COLOR, topColor)).toBeGreaterThanOrEqual(
+      MIN_LARGE_TEXT_CONTRAST_RATIO,
+    );
+  },
+);
