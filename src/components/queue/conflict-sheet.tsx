@@ -93,4 +93,6 @@ export function ConflictSheet({
   );
 }
 
-const styles = StyleSheet.create({ versions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md } });
+const styles = StyleSheet.create({
+  versions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+});

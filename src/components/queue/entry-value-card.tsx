@@ -29,7 +29,11 @@ export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): 
       accessible
       role="group"
       aria-label={`${label}: ${value}, ${caption}`}
-      style={[styles.card, isLargeText && styles.fullWidth, { backgroundColor: colors.page, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        isLargeText && styles.fullWidth,
+        { backgroundColor: colors.page, borderColor: colors.border },
+      ]}
     >
       <AppText variant="label" color="textSecondary">
         {label}
@@ -37,10 +41,14 @@ export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): 
       {measurement ? (
         <View style={styles.measurement}>
           <AppText variant="valueDisplay">{measurement.number}</AppText>
-          <AppText variant="caption" color="textSecondary">{measurement.unit}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {measurement.unit}
+          </AppText>
         </View>
       ) : (
-        <AppText variant={value.length > MAX_LARGE_VALUE_LENGTH ? "body" : "title"}>{value}</AppText>
+        <AppText variant={value.length > MAX_LARGE_VALUE_LENGTH ? "body" : "title"}>
+          {value}
+        </AppText>
       )}
       <AppText variant="caption" color="textSecondary">
         {caption}
@@ -50,7 +58,14 @@ export function EntryValueCard({ label, entry, caption }: EntryValueCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 0, gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  card: {
+    flexGrow: 1,
+    flexBasis: 0,
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
   fullWidth: { flexBasis: "100%" },
   measurement: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
 });

@@ -20,8 +20,18 @@ export function LicensesScreen(): ReactElement {
       subtitle={t("settings.licenses.packages", { count: packages.length })}
       isScrollable={false}
     >
-      <RowList sections={[{ key: "packages", items: packages }]} getItemKey={({ name }) => name}
- renderItem={(item) => <ListRow title={item.name} subtitle={item.license} hasChevron onPress={() => setSelectedPackage(item)} />} />
+      <RowList
+        sections={[{ key: "packages", items: packages }]}
+        getItemKey={({ name }) => name}
+        renderItem={(item) => (
+          <ListRow
+            title={item.name}
+            subtitle={item.license}
+            hasChevron
+            onPress={() => setSelectedPackage(item)}
+          />
+        )}
+      />
       {selectedPackage && (
         <Sheet
           isOpen

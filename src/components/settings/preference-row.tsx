@@ -37,7 +37,15 @@ export function PreferenceRow<Value extends string>({
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet isOpen={isOpen} title={title} message={message} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      <OptionSheet
+        isOpen={isOpen}
+        title={title}
+        message={message}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -47,7 +47,10 @@ export function useSignInForm(): SignInForm {
     errorMessage: lengthError ?? (errorKey && t(`auth.errors.${errorKey}`)),
     isNameInvalid: isNameMissing || lengthError !== null || error === "facilityNotFound",
     hint: t(
- error === "facilityNotFound" || error === "noFieldAccess" ? `auth.errorHints.${error}` : "auth.signInHint"),
+      error === "facilityNotFound" || error === "noFieldAccess"
+        ? `auth.errorHints.${error}`
+        : "auth.signInHint",
+    ),
     isPending,
 
     changeFacilityName(text) {

@@ -33,7 +33,11 @@ export function useChecklistRound(enclosures: Enclosure[], date: CalendarDate): 
   const { facility, templates } = useReference();
   const { timezone } = facility;
   const enclosureIds = enclosures.map(({ id }) => id);
-  const { data: answers, status, refetch } = useDatabaseQuery({
+  const {
+    data: answers,
+    status,
+    refetch,
+  } = useDatabaseQuery({
     key: ["checklist-answers", date, timezone, enclosureIds],
     topics: ["checklist"],
     query: (connection) => listChecklistAnswers(connection, { date, timezone, enclosureIds }),
@@ -51,7 +55,7 @@ export function useChecklistRound(enclosures: Enclosure[], date: CalendarDate): 
         enclosure,
         hasChecklist: items.length > 0,
         progress: calculateSavedProgress(items, answers[enclosure.id]),
- openItems: listOpenItems(items, answers[enclosure.id]),
+        openItems: listOpenItems(items, answers[enclosure.id]),
       };
     });
   }, [answers, enclosures, itemsByEnclosureId]);
