@@ -5,11 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
+import { observable, type Observable } from "@legendapp/state";
+import { useValue } from "@legendapp/state/react";
 import {
   use,
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type ComponentRef,
   type ReactElement,
   type ReactNode,
@@ -90,6 +93,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 interface DialogProps extends SheetProps {
+  /** True during the exit animation, when the library still renders the last props. */
+  isClosing$: Observable<boolean>;
   maxHeight: number;
   titleRef: AppTextProps["ref"];
 }
@@ -100,6 +105,7 @@ function Dialog({
   message,
   children,
   footer,
+  isClosing$,
   maxHeight,
   titleRef,
 }: DialogProps): ReactElement {
@@ -107,16 +113,18 @@ function Dialog({
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   const isFooterHidden = useIsFooterHidden();
+  const isClosing = useValue(isClosing$);
   // Padding lifts the content over the keyboard. The library's `bottomInset` cannot: an open sheet
   // ignores a change of it.
   const paddingBottom = Math.max(useKeyboardHeight(), insets.bottom);
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={!isClosing}
+      aria-hidden={isClosing}
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={{ maxHeight, paddingBottom }}
+      style={[{ maxHeight, paddingBottom }, isClosing && styles.closing]}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View>
@@ -151,6 +159,7 @@ function OpenSheet(props: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<ComponentRef<typeof Text>>(null);
   const hasOpenedRef = useRef(false);
+  const [isClosing$] = useState(() => observable(false));
   const dismissToast = use(DismissToastContext);
   useSheetRegistration();
   useAndroidBackButton(onClose);
@@ -160,6 +169,11 @@ function OpenSheet(props: SheetProps): ReactElement {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  useLayoutEffect(() => {
+    isClosing$.set(false);
+    return () => isClosing$.set(true);
+  }, [isClosing$]);
 
   // The library leaves a sheet on screen if it unmounts before its first animation, unless it was
   // dismissed first. A layout effect's cleanup runs before the library's own.
@@ -202,7 +216,12 @@ function OpenSheet(props: SheetProps): ReactElement {
       onDismiss={handleDismiss}
     >
       <BottomSheetView>
-        <Dialog {...props} titleRef={titleRef} maxHeight={height - topInset - HANDLE_HEIGHT} />
+        <Dialog
+          {...props}
+          isClosing$={isClosing$}
+          titleRef={titleRef}
+          maxHeight={height - topInset - HANDLE_HEIGHT}
+        />
       </BottomSheetView>
     </BottomSheetModal>
   );
@@ -219,6 +238,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  closing: { pointerEvents: "none" },
   handle: { alignItems: "center", justifyContent: "center", height: HANDLE_HEIGHT },
   handleBar: { width: 40, height: 5, borderRadius: radii.pill },
   content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
