@@ -17,11 +17,16 @@ import type { SyncContext } from "@/sync/sync-context";
 /** At 3 bytes per character, `maxJsonLength` stays under the server's 10 MB. */
 export const BATCH_LIMITS: BatchLimits = { maxEntryCount: 1000, maxJsonLength: 3_000_000 };
 
+/** Enough that the server has a batch to work on while the device stores results. */
+const MAX_BATCHES_IN_FLIGHT = 3;
+
 interface BatchOutcome {
   accepted: AcceptedEntry[];
   rejected: RejectedEntry[];
   /** Why the remaining entries of the batch have no answer. */
   failure: ApiError | null;
+  /** The server refused the first request, and will refuse the batches that were sent after it. */
+  wasRefused: boolean;
 }
 
 interface SentBatch {
@@ -52,31 +57,8 @@ async function postEntries(api: ApiClient, batch: Entry[]): Promise<PostResult[]
   return response.isRejection ? postSingly(api, batch) : [response];
 }
 
-/**
- * Posts `batch` without waiting for the answer to `previous`. The server refuses it if it would
- * overtake `previous`, and it is then posted again once `previous` is answered.
- */
-async function postEntriesAfter(
-  api: ApiClient,
-  batch: Entry[],
-  previous: SentBatch,
-): Promise<PostResult[]> {
-  const response = await postBatch(api, batch, previous.lastEntryId);
-  if (!(response instanceof ApiError)) return response;
-  if (!response.isRejection) return [response];
-  const { failure } = await previous.outcome;
-  return failure ? [failure] : postEntries(api, batch);
-}
-
-async function sendBatch(
-  api: ApiClient,
-  batch: Entry[],
-  previous?: SentBatch,
-): Promise<BatchOutcome> {
-  const results = await (previous
-    ? postEntriesAfter(api, batch, previous)
-    : postEntries(api, batch));
-  const outcome: BatchOutcome = { accepted: [], rejected: [], failure: null };
+function createOutcome(batch: Entry[], results: PostResult[]): BatchOutcome {
+  const outcome: BatchOutcome = { accepted: [], rejected: [], failure: null, wasRefused: false };
   for (const [index, entry] of batch.entries()) {
     const result = results[index];
     if (!result) break;
@@ -85,6 +67,26 @@ async function sendBatch(
     else outcome.failure = result;
   }
   return outcome;
+}
+
+/**
+ * Posts `batch` without waiting for the answer to `previous`. The server refuses it if it would
+ * overtake `previous`, and it is then posted again once `previous` is answered.
+ */
+async function sendBatch(
+  api: ApiClient,
+  batch: Entry[],
+  previous: SentBatch | undefined,
+): Promise<BatchOutcome> {
+  if (!previous) return createOutcome(batch, await postEntries(api, batch));
+
+  const response = await postBatch(api, batch, previous.lastEntryId);
+  if (!(response instanceof ApiError)) return createOutcome(batch, response);
+  if (!response.isRejection) return createOutcome(batch, [response]);
+
+  const { failure } = await previous.outcome;
+  const results = failure ? [failure] : await postEntries(api, batch);
+  return { ...createOutcome(batch, results), wasRefused: true };
 }
 
 async function storeOutcome(
@@ -107,9 +109,9 @@ async function storeOutcome(
  * If any of the user's entries is due, sends all that are not rejected, in order. Resolves with the
  * number of rejections, or rejects with the `ApiError` that interrupted the push.
  *
- * Two batches are in flight at a time, also while results are stored, so that round trips overlap
- * the server's work and the device's. Results are stored in order. After a failure, those of the
- * later batch are dropped.
+ * Several batches are in flight at a time, also while results are stored, so that round trips
+ * overlap the server's work and the device's. Results are stored in order. After a failure, those
+ * of the later batches are dropped.
  */
 export async function pushEntries(context: SyncContext): Promise<number> {
   const { database, api, clock, userId } = context;
@@ -118,21 +120,24 @@ export async function pushEntries(context: SyncContext): Promise<number> {
 
   const batchesInFlight: SentBatch[] = [];
 
-  async function sendNextBatch(): Promise<void> {
-    const batch = await database.write((transaction) =>
-      claimBatch(transaction, userId, BATCH_LIMITS),
-    );
-    if (batch.length === 0) return;
-    const outcome = sendBatch(api, batch, batchesInFlight.at(-1));
-    batchesInFlight.push({ lastEntryId: batch.at(-1)?.id, outcome });
+  async function sendNextBatches(): Promise<void> {
+    while (batchesInFlight.length < MAX_BATCHES_IN_FLIGHT) {
+      const batch = await database.write((transaction) =>
+        claimBatch(transaction, userId, BATCH_LIMITS),
+      );
+      if (batch.length === 0) return;
+      const outcome = sendBatch(api, batch, batchesInFlight.at(-1));
+      batchesInFlight.push({ lastEntryId: batch.at(-1)?.id, outcome });
+    }
   }
 
-  await sendNextBatch();
-  await sendNextBatch();
+  await sendNextBatches();
   let rejectionCount = 0;
   for (let sent = batchesInFlight.shift(); sent; sent = batchesInFlight.shift()) {
     const outcome = await sent.outcome;
-    if (!outcome.failure) await sendNextBatch();
+    // A new batch behind a refused one would be refused too, and so on to the end of the queue.
+    const isBehindRefusedBatch = outcome.wasRefused && batchesInFlight.length > 0;
+    if (!outcome.failure && !isBehindRefusedBatch) await sendNextBatches();
     await storeOutcome(context, outcome);
     if (outcome.failure) throw outcome.failure;
     rejectionCount += outcome.rejected.length;

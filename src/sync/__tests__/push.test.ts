@@ -15,6 +15,15 @@ import {
 } from "../../../test/fixtures/sync-queries";
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
+/** Holds the first batch until the server has answered the second. */
+function letSecondBatchOvertake(device: Parameters<typeof interceptRequests>[0]) {
+  let releaseFirstBatch: (() => void) | undefined;
+  interceptRequests(device, /batch/, (forward) => {
+    if (releaseFirstBatch) return forward().finally(releaseFirstBatch);
+    return new Promise<void>((resolve) => (releaseFirstBatch = resolve)).then(forward);
+  });
+}
+
 describe("pushing entries", () => {
   it("keeps an entry local, and sends no request, while offline", async () => {
     const { session, device, buildReading } = await createTestFacility().openSession({
@@ -78,14 +87,28 @@ describe("pushing entries", () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession();
     const readings = Array.from({ length: 1500 }, () => buildReading());
-    let releaseFirstBatch: (() => void) | undefined;
-    interceptRequests(device, /batch/, (forward) => {
-      if (releaseFirstBatch) return forward().finally(releaseFirstBatch);
-      return new Promise<void>((resolve) => (releaseFirstBatch = resolve)).then(forward);
-    });
+    letSecondBatchOvertake(device);
 
     await saveAndSync(session, ...readings);
 
+    expect(getServerIds(facility.server)).toEqual(getIds(readings));
+  });
+
+  it("repeats only the batches in flight after one overtakes the previous one", async () => {
+    const facility = createTestFacility();
+    const { session, device, buildReading } = await facility.openSession();
+    const readings = Array.from({ length: 7000 }, () => buildReading());
+    const statuses: number[] = [];
+    interceptRequests(device, /batch/, async (forward) => {
+      const response = await forward();
+      statuses.push(response.status);
+      return response;
+    });
+    letSecondBatchOvertake(device);
+
+    await saveAndSync(session, ...readings);
+
+    expect(statuses.filter((status) => status === 409).length).toBeLessThanOrEqual(3);
     expect(getServerIds(facility.server)).toEqual(getIds(readings));
   });
 
@@ -111,14 +134,14 @@ describe("pushing entries", () => {
     },
   );
 
-  it("sends no third batch after the first has failed", async () => {
+  it("sends no fourth batch after the first has failed", async () => {
     const { session, device, buildReading } = await createTestFacility().openSession();
     interceptRequests(device, /batch/, resetConnection);
     const paths = recordRequestPaths(device);
 
-    await saveAndSync(session, ...Array.from({ length: 2500 }, () => buildReading()));
+    await saveAndSync(session, ...Array.from({ length: 3500 }, () => buildReading()));
 
-    expect(paths).toEqual(["/entries/batch", "/entries/batch"]);
+    expect(paths).toEqual(["/entries/batch", "/entries/batch", "/entries/batch"]);
   });
 
   it("sends the second batch when the first is rejected", async () => {
