@@ -95,18 +95,18 @@ export function applyInput({
   return isUndone ? null : { ...base, input: nextInput };
 }
 
-/** An edit that was made while `entry` was being saved follows that entry, and not its old base. */
-export function rebaseEdit(
-  { input }: ChecklistEdit,
+/**
+ * The cell's edit once `entry` is saved, if the user entered `input` while it was being saved. The
+ * edit follows that entry and not its old base, and is null if the two agree.
+ */
+export function rebaseInput(
+  input: ChecklistInput,
   entry: ChecklistEntry,
   decimalSeparator: DecimalSeparator,
-): ChecklistEdit {
-  return {
-    input,
-    baseInput: convertValueToInput(entry.value, decimalSeparator),
-    baseVersion: entry.baseVersion,
-    supersedesId: entry.id,
-  };
+): ChecklistEdit | null {
+  const baseInput = convertValueToInput(entry.value, decimalSeparator);
+  if (input === baseInput) return null;
+  return { input, baseInput, baseVersion: entry.baseVersion, supersedesId: entry.id };
 }
 
 export function hasEdits(enclosureEdits: EnclosureEdits | undefined): boolean {

@@ -1,6 +1,6 @@
 import type { ChecklistAnswer } from "@/domain/checklist";
 import { listChecklistChanges } from "@/domain/checklist-changes";
-import { applyInput, parseChecklistInput, rebaseEdit } from "@/domain/checklist-draft";
+import { applyInput, parseChecklistInput, rebaseInput } from "@/domain/checklist-draft";
 import type { ChecklistEntry, ChecklistValue } from "@/domain/entries";
 
 import { buildItem } from "../../../test/fixtures/checklist-definitions";
@@ -48,15 +48,20 @@ describe("applyInput", () => {
   });
 });
 
-test("rebaseEdit makes a late edit follow the entry that was saved before it", () => {
-  const edit = { input: "25,6", baseInput: "", baseVersion: 0, supersedesId: null };
+describe("rebaseInput", () => {
   const entry = { id: "saved", value: 25.4, baseVersion: 0 } as ChecklistEntry;
 
-  expect(rebaseEdit(edit, entry, ",")).toEqual({
-    input: "25,6",
-    baseInput: "25,4",
-    baseVersion: 0,
-    supersedesId: "saved",
+  test("makes a late edit follow the entry that was saved before it", () => {
+    expect(rebaseInput("25,6", entry, ",")).toEqual({
+      input: "25,6",
+      baseInput: "25,4",
+      baseVersion: 0,
+      supersedesId: "saved",
+    });
+  });
+
+  test("drops a late edit that equals the saved entry", () => {
+    expect(rebaseInput("25,4", entry, ",")).toBeNull();
   });
 });
 

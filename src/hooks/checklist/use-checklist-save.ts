@@ -6,7 +6,7 @@ import { listChecklistChanges, type ChecklistChange } from "@/domain/checklist-c
 import {
   getCellKey,
   omitEnclosures,
-  rebaseEdit,
+  rebaseInput,
   type ChecklistCellAddress,
 } from "@/domain/checklist-draft";
 import type { ChecklistEntry } from "@/domain/entries";
@@ -84,11 +84,18 @@ export function useChecklistSave(editor: ChecklistEditor): ChecklistSave {
 
   async function saveChanges(): Promise<boolean> {
     const entries = changes.map(createEntry);
-    if (!(await draft.save(entries, omitEnclosures({ edits }, enclosureIds)))) return false;
-    for (const entry of entries) {
+    const submittedCells = entries.map((entry) => {
       const name = `edits.${entry.enclosureId}.${entry.itemId}` as const;
-      const keptEdit = draft.form.getValues(name);
-      if (keptEdit) draft.form.setValue(name, rebaseEdit(keptEdit, entry, decimalSeparator));
+      return { entry, name, baseInput: draft.form.getValues(name)?.baseInput };
+    });
+    if (!(await draft.save(entries, omitEnclosures({ edits }, enclosureIds)))) return false;
+
+    for (const { entry, name, baseInput } of submittedCells) {
+      const lateEdit = draft.form.getValues(name);
+      // An edit undone during the save returned the cell to `baseInput`, which `entry` has replaced.
+      const lateInput = lateEdit === null ? baseInput : lateEdit?.input;
+      if (lateInput !== undefined)
+        draft.form.setValue(name, rebaseInput(lateInput, entry, decimalSeparator));
     }
     return true;
   }

@@ -108,6 +108,53 @@ test("an edit keeps the version that the user saw when a colleague's answer arri
   expect(await saveChanges(signedIn)).toMatchObject([{ value: 25.4, baseVersion: 0 }]);
 });
 
+describe("an edit that is undone while its save commits", () => {
+  /** Saves `savedText`, enters `lateText` before the commit, and opens the form again. */
+  async function typeDuringSave(signedIn: SignedInDevice, savedText: string, lateText: string) {
+    await openForm(signedIn);
+    await fireEvent.changeText(screen.getByLabelText("Temperature"), savedText);
+    let releaseDatabase = () => {};
+    const databaseLock = new Promise<void>((resolve) => (releaseDatabase = resolve));
+    void signedIn.session.database.read(() => databaseLock);
+
+    await fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
+    await fireEvent.changeText(screen.getByLabelText("Temperature"), lateText);
+    await act(async () => releaseDatabase());
+    await screen.findByText("Saved on this device");
+    await screen.unmount();
+    await openForm(signedIn);
+  }
+
+  test("leaves a cleared first answer empty, and marks it as not saved", async () => {
+    const signedIn = await openScreenSession(createLosAngelesFacility(), { isOnline: false });
+
+    await typeDuringSave(signedIn, "25.4", "");
+
+    expect(screen.getByLabelText("Temperature")).toHaveDisplayValue("");
+    expect(screen.getByText("Not saved")).toBeOnTheScreen();
+  });
+
+  test("keeps the earlier answer that was typed back in", async () => {
+    const facility = createLosAngelesFacility();
+    facility.commitAnswer("Temperature", { value: 25 });
+    const signedIn = await openScreenSession(facility);
+    signedIn.setOnline(false);
+
+    await typeDuringSave(signedIn, "25.4", "25");
+
+    expect(screen.getByLabelText("Temperature")).toHaveDisplayValue("25");
+  });
+
+  test("supersedes the committed entry at the next save", async () => {
+    const signedIn = await openScreenSession(createLosAngelesFacility(), { isOnline: false });
+    await typeDuringSave(signedIn, "25.4", "");
+
+    const entries = await saveChanges(signedIn);
+
+    expect(entries).toMatchObject([{ value: 25.4 }, { value: null, supersedesId: entries[0]!.id }]);
+  });
+});
+
 test("shows who answered and when, and yesterday's number", async () => {
   const facility = createLosAngelesFacility();
   facility.commitAnswer("Temperature", { value: 25.3, date: "2027-01-09" });
