@@ -1,3 +1,5 @@
+import { colorTokens } from "@/constants/color-tokens";
+
 import { DEMO_PASSWORD } from "../../dev/demo/accounts";
 import {
   enterWrongPins,
@@ -9,6 +11,7 @@ import {
   switchUserKeepingQueue,
 } from "../support/accounts";
 import { getEnclosureRow, saveTemperature } from "../support/checklist-actions";
+import { convertToCssColor } from "../support/css-color";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
@@ -55,6 +58,33 @@ test("replaces a forgotten PIN after the sign-in page", async () => {
   await signInWithPin(device, "aquarist", NEW_PIN);
 
   await expect(getAvatarButton(device, "aquarist")).toBeVisible();
+});
+
+test.describe("the PIN dots", () => {
+  const { danger, textSecondary } = colorTokens.light;
+  const getFirstDot = () =>
+    device.page.getByRole("img", { name: "0 of 6 digits entered" }).locator("div").first();
+
+  test.beforeEach(async () => {
+    await switchUser(device, "aquarist");
+    await getAccountRow(device, "aquarist").click();
+    await enterWrongPins(device, 1);
+  });
+
+  test("are red after a wrong PIN", async () => {
+    await expect(getFirstDot()).toHaveCSS("border-color", convertToCssColor(danger));
+  });
+
+  test("are not red when Forgot PIN fails offline", async () => {
+    await device.goOffline();
+
+    await getButton(device, "Forgot PIN").click();
+
+    await expect(
+      device.page.getByText("Offline: the sign-in page needs a connection"),
+    ).toBeVisible();
+    await expect(getFirstDot()).toHaveCSS("border-color", convertToCssColor(textSecondary));
+  });
 });
 
 test("changes the PIN offline after asking for the current one", async () => {

@@ -47,11 +47,7 @@ export function EnterPinScreen({ account }: { account: Account }): ReactElement 
           />
         </AccountPanel>
       ) : (
-        <PinPrompt
-          name={name}
-          title={t("auth.pin.enterTitle")}
-          input={{ ...form.input, errorMessage: form.signInPageError ?? form.input.errorMessage }}
-        >
+        <PinPrompt name={name} title={t("auth.pin.enterTitle")} input={form.input}>
           <Button
             variant="text"
             label={t("auth.pin.forgot")}

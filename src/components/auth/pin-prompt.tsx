@@ -25,7 +25,7 @@ function PinDots({ input }: { input: PinInput }): ReactElement {
   const colors = useColorTokens();
   const progressText = t("auth.pin.progress", { entered: input.digitCount, total: PIN_LENGTH });
   useChangeAnnouncement(input.digitCount > 0 ? progressText : null);
-  const emptyStyle = { borderColor: input.errorMessage ? colors.danger : colors.textSecondary };
+  const emptyStyle = { borderColor: input.isPinWrong ? colors.danger : colors.textSecondary };
   const filledStyle = { borderColor: colors.accent, backgroundColor: colors.accent };
   return (
     <View accessible role="img" aria-label={progressText} style={styles.dots}>

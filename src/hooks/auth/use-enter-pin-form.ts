@@ -31,11 +31,12 @@ export function useEnterPinForm(account: Account): EnterPinForm {
     return t("auth.pin.incorrect", { count: result.remainingAttemptCount });
   });
 
+  const signInPageError = error && t(`auth.errors.${error === "offline" ? "pageOffline" : error}`);
   return {
     refusal,
-    input,
+    input: signInPageError ? { ...input, errorMessage: signInPageError, isPinWrong: false } : input,
     isSignInPagePending: isPending,
-    signInPageError: error && t(`auth.errors.${error === "offline" ? "pageOffline" : error}`),
+    signInPageError,
     openSignInPage: () => signIn(request),
     resetPin: () => signIn({ ...request, pinResetAccountId: account.id }),
   };
