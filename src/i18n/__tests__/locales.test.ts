@@ -29,6 +29,13 @@ test("every singular message has a plural", () => {
   expect(keys).toEqual(expect.arrayContaining(pluralKeys));
 });
 
+// The article depends on the value: "desde la 1:40", "desde las 8:40", "desde ayer", "desde el vie".
+test("no Spanish word directly precedes a time or a relative day", () => {
+  const messages = flattenMessages(es).filter(([, text]) => /\p{L} \{\{(time|day)\}\}/u.test(text));
+
+  expect(messages).toEqual([]);
+});
+
 test("the system preference takes the first supported device language", () => {
   expect(selectLanguage("system", ["ca", "es", "en"])).toBe("es");
 });
