@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
+import { AppText, MaxFontScaleContext } from "@/components/ui/app-text";
 import { ChartPlot, PLOT_HEIGHT, PLOT_INSET, scaleCoordinate } from "@/components/water/chart-plot";
-import { spacing } from "@/constants/layout";
+import { LARGE_FONT_SCALE, spacing } from "@/constants/layout";
 import { calculateChartLayout, findNearestPointIndex } from "@/domain/chart-layout";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useChartSummary } from "@/hooks/water/use-chart-summary";
 import type { ParameterHistory } from "@/hooks/water/use-water-history";
@@ -24,6 +25,7 @@ const MIN_AXIS_CHARACTER_COUNT = 4;
 export function ReadingChart({ history, selectedId, onSelect }: ReadingChartProps): ReactElement {
   const { formatNumber, formatDay, formatTimestamp } = useFormatters();
   const summary = useChartSummary(history);
+  const fontScale = useFontScale(LARGE_FONT_SCALE);
   const [width, setWidth] = useState(0);
   const { parameter, readings } = history;
 
@@ -33,8 +35,9 @@ export function ReadingChart({ history, selectedId, onSelect }: ReadingChartProp
   );
   const selectedIndex = readings.findIndex(({ entry }) => entry.id === selectedId);
   const labelLengths = layout.axisLabels.map(({ value }) => formatNumber(value).length);
-  const axisWidth =
-    Math.max(MIN_AXIS_CHARACTER_COUNT, ...labelLengths) * LABEL_CHARACTER_WIDTH + spacing.sm;
+  const axisCharacterCount = Math.max(MIN_AXIS_CHARACTER_COUNT, ...labelLengths);
+  const axisWidth = axisCharacterCount * LABEL_CHARACTER_WIDTH * fontScale + spacing.sm;
+  const labelHeight = LABEL_HEIGHT * fontScale;
 
   const endTimes = [readings[0], readings.at(-1)].map((reading) => reading?.occurredAt ?? 0);
   const spansDays = new Set(endTimes.map(formatDay)).size > 1;
@@ -50,48 +53,55 @@ export function ReadingChart({ history, selectedId, onSelect }: ReadingChartProp
   }
 
   return (
-    <View style={styles.chart}>
-      <View aria-hidden style={{ width: axisWidth }}>
-        {layout.axisLabels.map(({ value, y }) => (
-          <AppText
-            key={value}
-            variant="valueSmall"
-            color="textSecondary"
-            allowFontScaling={false}
-            style={[styles.axisLabel, { top: scaleCoordinate(y, PLOT_HEIGHT) - LABEL_HEIGHT / 2 }]}
-          >
-            {formatNumber(value)}
-          </AppText>
-        ))}
-      </View>
-      <View style={styles.plot}>
-        <View
-          accessible
-          role="img"
-          aria-label={summary}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={handleTap}
-          style={styles.touchArea}
-        >
-          {width > 0 && (
-            <ChartPlot
-              width={width}
-              layout={layout}
-              readings={readings}
-              selectedIndex={selectedIndex}
-            />
-          )}
-        </View>
-        <View aria-hidden style={[styles.timeAxis, timeLabels.length === 1 && styles.centered]}>
-          {timeLabels.map((label) => (
-            <AppText key={label} variant="valueSmall" color="textSecondary">
-              {capitalize(label)}
+    <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+      <View style={styles.chart}>
+        <View aria-hidden style={{ width: axisWidth }}>
+          {layout.axisLabels.map(({ value, y }) => (
+            <AppText
+              key={value}
+              variant="valueSmall"
+              color="textSecondary"
+              style={[styles.axisLabel, { top: scaleCoordinate(y, PLOT_HEIGHT) - labelHeight / 2 }]}
+            >
+              {formatNumber(value)}
             </AppText>
           ))}
         </View>
+        <View style={styles.plot}>
+          <View
+            accessible
+            role="img"
+            aria-label={summary}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={handleTap}
+            style={styles.touchArea}
+          >
+            {width > 0 && (
+              <ChartPlot
+                width={width}
+                layout={layout}
+                readings={readings}
+                selectedIndex={selectedIndex}
+              />
+            )}
+          </View>
+          <View aria-hidden style={[styles.timeAxis, timeLabels.length === 1 && styles.centered]}>
+            {timeLabels.map((label, index) => (
+              <AppText
+                key={label}
+                variant="valueSmall"
+                color="textSecondary"
+                align={index === 0 ? "left" : "right"}
+                style={styles.timeLabel}
+              >
+                {capitalize(label)}
+              </AppText>
+            ))}
+          </View>
+        </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -101,6 +111,7 @@ const styles = StyleSheet.create({
   plot: { flex: 1, gap: spacing.xs },
   // Touches must not land on a child, whose `locationX` has another origin.
   touchArea: { height: PLOT_HEIGHT, pointerEvents: "box-only" },
-  timeAxis: { flexDirection: "row", justifyContent: "space-between" },
+  timeAxis: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
+  timeLabel: { flexShrink: 1 },
   centered: { justifyContent: "center" },
 });
