@@ -30,6 +30,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Stands in for the native header's end inset, which the web header lacks. */
+      [data-testid="header-actions"] {
+        margin-right: 16px !important;
+      }
     </style>
   </head>
   <body>

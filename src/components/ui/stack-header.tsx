@@ -28,8 +28,8 @@ export interface StackHeaderProps {
 const MAX_FONT_SCALE = Platform.OS === "ios" ? 1 : 1.25;
 // iOS centers the title whatever `headerTitleAlign` says.
 const TITLE_ALIGNMENT = Platform.OS === "ios" ? "center" : "left";
-/** The back button and the margins around the title. */
-const TITLE_INSET = 72;
+/** The back button, the header's own insets and the margins around the title. */
+const TITLE_INSET = 88;
 
 function BackButton({ onBack }: Pick<StackHeaderProps, "onBack">): ReactElement {
   const { t } = useTranslation();
@@ -127,6 +127,7 @@ function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): R
         headerRight: actions
           ? () => (
               <View
+                testID="header-actions"
                 style={styles.actions}
                 onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
               >
@@ -171,9 +172,6 @@ const styles = StyleSheet.create({
   },
   titles: { flexShrink: 1 },
   singleLine: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
-  actions: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: spacing.sm,
-  },
+  // No padding: the native header already insets its items by the gutter.
+  actions: { flexDirection: "row", alignItems: "center" },
 });
