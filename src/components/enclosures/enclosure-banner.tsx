@@ -19,6 +19,8 @@ interface EnclosureBannerProps {
   isLarge?: boolean;
 }
 
+export const CARD_BANNER_HEIGHT = 100;
+
 /** The habitat's artwork with the enclosure's name. Its parent rounds the corners. */
 export function EnclosureBanner({
   enclosure,
@@ -32,7 +34,7 @@ export function EnclosureBanner({
     <View
       style={[
         styles.banner,
-        { minHeight: isLarge ? 156 : 100, backgroundColor: artwork.bottomColor },
+        { minHeight: isLarge ? 156 : CARD_BANNER_HEIGHT, backgroundColor: artwork.bottomColor },
       ]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>

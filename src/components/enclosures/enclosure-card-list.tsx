@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { EnclosureCard } from "@/components/enclosures/enclosure-card";
-import { SkeletonList } from "@/components/ui/skeleton";
+import { EnclosureCard, EnclosureCardSkeleton } from "@/components/enclosures/enclosure-card";
+import { SkeletonGroup } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { spacing } from "@/constants/layout";
 import type { EnclosureList } from "@/hooks/enclosures/use-enclosure-list";
@@ -16,6 +16,8 @@ interface EnclosureCardListProps {
   onOpenEnclosure: (enclosureId: string) => void;
 }
 
+const SKELETON_CARD_COUNT = 3;
+
 export function EnclosureCardList({
   list: { round, countAlerts },
   selectedId,
@@ -24,7 +26,15 @@ export function EnclosureCardList({
   const { t } = useTranslation();
   const router = useRouter();
 
-  if (round.status === "pending") return <SkeletonList />;
+  if (round.status === "pending") {
+    return (
+      <SkeletonGroup style={styles.skeletons}>
+        {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+          <EnclosureCardSkeleton key={index} />
+        ))}
+      </SkeletonGroup>
+    );
+  }
   if (round.status === "error") return <ErrorMessage onRetry={round.retry} />;
   if (round.rows.length === 0) {
     return (
@@ -58,4 +68,7 @@ export function EnclosureCardList({
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.md },
+  skeletons: { flex: 1, gap: spacing.md, overflow: "hidden" },
+});

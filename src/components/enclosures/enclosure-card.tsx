@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { EnclosureBanner } from "@/components/enclosures/enclosure-banner";
+import { CARD_BANNER_HEIGHT, EnclosureBanner } from "@/components/enclosures/enclosure-banner";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { Skeleton } from "@/components/ui/skeleton";
 import { StatusPill } from "@/components/ui/status-pill";
 import { spacing } from "@/constants/layout";
 import type { EnclosureProgress } from "@/hooks/checklist/use-checklist-round";
@@ -75,6 +76,21 @@ export function EnclosureCard({
           <StatusPill tone="warning" icon="alert" label={String(unexpectedCount)} />
         )}
         {alertText && <StatusPill tone="danger" icon="alert-circle" label={alertText} />}
+      </View>
+    </Card>
+  );
+}
+
+export function EnclosureCardSkeleton(): ReactElement {
+  const colors = useColorTokens();
+  return (
+    <Card style={styles.card}>
+      <View style={{ height: CARD_BANNER_HEIGHT, backgroundColor: colors.input }} />
+      <View style={styles.status}>
+        <Skeleton width={32} height={14} />
+        <View style={styles.fill}>
+          <Skeleton height={8} />
+        </View>
       </View>
     </Card>
   );

@@ -11,11 +11,11 @@ import { NoteRow } from "@/components/notes/note-row";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { MetricTile } from "@/components/ui/metric-tile";
+import { MetricTile, MetricTileSkeleton } from "@/components/ui/metric-tile";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { RowGroup } from "@/components/ui/row-group";
 import { SectionLabel } from "@/components/ui/section-label";
-import { SkeletonList } from "@/components/ui/skeleton";
+import { SkeletonGroup } from "@/components/ui/skeleton";
 import { spacing } from "@/constants/layout";
 import type { Enclosure } from "@/domain/reference";
 import { useEnclosureMetrics } from "@/hooks/enclosures/use-enclosure-metrics";
@@ -40,7 +40,15 @@ function MetricsSection({ enclosure }: SectionProps): ReactElement {
   const initialCount = Math.max(INITIAL_TILE_COUNT, Math.ceil((alertCount + 2) / 2) * 2);
   const visibleMetrics = isExpanded ? metrics : metrics.slice(0, initialCount);
 
-  if (status === "pending") return <SkeletonList rowCount={3} />;
+  if (status === "pending") {
+    return (
+      <SkeletonGroup style={styles.tiles}>
+        {Array.from({ length: INITIAL_TILE_COUNT }, (_, index) => (
+          <MetricTileSkeleton key={index} />
+        ))}
+      </SkeletonGroup>
+    );
+  }
   if (status === "error")
     return <ReadErrorBanner title={t("enclosures.readErrors.metrics")} onRetry={retry} />;
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { Skeleton } from "@/components/ui/skeleton";
 import type { ColorName } from "@/constants/color-tokens";
 import { spacing } from "@/constants/layout";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
@@ -61,7 +62,19 @@ export function MetricTile({
   );
 }
 
+export function MetricTileSkeleton(): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card style={[styles.tile, styles.skeleton, isLargeText && styles.fullWidth]}>
+      <Skeleton width="45%" height={10} />
+      <Skeleton width="60%" height={23} />
+      <Skeleton width="80%" height={12} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexShrink: 1, flexBasis: "40%", gap: spacing.xs, paddingVertical: 14 },
+  skeleton: { gap: spacing.md },
   fullWidth: { flexBasis: "100%" },
 });

@@ -1,6 +1,12 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type DimensionValue } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -33,11 +39,23 @@ export function Skeleton({ width = "100%", height }: SkeletonProps): ReactElemen
   );
 }
 
-/** The loading state of a list or a form. */
-export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactElement {
+interface SkeletonGroupProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Presents its skeletons to screen readers as one loading indicator. */
+export function SkeletonGroup(viewProps: SkeletonGroupProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-busy aria-label={t("common.loading")}>
+    <View accessible role="progressbar" aria-busy aria-label={t("common.loading")} {...viewProps} />
+  );
+}
+
+/** The loading state of a list or a form. */
+export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactElement {
+  return (
+    <SkeletonGroup>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -49,7 +67,7 @@ export function SkeletonList({ rowCount = 4 }: { rowCount?: number }): ReactElem
           </View>
         ))}
       </RowGroup>
-    </View>
+    </SkeletonGroup>
   );
 }
 

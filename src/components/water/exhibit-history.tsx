@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { NoticeBanner } from "@/components/ui/notice-banner";
 import { SectionLabel } from "@/components/ui/section-label";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { EmptyMessage, ErrorMessage } from "@/components/ui/status-message";
 import { PLOT_HEIGHT } from "@/components/water/chart-plot";
 import { ParameterChartCard } from "@/components/water/parameter-chart-card";
@@ -55,12 +55,7 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
           </View>
         ))}
         {!histories && (
-          <View
-            accessible
-            role="progressbar"
-            aria-label={t("common.loading")}
-            style={[styles.cards, styles.loading]}
-          >
+          <SkeletonGroup style={[styles.cards, styles.loading]}>
             {[0, 1, 2].map((index) => (
               <Card key={index} style={{ width: cardWidth, height: CARD_HEIGHT }}>
                 <View style={styles.skeletonHeader}>
@@ -70,7 +65,7 @@ export function ExhibitHistory({ enclosure }: { enclosure: Enclosure }): ReactEl
                 <Skeleton height={PLOT_HEIGHT} />
               </Card>
             ))}
-          </View>
+          </SkeletonGroup>
         )}
       </View>
     </>
