@@ -210,6 +210,7 @@ defineScenes("media", [
   },
   {
     name: "uploads",
+    variants: ["390", "spanish", "large-text", "320"],
     ...CHECKLIST,
     async show(context) {
       const { device, page, t } = context;

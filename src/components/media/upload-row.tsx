@@ -1,14 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { AttachmentThumbnail } from "@/components/media/attachment-thumbnail";
 import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_TARGET } from "@/constants/layout";
+import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
 import type { QueuedUpload } from "@/db/repositories/uploads";
 import { useUploadRow } from "@/hooks/media/use-upload-row";
+import { useIsTablet } from "@/hooks/use-is-tablet";
 
 export function UploadRow({
   upload,
@@ -20,6 +22,16 @@ export function UploadRow({
   const { t } = useTranslation();
   const { title, label, subtitle, needsAttention, status, percent, openViewer, retry } =
     useUploadRow(upload, subject);
+  // On a phone the failure's text needs the row's full width, so Retry goes below it.
+  const isTablet = useIsTablet();
+  const retryChip = status === "failed" && (
+    <Chip
+      tone="accent"
+      label={t("media.uploads.retry")}
+      aria-label={t("media.uploads.retryLabel", { title: label })}
+      onPress={retry}
+    />
+  );
   return (
     <ListRow
       title={title}
@@ -30,18 +42,15 @@ export function UploadRow({
           <AttachmentThumbnail attachment={upload.attachment} size={MIN_TOUCH_TARGET} />
         </Touchable>
       }
-      trailing={
-        status === "failed" && (
-          <Chip
-            tone="accent"
-            label={t("media.uploads.retry")}
-            aria-label={t("media.uploads.retryLabel", { title: label })}
-            onPress={retry}
-          />
-        )
-      }
+      trailing={isTablet && retryChip}
     >
       {status === "uploading" && <ProgressBar progress={percent / 100} label={label} />}
+      {!isTablet && retryChip && <View style={styles.retryBelow}>{retryChip}</View>}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target is taller than the pill that it draws.
+  retryBelow: { alignItems: "flex-end", marginVertical: -spacing.sm },
+});
