@@ -2,8 +2,11 @@ import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-qu
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import type { ChangeTopic } from "@/db/database";
+import { useReference } from "@/hooks/session/use-reference";
 import { SessionContext } from "@/hooks/session/use-session";
 import { useAppServices } from "@/hooks/use-app-services";
+import { FormattersContext } from "@/hooks/use-formatters";
+import { useZoneFormatters } from "@/hooks/use-zone-formatters";
 import type { Session } from "@/sync/open-session";
 
 interface SessionProviderProps {
@@ -29,6 +32,12 @@ function createQueryClient(reportError: (error: unknown) => void): QueryClient {
   });
 }
 
+/** Shares one instance, because each has its own timer and its own locale and clock subscriptions. */
+function FormattersProvider({ children }: { children: ReactNode }): ReactElement {
+  const formatters = useZoneFormatters(useReference().facility.timezone);
+  return <FormattersContext value={formatters}>{children}</FormattersContext>;
+}
+
 export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
   const { reportError } = useAppServices();
   const [queryClient] = useState(() => createQueryClient(reportError));
@@ -52,7 +61,9 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
 
   return (
     <SessionContext value={session}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <FormattersProvider>{children}</FormattersProvider>
+      </QueryClientProvider>
     </SessionContext>
   );
 }
