@@ -1,7 +1,7 @@
 import type { Transaction } from "sequelize";
 
 import type { Database } from "../database/connect.js";
-import { insertRows, selectRow, selectRows } from "../database/queries.js";
+import { buildInsert, selectRow, selectRows, type Write } from "../database/queries.js";
 import type { Change } from "./schemas.js";
 
 const LOCK_IDLE_TIMEOUT_MS = 30_000;
@@ -33,14 +33,13 @@ export async function lockChangeLog(
 }
 
 /** The sequences of `changes` must continue, without a gap, from what `lockChangeLog` returned. */
-export async function appendChanges(
-  database: Database,
+export function buildChangeLogWrites(
+  { models }: Database,
   facilityId: string,
   changes: Change[],
-  transaction: Transaction,
-): Promise<void> {
+): Write[] {
   const lastChange = changes.at(-1);
-  if (!lastChange) return;
+  if (!lastChange) return [];
 
   const rows = changes.map((change) => ({
     facilityId,
@@ -50,11 +49,11 @@ export async function appendChanges(
     receivedAt: change.receivedAt,
     payload: JSON.stringify(change),
   }));
-  await insertRows(database, database.models.Change, rows, transaction);
-  await database.models.ChangeCounter.update(
-    { lastSequence: String(lastChange.sequence) },
-    { where: { facilityId }, transaction },
-  );
+  const counterUpdate = {
+    sql: "UPDATE change_counters SET last_sequence = $lastSequence WHERE facility_id = $facilityId",
+    bind: { lastSequence: lastChange.sequence, facilityId },
+  };
+  return [...buildInsert(models.Change, rows), counterUpdate];
 }
 
 /**

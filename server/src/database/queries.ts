@@ -32,27 +32,46 @@ export async function selectRow<Row extends object>(
   return row;
 }
 
+/** An INSERT or UPDATE whose `$name` parameters are bound to `bind`. */
+export interface Write {
+  sql: string;
+  bind: Record<string, unknown>;
+}
+
 /**
- * Inserts any number of rows with one statement and one JSON parameter. `bulkCreate` builds a model
+ * Builds one INSERT with one JSON parameter, or none if `rows` is empty. `bulkCreate` builds a model
  * instance and escapes every value, which takes longer than the INSERT itself. Each row needs a
  * property for every attribute of `model`; other properties are ignored.
  */
-export async function insertRows<Row extends Model>(
-  { sequelize }: Database,
+export function buildInsert<Row extends Model>(
   model: ModelStatic<Row>,
   rows: Record<keyof Attributes<Row>, unknown>[],
-  transaction: Transaction,
-): Promise<void> {
-  if (rows.length === 0) return;
+): Write[] {
+  if (rows.length === 0) return [];
 
+  const { tableName } = model;
   const attributes = Object.entries<ModelAttributeColumnOptions>(model.getAttributes());
   const columnNames = attributes.map(([, { field }]) => `"${field}"`);
   const recordColumns = attributes.map(
     ([name, { type }]) => `"${name}" ${(type as AbstractDataType).toSql()}`,
   );
-  await sequelize.query(
-    `INSERT INTO ${model.tableName} (${columnNames.join(", ")})
-     SELECT * FROM json_to_recordset($1) AS record (${recordColumns.join(", ")})`,
-    { bind: [JSON.stringify(rows)], transaction },
-  );
+  const sql = `INSERT INTO ${tableName} (${columnNames.join(", ")})
+    SELECT * FROM json_to_recordset($${tableName}) AS record (${recordColumns.join(", ")})`;
+  return [{ sql, bind: { [tableName]: JSON.stringify(rows) } }];
+}
+
+/**
+ * Runs `writes` as one statement, because a small write costs less than its round trip. They must
+ * write to different tables and share no parameter name. Foreign keys are checked after all of them.
+ */
+export async function executeWrites(
+  { sequelize }: Database,
+  writes: Write[],
+  transaction: Transaction,
+): Promise<void> {
+  if (writes.length === 0) return;
+
+  const clauses = writes.map(({ sql }, index) => `write_${index} AS (${sql})`);
+  const bind = Object.fromEntries(writes.flatMap((write) => Object.entries(write.bind)));
+  await sequelize.query(`WITH ${clauses.join(", ")} SELECT`, { bind, transaction });
 }

@@ -1,13 +1,14 @@
 import type { Transaction } from "sequelize";
 
-import { appendChanges, findChanges } from "../changes/change-log.js";
+import { buildChangeLogWrites, findChanges } from "../changes/change-log.js";
 import type { Change } from "../changes/schemas.js";
 import type { Database } from "../database/connect.js";
+import { executeWrites } from "../database/queries.js";
 import type { AuthenticatedUser } from "../middleware/authentication.js";
+import { buildEntryInserts } from "./build-entry-inserts.js";
 import { getCellKey, loadCells } from "./checklist-cells.js";
 import { type Decision, decideEntry } from "./decide-entry.js";
 import type { Definitions } from "./definitions.js";
-import { insertEntries } from "./insert-entries.js";
 import type { Entry } from "./schemas.js";
 
 /** The entries of one request that match the schema. */
@@ -74,7 +75,10 @@ export async function storeSubmissions(
 
   const decisionsBySubmission = submissions.map(decideSubmission);
   const animals = new Map(submissions.flatMap(({ definitions }) => [...definitions.animals]));
-  await insertEntries(database, facilityId, acceptedChanges, animals, transaction);
-  await appendChanges(database, facilityId, acceptedChanges, transaction);
+  const writes = [
+    ...buildEntryInserts(database, facilityId, acceptedChanges, animals),
+    ...buildChangeLogWrites(database, facilityId, acceptedChanges),
+  ];
+  await executeWrites(database, writes, transaction);
   return decisionsBySubmission;
 }

@@ -1,6 +1,7 @@
-import { appendChanges, findChanges, lockChangeLog } from "../changes/change-log.js";
+import { buildChangeLogWrites, findChanges, lockChangeLog } from "../changes/change-log.js";
 import type { Change } from "../changes/schemas.js";
 import type { Database } from "../database/connect.js";
+import { executeWrites } from "../database/queries.js";
 import { ProblemError } from "../errors.js";
 import type { MediaAttachment } from "../models/media-attachment.js";
 import { convertToInput } from "./stored-attachments.js";
@@ -26,6 +27,10 @@ export function completeUpload(database: Database, attachment: MediaAttachment):
       sequence: lastSequence + 1,
       receivedAt: uploadedAt.toISOString(),
     };
-    await appendChanges(database, facilityId, [change], transaction);
+    await executeWrites(
+      database,
+      buildChangeLogWrites(database, facilityId, [change]),
+      transaction,
+    );
   });
 }

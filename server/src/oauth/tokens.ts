@@ -46,13 +46,14 @@ export async function findAccessToken(
   database: Database,
   accessToken: string,
 ): Promise<AccessTokenRow | undefined> {
+  // OFFSET 0 fixes the join order. Choosing one takes PostgreSQL longer than the three lookups.
   const rows = await selectRows<AccessTokenRow>(
     database,
     `SELECT users.id AS "userId", facility_id AS "facilityId", permissions,
        is_active AS "isActive", is_revoked AS "isRevoked", access_token_expires_at AS "expiresAt"
-     FROM token_pairs
-     JOIN logins ON logins.id = login_id
-     JOIN users ON users.id = user_id
+     FROM token_pairs,
+       LATERAL (SELECT * FROM logins WHERE id = login_id OFFSET 0) AS logins,
+       LATERAL (SELECT * FROM users WHERE id = user_id OFFSET 0) AS users
      WHERE access_token_hash = $hash`,
     { hash: hashToken(accessToken) },
   );

@@ -30,7 +30,8 @@ export function checkChecklistEntry(
 ): Problem | null {
   const { enclosureId, templateId, itemId, value } = entry;
   const item = definitions.items.get(itemId);
-  if (!definitions.enclosures.has(enclosureId)) return rejectReference("enclosureId", enclosureId);
+  if (!definitions.enclosureIds.has(enclosureId))
+    return rejectReference("enclosureId", enclosureId);
   if (!item) return rejectReference("itemId", itemId);
   if (item.templateId !== templateId) {
     return rejectField("templateId", `${templateId} is not the template of item ${itemId}`);

@@ -10,7 +10,8 @@ export function checkNote(
   definitions: Definitions,
   changes: Map<string, Change>,
 ): Problem | null {
-  if (!definitions.enclosures.has(enclosureId)) return rejectReference("enclosureId", enclosureId);
+  if (!definitions.enclosureIds.has(enclosureId))
+    return rejectReference("enclosureId", enclosureId);
 
   const linked = readingId === null ? undefined : changes.get(readingId);
   if (linked && (linked.kind !== "reading" || linked.enclosureId !== enclosureId)) {

@@ -18,8 +18,10 @@ export function isReadingOutOfRange({
 /** Validates the reading against the range that it carries, since the configured one can have changed. */
 export function checkReading(reading: WaterReading, definitions: Definitions): Problem | null {
   const { enclosureId, parameterId, rangeMin, rangeMax, value, note, isVoid } = reading;
-  if (!definitions.enclosures.has(enclosureId)) return rejectReference("enclosureId", enclosureId);
-  if (!definitions.parameters.has(parameterId)) return rejectReference("parameterId", parameterId);
+  if (!definitions.enclosureIds.has(enclosureId))
+    return rejectReference("enclosureId", enclosureId);
+  if (!definitions.parameterIds.has(parameterId))
+    return rejectReference("parameterId", parameterId);
   if (rangeMin !== null && rangeMax !== null && rangeMin > rangeMax) {
     return rejectField("rangeMin", `${rangeMin} must not be greater than rangeMax (${rangeMax})`);
   }

@@ -5,7 +5,8 @@ import { describe, expect, test } from "vitest";
 import { database } from "../../../test/database.js";
 import { buildCorrection, getInstantDaysAgo, setUpFacility } from "../../../test/entries.js";
 import { createAnimal, createEnclosure, createParameter } from "../../../test/factories.js";
-import { appendChanges, lockChangeLog } from "../../changes/change-log.js";
+import { buildChangeLogWrites, lockChangeLog } from "../../changes/change-log.js";
+import { executeWrites } from "../../database/queries.js";
 import { historySchema } from "../schemas.js";
 
 function listIds(entries: { id: string }[]) {
@@ -155,7 +156,7 @@ test("has the finished uploads of an original and of its correction", async () =
       remoteKey: "key",
       sequence: lastSequence + index + 1,
     }));
-    await appendChanges(database, facilityId, changes, transaction);
+    await executeWrites(database, buildChangeLogWrites(database, facilityId, changes), transaction);
     return changes;
   });
 

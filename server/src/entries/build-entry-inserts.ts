@@ -1,19 +1,15 @@
-import type { Transaction } from "sequelize";
-
 import type { Change } from "../changes/schemas.js";
 import type { Database } from "../database/connect.js";
-import { insertRows } from "../database/queries.js";
+import { buildInsert, type Write } from "../database/queries.js";
 import type { Definitions } from "./definitions.js";
 
-/** Writes accepted entries to the tables of their kinds, with one statement per table. */
-export async function insertEntries(
-  database: Database,
+/** Builds the INSERTs of accepted entries into the tables of their kinds, one per table. */
+export function buildEntryInserts(
+  { models }: Database,
   facilityId: string,
   changes: Change[],
   animals: Definitions["animals"],
-  transaction: Transaction,
-): Promise<void> {
-  const { models } = database;
+): Write[] {
   const rows = changes.map((change) => ({ ...change, facilityId }));
   const answers = rows.filter((row) => row.kind === "checklist");
   const readings = rows.filter((row) => row.kind === "reading");
@@ -33,10 +29,12 @@ export async function insertEntries(
     assessment.scores.map((score) => ({ ...score, assessmentId: assessment.id, facilityId })),
   );
 
-  await insertRows(database, models.ChecklistEntry, answers, transaction);
-  await insertRows(database, models.WaterReading, readings, transaction);
-  await insertRows(database, models.EnclosureNote, notes, transaction);
-  await insertRows(database, models.WelfareAssessment, headers, transaction);
-  await insertRows(database, models.WelfareSubject, subjects, transaction);
-  await insertRows(database, models.WelfareScore, scores, transaction);
+  return [
+    ...buildInsert(models.ChecklistEntry, answers),
+    ...buildInsert(models.WaterReading, readings),
+    ...buildInsert(models.EnclosureNote, notes),
+    ...buildInsert(models.WelfareAssessment, headers),
+    ...buildInsert(models.WelfareSubject, subjects),
+    ...buildInsert(models.WelfareScore, scores),
+  ];
 }
