@@ -37,8 +37,6 @@ export interface Formatters {
   formatDay(instant: Instant): string;
   /** "9:40" today, then "yesterday 16:50", "Fri 16:50", "Dec 12, 16:50" */
   formatTimestamp(instant: Instant): string;
-  /** "just now", "5 min ago", "3 h ago", "2 days ago" */
-  formatAge(instant: Instant, now: Instant): string;
   /** "Dec 12", with the year when it is over 300 days away */
   formatMonthDay(instant: Instant): string;
   /** "Sun, Jan 10" */
@@ -54,7 +52,6 @@ export interface Formatters {
   formatNumberError(reason: InvalidNumberReason, decimals: number): string;
 }
 
-const MINUTE_MS = 60_000;
 const MAX_DAYS_WITHOUT_YEAR = 300;
 
 // Constructing an Intl formatter calls into the platform, which is too slow to repeat per list row.
@@ -126,16 +123,6 @@ export function createFormatters(settings: FormatterSettings): Formatters {
     return /\d$/.test(day) ? `${day}, ${time}` : `${day} ${time}`;
   }
 
-  function formatAge(instant: Instant, now: Instant): string {
-    const elapsedMs = new Date(now).getTime() - new Date(instant).getTime();
-    const minuteCount = Math.floor(elapsedMs / MINUTE_MS);
-    const hourCount = Math.floor(minuteCount / 60);
-    if (minuteCount < 1) return t("format.justNow");
-    if (hourCount < 1) return t("format.minutesAgo", { count: minuteCount });
-    if (hourCount < 24) return t("format.hoursAgo", { count: hourCount });
-    return t("format.daysAgo", { count: Math.floor(hourCount / 24) });
-  }
-
   function formatNumber(value: number, decimals?: number): string {
     const text = decimals === undefined ? String(value) : value.toFixed(decimals);
     return text.replace(".", decimalSeparator);
@@ -154,7 +141,6 @@ export function createFormatters(settings: FormatterSettings): Formatters {
     formatTime,
     formatDay,
     formatTimestamp,
-    formatAge,
     formatMonthDay,
     formatNumber,
     formatShortDate: (date) => shortDateFormat.format(new Date(date)),
