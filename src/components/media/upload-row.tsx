@@ -7,7 +7,7 @@ import { Chip } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_TARGET, spacing } from "@/constants/layout";
+import { MIN_TOUCH_TARGET } from "@/constants/layout";
 import type { QueuedUpload } from "@/db/repositories/uploads";
 import { useUploadRow } from "@/hooks/media/use-upload-row";
 import { useIsTablet } from "@/hooks/use-is-tablet";
@@ -20,7 +20,7 @@ export function UploadRow({
   subject: string | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { title, label, subtitle, needsAttention, status, percent, openViewer, retry } =
+  const { title, label, subtitle, subtitleColor, status, percent, openViewer, retry } =
     useUploadRow(upload, subject);
   // On a phone the failure's text needs the row's full width, so Retry goes below it.
   const isTablet = useIsTablet();
@@ -36,7 +36,7 @@ export function UploadRow({
     <ListRow
       title={title}
       subtitle={subtitle}
-      subtitleColor={needsAttention ? "danger" : "textSecondary"}
+      subtitleColor={subtitleColor}
       leading={
         <Touchable aria-label={label} onPress={openViewer}>
           <AttachmentThumbnail attachment={upload.attachment} size={MIN_TOUCH_TARGET} />
@@ -51,6 +51,5 @@ export function UploadRow({
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than the pill that it draws.
-  retryBelow: { alignItems: "flex-end", marginVertical: -spacing.sm },
+  retryBelow: { alignItems: "flex-end" },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import type { ColorName } from "@/constants/color-tokens";
 import type { QueuedUpload } from "@/db/repositories/uploads";
 import { formatByteCount } from "@/domain/media";
 import { useMediaOverlay } from "@/hooks/media/use-media-overlay";
@@ -13,8 +14,7 @@ export interface UploadRowModel {
   /** Names the attachment for screen readers. */
   label: string;
   subtitle: string;
-  /** No automatic retry will follow. */
-  needsAttention: boolean;
+  subtitleColor: ColorName;
   status: UploadStatus;
   percent: number;
   openViewer(): void;
@@ -44,11 +44,12 @@ export function useUploadRow(
   }
 
   const kindName = t(`media.kinds.${kind}`);
+  const failureColor = nextAttemptAt === null ? "danger" : "warning";
   return {
     title: subject ?? kindName,
     label: [kindName, subject].filter(Boolean).join(", "),
     subtitle: `${kindName} · ${formatByteCount(bytes)}\n${describeStatus()}`,
-    needsAttention: status === "failed" && nextAttemptAt === null,
+    subtitleColor: status === "failed" ? failureColor : "textSecondary",
     status,
     percent,
     openViewer: () => overlay$.viewer.set({ scope: { parentId }, attachmentId: id }),
