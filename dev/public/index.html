@@ -30,9 +30,10 @@
       * {
         scrollbar-width: none;
       }
-      /* Stands in for the native header's end inset, which the web header lacks. */
-      [data-testid="header-actions"] {
-        margin-right: 16px !important;
+      /* Stands in for the native header's end inset. In the web header, the actions follow the
+         title's container, which has an inline max-width. */
+      [style*="max-width"]:has(> [style*="max-width"] > [role="heading"]) + div {
+        padding-right: 16px !important;
       }
     </style>
   </head>

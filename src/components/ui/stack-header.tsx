@@ -127,7 +127,6 @@ function NativeHeader({ title, subtitle, actions, onBack }: StackHeaderProps): R
         headerRight: actions
           ? () => (
               <View
-                testID="header-actions"
                 style={styles.actions}
                 onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
               >
