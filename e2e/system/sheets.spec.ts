@@ -1,7 +1,7 @@
 import { getButton } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 
-test("a sheet is hidden from screen readers as soon as it starts to close", async ({
+test("Close hides a sheet from screen readers before its exit animation ends", async ({
   openDevice,
 }) => {
   const device = await openDevice({ path: "/settings" });

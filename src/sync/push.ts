@@ -25,7 +25,7 @@ interface BatchOutcome {
   rejected: RejectedEntry[];
   /** Why the remaining entries of the batch have no answer. */
   failure: ApiError | null;
-  /** The server refused the first request, and will refuse the batches that were sent after it. */
+  /** The request that named a predecessor was refused as a whole, so its successors' will be too. */
   wasRefused: boolean;
 }
 

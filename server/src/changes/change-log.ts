@@ -1,7 +1,7 @@
 import type { Transaction } from "sequelize";
 
 import type { Database } from "../database/connect.js";
-import { buildInsert, selectRow, selectRows, type Write } from "../database/queries.js";
+import { buildInsert, selectRow, selectRows, type WriteStatement } from "../database/queries.js";
 import type { Change } from "./schemas.js";
 
 const LOCK_IDLE_TIMEOUT_MS = 30_000;
@@ -37,7 +37,7 @@ export function buildChangeLogWrites(
   { models }: Database,
   facilityId: string,
   changes: Change[],
-): Write[] {
+): WriteStatement[] {
   const lastChange = changes.at(-1);
   if (!lastChange) return [];
 

@@ -33,7 +33,7 @@ export async function selectRow<Row extends object>(
 }
 
 /** An INSERT or UPDATE whose `$name` parameters are bound to `bind`. */
-export interface Write {
+export interface WriteStatement {
   sql: string;
   bind: Record<string, unknown>;
 }
@@ -46,7 +46,7 @@ export interface Write {
 export function buildInsert<Row extends Model>(
   model: ModelStatic<Row>,
   rows: Record<keyof Attributes<Row>, unknown>[],
-): Write[] {
+): WriteStatement[] {
   if (rows.length === 0) return [];
 
   const { tableName } = model;
@@ -66,7 +66,7 @@ export function buildInsert<Row extends Model>(
  */
 export async function executeWrites(
   { sequelize }: Database,
-  writes: Write[],
+  writes: WriteStatement[],
   transaction: Transaction,
 ): Promise<void> {
   if (writes.length === 0) return;

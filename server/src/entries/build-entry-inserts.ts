@@ -1,6 +1,6 @@
 import type { Change } from "../changes/schemas.js";
 import type { Database } from "../database/connect.js";
-import { buildInsert, type Write } from "../database/queries.js";
+import { buildInsert, type WriteStatement } from "../database/queries.js";
 import type { Definitions } from "./definitions.js";
 
 /** Builds the INSERTs of accepted entries into the tables of their kinds, one per table. */
@@ -9,7 +9,7 @@ export function buildEntryInserts(
   facilityId: string,
   changes: Change[],
   animals: Definitions["animals"],
-): Write[] {
+): WriteStatement[] {
   const rows = changes.map((change) => ({ ...change, facilityId }));
   const answers = rows.filter((row) => row.kind === "checklist");
   const readings = rows.filter((row) => row.kind === "reading");

@@ -93,7 +93,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 interface DialogProps extends SheetProps {
-  /** True during the exit animation, when the library still renders the last props. */
+  /** True once the sheet has unmounted. The library renders its last props until it has slid out. */
   isClosing$: Observable<boolean>;
   maxHeight: number;
   titleRef: AppTextProps["ref"];

@@ -16,7 +16,7 @@ import {
 import { createTestFacility } from "../../../test/fixtures/test-facility";
 
 /** Holds the first batch until the server has answered the second. */
-function letSecondBatchOvertake(device: Parameters<typeof interceptRequests>[0]) {
+function delayFirstBatch(device: Parameters<typeof interceptRequests>[0]) {
   let releaseFirstBatch: (() => void) | undefined;
   interceptRequests(device, /batch/, (forward) => {
     if (releaseFirstBatch) return forward().finally(releaseFirstBatch);
@@ -87,7 +87,7 @@ describe("pushing entries", () => {
     const facility = createTestFacility();
     const { session, device, buildReading } = await facility.openSession();
     const readings = Array.from({ length: 1500 }, () => buildReading());
-    letSecondBatchOvertake(device);
+    delayFirstBatch(device);
 
     await saveAndSync(session, ...readings);
 
@@ -104,11 +104,13 @@ describe("pushing entries", () => {
       statuses.push(response.status);
       return response;
     });
-    letSecondBatchOvertake(device);
+    delayFirstBatch(device);
 
     await saveAndSync(session, ...readings);
 
-    expect(statuses.filter((status) => status === 409).length).toBeLessThanOrEqual(3);
+    const refusalCount = statuses.filter((status) => status === 409).length;
+    expect(refusalCount).toBeGreaterThan(0);
+    expect(refusalCount).toBeLessThanOrEqual(3);
     expect(getServerIds(facility.server)).toEqual(getIds(readings));
   });
 

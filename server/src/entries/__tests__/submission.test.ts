@@ -168,8 +168,8 @@ describe("a batch", () => {
 
   test("stores nothing when the write to the change log fails", async () => {
     const { facilityId, buildReading, postBatch } = await setUpFacility();
-    const occupiedRow = { facilityId, sequence: "1", id: randomUUID(), parentId: null };
-    await models.Change.create({ ...occupiedRow, receivedAt: new Date(), payload: "{}" });
+    const conflictingRow = { facilityId, sequence: "1", id: randomUUID(), parentId: null };
+    await models.Change.create({ ...conflictingRow, receivedAt: new Date(), payload: "{}" });
 
     const response = await postBatch([buildReading()]);
 
