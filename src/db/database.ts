@@ -23,7 +23,7 @@ export interface Database {
   subscribe(listener: (topics: ReadonlySet<ChangeTopic>) => void): Unsubscribe;
 }
 
-// Random uuids spread a batch over most pages of two indexes, so a commit is cheaper with fewer,
+// A batch is spread over most pages of the indexes by enclosure, so a commit is cheaper with fewer,
 // larger pages and a cache that holds them. page_size must precede WAL mode; a negative cache_size
 // is in KiB.
 const CONNECTION_SETTINGS = `

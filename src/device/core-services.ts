@@ -38,6 +38,7 @@ export interface AppLifecycle {
 }
 
 export interface RandomSource {
+  /** Version 7. It starts with the time, so a batch of new rows changes few pages of an index. */
   createUuid(): string;
   /** Cryptographically secure. */
   createBytes(byteCount: number): Uint8Array;

@@ -1,7 +1,8 @@
-import { getRandomValues, randomUUID } from "expo-crypto";
+import { getRandomValues } from "expo-crypto";
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { AppState } from "react-native";
 import { createMMKV } from "react-native-mmkv";
+import { v7 as createTimeOrderedUuid } from "uuid";
 
 import type { CoreServices } from "@/device/core-services";
 import { openSqliteDatabase } from "@/device/open-sqlite-database";
@@ -37,7 +38,7 @@ export function createPortableServices(): PortableServices {
     },
     fetch: (url, options) => fetch(url, options),
     random: {
-      createUuid: randomUUID,
+      createUuid: () => createTimeOrderedUuid({ random: getRandomValues(new Uint8Array(16)) }),
       createBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     },
   };

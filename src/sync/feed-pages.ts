@@ -39,7 +39,7 @@ async function fetchPagesAfter(
 /**
  * Reads the feed from `startCursor`. After a full page it requests the next few at once, so that
  * round trips overlap each other and the caller's disk writes. They are joined, because a commit
- * rewrites most pages of the uuid indexes whether it adds 1,000 rows or 4,000.
+ * rewrites most pages of the indexes by enclosure whether it adds 1,000 rows or 4,000.
  */
 export function createPageReader(api: ApiClient, startCursor: string | null): PageReader {
   let cursor = startCursor ?? undefined;

@@ -50,9 +50,15 @@ export interface DraftStore<Values> {
   subscribe(): Unsubscribe;
 }
 
+/** The characters of a version 7 uuid that hold its time and its version. */
+const UUID_TIME_LENGTH = 15;
+
+/** The id starts with the time in `seed`, so it is ordered by time as the seed is. */
 export function deriveEntryId({ seed, savedEntryIds }: DraftIdentity, fieldKey: string): string {
-  let entryId = deriveUuid(fieldKey, seed);
-  while (savedEntryIds.includes(entryId)) entryId = deriveUuid(fieldKey, entryId);
+  const deriveId = (namespace: string): string =>
+    seed.slice(0, UUID_TIME_LENGTH) + deriveUuid(fieldKey, namespace).slice(UUID_TIME_LENGTH);
+  let entryId = deriveId(seed);
+  while (savedEntryIds.includes(entryId)) entryId = deriveId(entryId);
   return entryId;
 }
 
