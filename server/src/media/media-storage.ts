@@ -16,9 +16,12 @@ export interface ExpectedFile {
   sha256: string;
 }
 
-/** The middle level keeps directories small in a facility with years of media. */
+/**
+ * The middle level keeps directories small in a facility with years of media. It is the end of
+ * `id`, because the start is a time.
+ */
 export function createRemoteKey(facilityId: string, id: string): string {
-  return `${facilityId}/${id.slice(0, 2)}/${id}`;
+  return `${facilityId}/${id.slice(-2)}/${id}`;
 }
 
 export function hasStoredFile(mediaDirectory: string, remoteKey: string): boolean {
