@@ -1,4 +1,6 @@
-import { randomBytes, randomUUID } from "node:crypto";
+import { randomBytes } from "node:crypto";
+
+import { v7 as createTimeOrderedUuid } from "uuid";
 
 import type {
   AppLifecycle,
@@ -110,7 +112,10 @@ export function createTestCoreServices(
       setInForeground: foreground.set,
     },
     fetch: failWithNetworkError,
-    random: { createUuid: randomUUID, createBytes: (byteCount) => randomBytes(byteCount) },
+    random: {
+      createUuid: () => createTimeOrderedUuid({ random: randomBytes(16) }),
+      createBytes: (byteCount) => randomBytes(byteCount),
+    },
     signInBrowser: { redirectUri: "app.tidefern://oauth/callback", open: async () => null },
     ...overrides,
   };
